@@ -1,0 +1,17 @@
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/tests/screens/**/*.test.js'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/jestSetup.js'],
+    transform: { '\\.m4a$': '<rootDir>/tests/support/audioTransformer.cjs' },
+    clearMocks: true,
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  testTimeout: 120_000,
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1500MB',
+};
