@@ -1,0 +1,23 @@
+import { setNotNull, setPrimaryKey } from './columns.js';
+
+export async function up(database) {
+  await database.schema
+    .createTable('sosSessions')
+    .addColumn('id', 'text', setPrimaryKey)
+    .addColumn('startedAt', 'integer', setNotNull)
+    .addColumn('utcOffsetMinutes', 'integer', setNotNull)
+    .addColumn('endedAt', 'integer')
+    .addColumn('tool', 'text', setNotNull)
+    .addColumn('outcome', 'text', setNotNull)
+    .execute();
+  await database.schema
+    .createIndex('sosSessionsByStart')
+    .on('sosSessions')
+    .columns(['startedAt', 'id'])
+    .execute();
+  await database.schema
+    .createIndex('sosSessionsByOutcome')
+    .on('sosSessions')
+    .columns(['outcome', 'tool'])
+    .execute();
+}

@@ -1,0 +1,1 @@
+export const BREEDS = ['golden', 'corgi', 'beagle', 'husky'];

@@ -1,0 +1,3 @@
+export function countCodePoints(text) {
+  return Array.from(text).length;
+}
