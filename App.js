@@ -1,0 +1,60 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import { CrashBoundary } from './components/startup/CrashBoundary.js';
+import { DatabaseGate } from './components/startup/DatabaseGate.js';
+import { SplashGate } from './components/startup/SplashGate.js';
+import { SosHost } from './components/sos/SosHost.js';
+import { QueryProvider } from './contexts/QueryProvider.js';
+import { ReducedMotionProvider } from './contexts/ReducedMotionContext.js';
+import { ServicesContext } from './contexts/ServicesContext.js';
+import { SettingsProvider } from './contexts/SettingsContext.js';
+import { SosProvider } from './contexts/SosContext.js';
+import { ColorSchemeProvider } from './contexts/ColorSchemeContext.js';
+import { ViewportProvider } from './contexts/ViewportContext.js';
+import { RootNavigator } from './navigation/RootNavigator.js';
+
+SplashScreen.preventAutoHideAsync();
+
+/** `services` holds everything that touches the device or the network. */
+export function App({ services }) {
+  return (
+    <Providers services={services}>
+      <SplashGate>
+        {/* SosHost is outside both failure boundaries, so SOS opens whatever fails inside them. */}
+        <SosHost>
+          <CrashBoundary>
+            <DatabaseGate>
+              <RootNavigator />
+            </DatabaseGate>
+          </CrashBoundary>
+        </SosHost>
+      </SplashGate>
+    </Providers>
+  );
+}
+
+function Providers({ services, children }) {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ServicesContext value={services}>
+          <QueryProvider>
+            <SettingsProvider>
+              <ColorSchemeProvider>
+                <ReducedMotionProvider>
+                  <ViewportProvider>
+                    <SosProvider>{children}</SosProvider>
+                  </ViewportProvider>
+                </ReducedMotionProvider>
+              </ColorSchemeProvider>
+            </SettingsProvider>
+          </QueryProvider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

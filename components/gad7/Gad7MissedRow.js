@@ -1,0 +1,3 @@
+export function Gad7MissedRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function Gad7Prompt() {
+  return null;
+}

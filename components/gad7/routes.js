@@ -1,0 +1,1 @@
+export const GAD7_ROUTES = [];

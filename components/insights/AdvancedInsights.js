@@ -1,0 +1,3 @@
+export function AdvancedInsights() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PauseSettings() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { SettingsScreen } from './SettingsScreen.js';
+
+export const SETTINGS_ROUTES = [{ name: 'Settings', component: SettingsScreen }];

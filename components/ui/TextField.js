@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { countCodePoints } from '../../utils/text.js';
+import { Icon } from './Icon.js';
+import { FONTS, MAXIMUM_FONT_SCALES, RADII } from './theme.js';
+import { Typography } from './Typography.js';
+import { useColors, useIsDarkScheme, useStyles } from './useTheme.js';
+
+/**
+ * characterLimit shows a counter and never truncates: the form validates the value and passes
+ * `error`. With isLabelHidden, `label` is only the accessible name.
+ */
+export function TextField({
+  label,
+  isLabelHidden = false,
+  value,
+  error,
+  characterLimit,
+  icon,
+  trailing,
+  multiline = false,
+  style,
+  inputStyle,
+  ...inputProps
+}) {
+  const colors = useColors();
+  const isDarkScheme = useIsDarkScheme();
+  const styles = useStyles(createStyles);
+  const [isFocused, setIsFocused] = useState(false);
+  const counter = characterLimit && (
+    <CharacterCounter value={value} characterLimit={characterLimit} />
+  );
+
+  return (
+    <View style={[styles.field, style]}>
+      {!isLabelHidden && <Typography variant="overline">{label}</Typography>}
+      <View style={[styles.frame, isFocused && styles.focusedFrame, error && styles.invalidFrame]}>
+        {icon && <Icon name={icon} size={18} color="textSecondary" />}
+        <TextInput
+          aria-label={label}
+          value={value}
+          multiline={multiline}
+          keyboardAppearance={isDarkScheme ? 'dark' : 'light'}
+          maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.text}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.green}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[styles.input, multiline && styles.multilineInput, inputStyle]}
+          {...inputProps}
+        />
+        {!multiline && counter}
+        {trailing}
+      </View>
+      {multiline && counter}
+      {error ? (
+        <Typography role="alert" variant="secondary" color="red">
+          {error}
+        </Typography>
+      ) : null}
+    </View>
+  );
+}
+
+function CharacterCounter({ value, characterLimit }) {
+  const characterCount = countCodePoints(value);
+  return (
+    <Typography
+      variant="caption"
+      align="right"
+      color={characterCount > characterLimit ? 'red' : 'textSecondary'}
+    >
+      {`${characterCount.toLocaleString()} / ${characterLimit.toLocaleString()}`}
+    </Typography>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    field: { gap: 8 },
+    frame: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 10,
+      paddingHorizontal: 18,
+      borderRadius: RADII.field,
+      borderWidth: 1,
+      borderColor: colors.outline,
+      backgroundColor: colors.surface,
+    },
+    focusedFrame: { borderColor: colors.green },
+    invalidFrame: { borderColor: colors.red },
+    // The frame shows focus, so the input draws no outline of its own.
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: 54,
+      padding: 0,
+      outlineStyle: 'solid',
+      outlineWidth: 0,
+      fontFamily: FONTS.regular,
+      fontSize: 17,
+      color: colors.textPrimary,
+    },
+    multilineInput: {
+      minHeight: 120,
+      paddingTop: 14,
+      paddingBottom: 14,
+      lineHeight: 25,
+      textAlignVertical: 'top',
+    },
+  });

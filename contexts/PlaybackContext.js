@@ -1,0 +1,3 @@
+export function PlaybackProvider({ children }) {
+  return children;
+}

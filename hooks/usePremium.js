@@ -1,0 +1,3 @@
+export function usePremium() {
+  return { hasPremium: false, isLoading: false };
+}
