@@ -1,0 +1,12 @@
+export function createEmitter() {
+  const listeners = new Set();
+  return {
+    addListener(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emitEvent: (event) => [...listeners].forEach((listener) => listener(event)),
+  };
+}

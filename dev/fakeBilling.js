@@ -1,0 +1,5 @@
+export const BILLING_RESULTS = ['success'];
+
+export function createFakeBilling() {
+  return {};
+}

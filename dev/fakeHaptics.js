@@ -1,0 +1,4 @@
+export function createFakeHaptics() {
+  const playedEffects = [];
+  return { playEffect: (effectName) => playedEffects.push(effectName), playedEffects };
+}

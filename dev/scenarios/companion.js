@@ -1,0 +1,3 @@
+export async function seedCompanionDay() {}
+
+export async function seedCompanionHistory() {}

@@ -1,0 +1,3 @@
+export async function seedHomeDay() {}
+
+export async function seedPause() {}

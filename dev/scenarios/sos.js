@@ -1,0 +1,3 @@
+export async function seedSosDay() {}
+
+export async function seedSosHistory() {}

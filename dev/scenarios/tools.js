@@ -1,0 +1,3 @@
+export async function seedToolsDay() {}
+
+export async function seedToolsHistory() {}

@@ -1,0 +1,39 @@
+import 'react-native-gesture-handler/jestSetup';
+import { format } from 'node:util';
+import { AppState, DeviceEventEmitter, Dimensions } from 'react-native';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+// The iOS BackHandler is a no-op. With the Android one, back button tests run on both presets.
+jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
+  jest.requireActual('react-native/Libraries/Utilities/BackHandler.android.js'),
+);
+
+// The preset mocks React Native's version, so the stack imports the deprecated InteractionManager.
+jest.mock('react-native/Libraries/Utilities/warnOnce');
+
+const PHONE_DIMENSIONS = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+let consoleMessages;
+
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  Dimensions.set({ window: PHONE_DIMENSIONS, screen: PHONE_DIMENSIONS });
+  DeviceEventEmitter.emit('keyboardDidHide');
+  AppState.currentState = 'active';
+  AppState.addEventListener = (eventName, listener) =>
+    DeviceEventEmitter.addListener('testAppStateChange', listener);
+
+  consoleMessages = [];
+  const recordMessage = (...values) => consoleMessages.push(format(...values));
+  jest.spyOn(console, 'error').mockImplementation(recordMessage);
+  jest.spyOn(console, 'warn').mockImplementation(recordMessage);
+});
+
+// A warning fails the test. A test that expects one replaces the console mock's implementation.
+afterEach(() => {
+  jest.clearAllTimers();
+  expect(consoleMessages).toEqual([]);
+});
