@@ -1,1 +1,3 @@
-export const PROGRESS_ROUTES = [];
+import { ProgressScreen } from './ProgressScreen.js';
+
+export const PROGRESS_ROUTES = [{ name: 'Progress', component: ProgressScreen }];
