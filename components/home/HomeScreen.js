@@ -1,3 +1,5 @@
+import { Gad7MissedRow } from '../gad7/Gad7MissedRow.js';
+import { Gad7Prompt } from '../gad7/Gad7Prompt.js';
 import { IconButton, Screen, ScreenHeader } from '../ui/index.js';
 
 export function HomeScreen({ navigation }) {
@@ -15,5 +17,10 @@ export function HomeScreen({ navigation }) {
       />
     </>
   );
-  return <Screen hasBottomBar={false} header={<ScreenHeader title="Home" trailing={buttons} />} />;
+  return (
+    <Screen hasBottomBar={false} header={<ScreenHeader title="Home" trailing={buttons} />}>
+      <Gad7Prompt />
+      <Gad7MissedRow />
+    </Screen>
+  );
 }
