@@ -9,7 +9,7 @@ async function createGoalTables({ schema }) {
     .addPrimaryKeyConstraint('dailyActivitiesKey', ['day', 'kind'])
     .addCheckConstraint(
       'dailyActivitiesKind',
-      sql`kind in ('checkin', 'breathe', 'lesson', 'journal', 'thought', 'worry', 'reflection', 'adventure', 'gift', 'purchase')`,
+      sql`kind in ('checkin', 'breathe', 'lesson', 'journal', 'thought', 'worry', 'reflection', 'adventure', 'purchase')`,
     )
     .execute();
   await schema.createIndex('dailyActivitiesByKind').on('dailyActivities').column('kind').execute();
