@@ -1,1 +1,7 @@
-export const CRISIS_ROUTES = [];
+import { CrisisCountryScreen } from './CrisisCountryScreen.js';
+import { CrisisScreen } from './CrisisScreen.js';
+
+export const CRISIS_ROUTES = [
+  { name: 'Crisis', component: CrisisScreen },
+  { name: 'CrisisCountry', component: CrisisCountryScreen },
+];

@@ -1,3 +1,4 @@
+import { sql } from '../kysely.cjs';
 import { setNotNull, setPrimaryKey } from './columns.js';
 
 export async function up(database) {
@@ -9,6 +10,8 @@ export async function up(database) {
     .addColumn('endedAt', 'integer')
     .addColumn('tool', 'text', setNotNull)
     .addColumn('outcome', 'text', setNotNull)
+    .addCheckConstraint('sosTool', sql`tool in ('breathe', 'grounding', 'tipp', 'stop')`)
+    .addCheckConstraint('sosOutcome', sql`outcome in ('yes', 'little', 'no', 'skipped')`)
     .execute();
   await database.schema
     .createIndex('sosSessionsByStart')

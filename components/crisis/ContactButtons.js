@@ -1,0 +1,42 @@
+import { useMutation } from '@tanstack/react-query';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../contexts/ServicesContext.js';
+import { Button, Typography } from '../ui/index.js';
+
+/** `contacts` is an array of { label, icon, url, address }. `address` is shown when url fails to open. */
+export function ContactButtons({ contacts, variant }) {
+  const { links } = useServices();
+  const openMutation = useMutation({ mutationFn: (contact) => links.openUrl(contact.url) });
+
+  return (
+    <>
+      <View style={styles.buttons}>
+        {contacts.map((contact) => (
+          <Button
+            key={contact.url}
+            label={contact.label}
+            icon={contact.icon}
+            variant={variant}
+            onPress={() => openMutation.mutate(contact)}
+            style={styles.button}
+          />
+        ))}
+      </View>
+      {openMutation.isError && (
+        <View aria-live="assertive">
+          <Typography role="alert" variant="secondary" color="textPrimary" align="center">
+            This device couldn’t open that. From any phone, use:
+          </Typography>
+          <Typography selectable variant="title" align="center">
+            {openMutation.variables.address}
+          </Typography>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: 10 },
+});

@@ -1,0 +1,5 @@
+import { CountryListView } from './CountryListView.js';
+
+export function CrisisCountryScreen({ navigation }) {
+  return <CountryListView onClose={navigation.goBack} />;
+}
