@@ -1,0 +1,49 @@
+import { recordActivity } from './activityRepository.js';
+import { deleteDraft } from './draftRepository.js';
+
+// Operations on the tables whose rows have id, createdAt, utcOffsetMinutes and updatedAt.
+
+export async function getEntry(database, tableName, id) {
+  const row = await database
+    .selectFrom(tableName)
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return row ?? null;
+}
+
+/**
+ * Inserts or updates row `id` and deletes the draft at draftKey. insertValues and activityKind
+ * apply to an insert only, so an entry counts as one activity however often it is saved.
+ */
+export function saveEntry(
+  database,
+  tableName,
+  { id, values, insertValues, activityKind, draftKey = id, timestamp },
+) {
+  const { epochMs, utcOffsetMinutes } = timestamp;
+  return database.transaction().execute(async (transaction) => {
+    const storedRow = await getEntry(transaction, tableName, id);
+    const changes = { ...values, updatedAt: epochMs };
+    if (!storedRow) {
+      await transaction
+        .insertInto(tableName)
+        .values({ id, createdAt: epochMs, utcOffsetMinutes, ...insertValues, ...changes })
+        .execute();
+      if (activityKind) {
+        await recordActivity(transaction, { kind: activityKind, timestamp });
+      }
+    } else if (Object.keys(values).some((column) => values[column] !== storedRow[column])) {
+      await transaction.updateTable(tableName).set(changes).where('id', '=', id).execute();
+    }
+    await deleteDraft(transaction, draftKey);
+  });
+}
+
+/** Deletes row `id` and its unsaved edits, whose draft key is the id. */
+export function deleteEntry(database, tableName, id) {
+  return database.transaction().execute(async (transaction) => {
+    await transaction.deleteFrom(tableName).where('id', '=', id).execute();
+    await deleteDraft(transaction, id);
+  });
+}

@@ -1,0 +1,28 @@
+import * as v from 'valibot';
+import { createTextSchema } from './entryFields.js';
+
+export const JOURNAL_BODY_LIMIT = 50_000;
+const JOURNAL_TITLE_LIMIT = 200;
+
+const EXCERPT_LENGTH = 240;
+const EXCERPT_CONTEXT_LENGTH = 30;
+
+export const journalEntrySchema = v.object({
+  title: createTextSchema(JOURNAL_TITLE_LIMIT),
+  body: createTextSchema(JOURNAL_BODY_LIMIT),
+});
+
+export function isJournalEntryEmpty({ title, body }) {
+  return title.trim() === '' && body.trim() === '';
+}
+
+/** Returns a single-line excerpt of `body` that starts at a word shortly before searchText. */
+export function getJournalExcerpt(body, searchText) {
+  const text = body.replace(/\s+/g, ' ');
+  const matchIndex = text.toLowerCase().indexOf(searchText.toLowerCase());
+  if (matchIndex <= EXCERPT_CONTEXT_LENGTH) {
+    return text.slice(0, EXCERPT_LENGTH);
+  }
+  const context = text.slice(matchIndex - EXCERPT_CONTEXT_LENGTH, matchIndex).replace(/^\S* ?/, '');
+  return `…${context}${text.slice(matchIndex, matchIndex + EXCERPT_LENGTH)}`;
+}

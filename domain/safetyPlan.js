@@ -1,0 +1,42 @@
+import * as v from 'valibot';
+import { createTextSchema } from './entryFields.js';
+
+export const SAFETY_PLAN_TEXT_LIMIT = 1000;
+
+// Display order. Contacts are first, so that a call needs no scrolling.
+export const SAFETY_PLAN_SECTIONS = [
+  'contacts',
+  'warningSigns',
+  'copingSteps',
+  'reasons',
+  'safetySteps',
+];
+
+// A number pasted from a contacts app can contain Unicode dashes and direction marks.
+const PHONE_SEPARATOR_PATTERN = /[\s()./\u200e-\u2015\u202a-\u202e-]/g;
+const DIALABLE_NUMBER_PATTERN = /^\+?\d{3,17}$/;
+
+export function getDialableNumber(phoneNumber) {
+  return phoneNumber.replace(PHONE_SEPARATOR_PATTERN, '');
+}
+
+const phoneNumberSchema = v.pipe(
+  v.string(),
+  v.trim(),
+  v.check(
+    (phoneNumber) => DIALABLE_NUMBER_PATTERN.test(getDialableNumber(phoneNumber)),
+    'Enter the number the way you would dial it.',
+  ),
+);
+
+export const safetyPlanItemSchema = v.variant('section', [
+  v.object({
+    section: v.literal('contacts'),
+    text: createTextSchema(SAFETY_PLAN_TEXT_LIMIT, 'Add their name.'),
+    phoneNumber: phoneNumberSchema,
+  }),
+  v.object({
+    section: v.picklist(SAFETY_PLAN_SECTIONS.filter((section) => section !== 'contacts')),
+    text: createTextSchema(SAFETY_PLAN_TEXT_LIMIT, 'Write a few words, or pick an idea.'),
+  }),
+]);

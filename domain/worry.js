@@ -1,0 +1,57 @@
+import * as v from 'valibot';
+import {
+  HOUR_MS,
+  MINUTE_MS,
+  addCalendarDays,
+  getLocalDate,
+  resolveLocalTime,
+} from '../utils/dates.js';
+import { createTextSchema } from './entryFields.js';
+
+export const WORRY_TEXT_LIMIT = 5000;
+
+const MORNING_HOUR = 9;
+const EVENING_HOUR = 19;
+
+export const worrySchema = v.object({
+  text: createTextSchema(WORRY_TEXT_LIMIT, 'Name the worry in a few words.'),
+  isActionable: v.boolean('Pick the answer that comes closest.'),
+  plan: v.nullable(createTextSchema(WORRY_TEXT_LIMIT, 'One small step is enough.')),
+  planAt: v.nullable(v.pipe(v.number(), v.integer())),
+  isReminderEnabled: v.boolean(),
+});
+
+/** Clears the plan of a worry that is not actionable, and the reminder of a plan with no planAt. */
+export function normalizeWorry({ text, isActionable, plan, planAt, isReminderEnabled }) {
+  if (!isActionable) {
+    return { text, isActionable, plan: null, planAt: null, isReminderEnabled: false };
+  }
+  return {
+    text,
+    isActionable,
+    plan,
+    planAt,
+    isReminderEnabled: isReminderEnabled && planAt !== null,
+  };
+}
+
+export function getInitialWorryStatus({ isActionable }) {
+  return isActionable ? 'open' : 'let_go';
+}
+
+/** Returns suggested plan times as { id, planAt }: one hour ahead, then later fixed times of day. */
+export function getSuggestedPlanTimes(timestamp, getUtcOffsetMinutes) {
+  const today = getLocalDate(timestamp);
+  const earliestPlanAt = Math.floor(timestamp.epochMs / MINUTE_MS) * MINUTE_MS + HOUR_MS;
+  const resolvePlanAt = (localDate, hour) =>
+    resolveLocalTime({ localDate, hour }, getUtcOffsetMinutes).epochMs;
+  const fixedTimes = [
+    { id: 'thisMorning', planAt: resolvePlanAt(today, MORNING_HOUR) },
+    { id: 'thisEvening', planAt: resolvePlanAt(today, EVENING_HOUR) },
+    { id: 'tomorrowMorning', planAt: resolvePlanAt(addCalendarDays(today, 1), MORNING_HOUR) },
+  ];
+  return [
+    { id: 'inOneHour', planAt: earliestPlanAt },
+    ...fixedTimes.filter(({ planAt }) => planAt > earliestPlanAt),
+  ];
+}
