@@ -1,0 +1,83 @@
+import { calculateGad7Score } from '../domain/gad7.js';
+import { buildGad7Schedule } from '../domain/gad7Schedule.js';
+import { getLocalDate } from '../utils/dates.js';
+import { deleteDraft } from './draftRepository.js';
+import { sql } from './kysely.cjs';
+import { selectPage } from './pagination.js';
+import { getProfile } from './profileRepository.js';
+
+export const getGad7DraftKey = (checkpoint) => `gad7:${checkpoint}`;
+
+const selectResults = (database) => database.selectFrom('gad7Results').selectAll();
+
+const parseResultRow = (row) => ({ ...row, answers: JSON.parse(row.answers) });
+
+async function getCheckpointResults(database) {
+  // The condition repeats that of the partial index literally, so that SQLite uses the index.
+  const rows = await selectResults(database).where('checkpoint', '!=', sql.lit('extra')).execute();
+  return rows.map(parseResultRow);
+}
+
+/** Returns the entries of buildGad7Schedule on the local date `today`; none before onboarding. */
+export async function getGad7Schedule(database, today) {
+  const profile = await getProfile(database);
+  if (!profile) {
+    return [];
+  }
+  const { onboardedAt, utcOffsetMinutes } = profile;
+  return buildGad7Schedule({
+    onboardingDate: getLocalDate({ epochMs: onboardedAt, utcOffsetMinutes }),
+    results: await getCheckpointResults(database),
+    today,
+  });
+}
+
+export async function getGad7Result(database, resultId) {
+  const row = await selectResults(database).where('id', '=', resultId).executeTakeFirstOrThrow();
+  return parseResultRow(row);
+}
+
+export async function getLatestGad7Result(database) {
+  const row = await selectResults(database).orderBy('takenAt', 'desc').limit(1).executeTakeFirst();
+  return row ? parseResultRow(row) : null;
+}
+
+export async function getGad7ResultPage(database, cursor) {
+  const page = await selectPage(selectResults(database), { sortColumn: 'takenAt', cursor });
+  return { ...page, rows: page.rows.map(parseResultRow) };
+}
+
+/** Returns every result without its answers, oldest first. */
+export function getGad7ScoreHistory(database) {
+  return database
+    .selectFrom('gad7Results')
+    .select(['id', 'takenAt', 'utcOffsetMinutes', 'checkpoint', 'total'])
+    .orderBy('takenAt')
+    .execute();
+}
+
+/** A repeated `id` is ignored. A result for a checkpoint that has one is stored as 'extra'. */
+export async function insertGad7Result(transaction, { id, checkpoint, answers, timestamp }) {
+  const checkpointResults = await getCheckpointResults(transaction);
+  const hasResult = checkpointResults.some((result) => result.checkpoint === checkpoint);
+  await transaction
+    .insertInto('gad7Results')
+    .values({
+      id,
+      takenAt: timestamp.epochMs,
+      utcOffsetMinutes: timestamp.utcOffsetMinutes,
+      checkpoint: hasResult ? 'extra' : checkpoint,
+      answers: JSON.stringify(answers),
+      total: calculateGad7Score(answers),
+    })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .execute();
+}
+
+/** Inserts `submission`, which is { id, checkpoint, answers, timestamp }, and deletes its draft. */
+export function saveGad7Result(database, submission) {
+  return database.transaction().execute(async (transaction) => {
+    await insertGad7Result(transaction, submission);
+    await deleteDraft(transaction, getGad7DraftKey(submission.checkpoint));
+  });
+}
