@@ -1,0 +1,30 @@
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { FileMigrationProvider, Kysely, Migrator, PostgresDialect } from 'kysely';
+import pg from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+const MIGRATION_DIRECTORY = path.join(import.meta.dirname, 'migrations');
+
+// An 'error' event without a listener ends the process. The pool replaces a lost connection, and
+// a query that was using it rejects.
+function ignoreConnectionError() {}
+
+export function connectToDatabase(databaseUrl) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  pool.on('error', ignoreConnectionError);
+  pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+}
+
+/** Migrator holds an advisory lock, so several instances can call this at once. */
+export async function migrateDatabase(database) {
+  const provider = new FileMigrationProvider({ fs, path, migrationFolder: MIGRATION_DIRECTORY });
+  const { error } = await new Migrator({ db: database, provider }).migrateToLatest();
+  if (error) {
+    throw error;
+  }
+}

@@ -1,0 +1,40 @@
+import { transferGuestPurchases } from './entitlements.js';
+import { createSession } from './sessions.js';
+
+/** Creates a user without an email address, and returns its session token. */
+export function createGuest(database, { epochMs }) {
+  return database.transaction().execute(async (transaction) => {
+    const guest = await transaction
+      .insertInto('users')
+      .values({ createdAt: new Date(epochMs) })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    return createSession(transaction, { userId: guest.id, epochMs });
+  });
+}
+
+/**
+ * Returns a session token for the account of `email`, which is created at its first sign-in.
+ * The account replaces the guest with guestId, unless guestId is null.
+ */
+export function signInToAccount(database, { email, guestId, epochMs }) {
+  return database.transaction().execute(async (transaction) => {
+    const account = await transaction
+      .insertInto('users')
+      .values({ email, createdAt: new Date(epochMs) })
+      // doNothing would return no row for an existing account.
+      .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    if (guestId) {
+      await transferGuestPurchases(transaction, { guestId, accountId: account.id, epochMs });
+      await deleteUser(transaction, guestId);
+    }
+    return createSession(transaction, { userId: account.id, epochMs });
+  });
+}
+
+/** Foreign keys cascade the deletion to all of the user's rows. */
+export async function deleteUser(database, userId) {
+  await database.deleteFrom('users').where('id', '=', userId).execute();
+}

@@ -1,0 +1,4 @@
+/** Called as createFakePurchaseVerifier({ clock }). */
+export function createFakePurchaseVerifier() {
+  return {};
+}
