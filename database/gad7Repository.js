@@ -1,6 +1,5 @@
 import { calculateGad7Score } from '../domain/gad7.js';
 import { buildGad7Schedule } from '../domain/gad7Schedule.js';
-import { getLocalDate } from '../utils/dates.js';
 import { deleteDraft } from './draftRepository.js';
 import { sql } from './kysely.cjs';
 import { selectPage } from './pagination.js';
@@ -24,9 +23,8 @@ export async function getGad7Schedule(database, today) {
   if (!profile) {
     return [];
   }
-  const { onboardedAt, utcOffsetMinutes } = profile;
   return buildGad7Schedule({
-    onboardingDate: getLocalDate({ epochMs: onboardedAt, utcOffsetMinutes }),
+    onboardingDate: profile.onboardedDay,
     results: await getCheckpointResults(database),
     today,
   });

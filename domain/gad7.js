@@ -48,6 +48,14 @@ export function compareGad7Scores(baselineScore, totalScore) {
   return { difference, direction: difference < 0 ? 'lower' : 'higher' };
 }
 
+/** Returns 'lower', 'same' or 'higher' for two answers to one item. */
+export function compareGad7Answers(baselineAnswer, answer) {
+  if (answer === baselineAnswer) {
+    return 'same';
+  }
+  return answer < baselineAnswer ? 'lower' : 'higher';
+}
+
 /** Returns why to suggest a professional: 'score', 'increase' or null. `change` may be null. */
 export function getReferralReason(totalScore, change) {
   if (totalScore >= MINIMUM_REFERRAL_SCORE) {

@@ -1,3 +1,18 @@
+import { findScheduleEntry } from '../../domain/gad7Schedule.js';
+import { ListGroup } from '../ui/index.js';
+import { MissedCheckpointLink } from './MissedCheckpointLink.js';
+import { useGad7Schedule } from './useGad7Schedule.js';
+
+/** Home offers one check at a time, so a due checkpoint hides the missed one. */
 export function Gad7MissedRow() {
-  return null;
+  const { schedule } = useGad7Schedule();
+  const missedEntry = findScheduleEntry(schedule, 'missed');
+  if (!missedEntry || findScheduleEntry(schedule, 'due')) {
+    return null;
+  }
+  return (
+    <ListGroup>
+      <MissedCheckpointLink checkpoint={missedEntry.checkpoint} />
+    </ListGroup>
+  );
 }

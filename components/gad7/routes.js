@@ -1,1 +1,7 @@
-export const GAD7_ROUTES = [];
+import { Gad7QuestionnaireScreen } from './Gad7QuestionnaireScreen.js';
+import { Gad7ResultScreen } from './Gad7ResultScreen.js';
+
+export const GAD7_ROUTES = [
+  { name: 'Gad7Questionnaire', component: Gad7QuestionnaireScreen },
+  { name: 'Gad7Result', component: Gad7ResultScreen },
+];

@@ -1,1 +1,3 @@
-export const ONBOARDING_ROUTES = [];
+import { OnboardingScreen } from './OnboardingScreen.js';
+
+export const ONBOARDING_ROUTES = [{ name: 'Onboarding', component: OnboardingScreen }];

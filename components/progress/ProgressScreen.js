@@ -1,9 +1,18 @@
+import { findScheduleEntry } from '../../domain/gad7Schedule.js';
+import { GAD7_START_LABELS } from '../gad7/gad7Labels.js';
+import { useGad7Schedule } from '../gad7/useGad7Schedule.js';
 import { AdvancedInsights } from '../insights/AdvancedInsights.js';
 import { MoodTrendCard } from '../mood/MoodTrendCard.js';
 import { ShareSummaryButton } from '../summary/ShareSummaryButton.js';
-import { Screen, ScreenHeader } from '../ui/index.js';
+import { Button, QueryView, Screen, ScreenHeader, Skeleton } from '../ui/index.js';
+import { Gad7ComparisonCard } from './Gad7ComparisonCard.js';
+import { SosRecordCard } from './SosRecordCard.js';
 
 export function ProgressScreen({ navigation }) {
+  const { query, schedule, today } = useGad7Schedule();
+  const dueEntry = findScheduleEntry(schedule, 'due');
+  const checkpoint = dueEntry?.checkpoint ?? 'extra';
+
   return (
     <Screen
       header={
@@ -13,7 +22,20 @@ export function ProgressScreen({ navigation }) {
           trailing={<ShareSummaryButton />}
         />
       }
+      action={
+        query.isSuccess && (
+          <Button
+            variant={dueEntry ? 'primary' : 'secondary'}
+            label={GAD7_START_LABELS[checkpoint]}
+            onPress={() => navigation.navigate('Gad7Questionnaire', { checkpoint })}
+          />
+        )
+      }
     >
+      <QueryView query={query} skeleton={<Skeleton height={380} />}>
+        {() => <Gad7ComparisonCard schedule={schedule} today={today} />}
+      </QueryView>
+      <SosRecordCard />
       <MoodTrendCard />
       <AdvancedInsights />
     </Screen>

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
   calculateGad7Score,
+  compareGad7Answers,
   compareGad7Scores,
   findHighestItemIndex,
   getGad7Band,
@@ -70,3 +71,13 @@ test('findHighestItemIndex returns the first of equal answers', () => {
 test('findHighestItemIndex returns null when every answer is 0', () => {
   assert.equal(findHighestItemIndex([0, 0, 0, 0, 0, 0, 0]), null);
 });
+
+for (const [answer, expectedDirection] of [
+  [0, 'lower'],
+  [1, 'same'],
+  [2, 'higher'],
+]) {
+  test(`compareGad7Answers(1, ${answer}) is ${expectedDirection}`, () => {
+    assert.equal(compareGad7Answers(1, answer), expectedDirection);
+  });
+}

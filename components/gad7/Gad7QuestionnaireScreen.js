@@ -1,0 +1,50 @@
+import { saveGad7Result } from '../../database/gad7Repository.js';
+import { useDatabaseMutation } from '../../hooks/useDatabase.js';
+import { QueryView, Screen, ScreenHeader, Skeleton } from '../ui/index.js';
+import { Gad7Questionnaire } from './Gad7Questionnaire.js';
+import { useGad7Draft } from './useGad7Draft.js';
+
+const SKELETON = (
+  <>
+    <Skeleton height={186} />
+    <Skeleton height={68} count={4} />
+  </>
+);
+
+export function Gad7QuestionnaireScreen({ navigation, route }) {
+  const { checkpoint } = route.params;
+  // Navigating to this route again changes its params, and a draft's key is fixed while mounted.
+  return <CheckpointForm key={checkpoint} checkpoint={checkpoint} navigation={navigation} />;
+}
+
+function CheckpointForm({ checkpoint, navigation }) {
+  const { query, draft, updateDraft } = useGad7Draft(checkpoint);
+  const saveMutation = useDatabaseMutation(saveGad7Result);
+
+  function handleComplete() {
+    saveMutation.mutate(
+      { id: draft.id, checkpoint, answers: draft.answers },
+      { onSuccess: () => navigation.replace('Gad7Result', { resultId: draft.id }) },
+    );
+  }
+
+  if (!draft) {
+    return (
+      <Screen header={<ScreenHeader onBack={navigation.goBack} />}>
+        <QueryView query={query} skeleton={SKELETON} />
+      </Screen>
+    );
+  }
+  return (
+    <Gad7Questionnaire
+      isClosable
+      answers={draft.answers}
+      itemIndex={draft.itemIndex}
+      isSaving={saveMutation.isPending || saveMutation.isSuccess}
+      hasSaveError={saveMutation.isError}
+      onChange={updateDraft}
+      onExit={navigation.goBack}
+      onComplete={handleComplete}
+    />
+  );
+}

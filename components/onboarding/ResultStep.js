@@ -1,0 +1,23 @@
+import { calculateGad7Score } from '../../domain/gad7.js';
+import { Gad7ResultView } from '../gad7/Gad7ResultView.js';
+import { StepHeader } from '../gad7/StepHeader.js';
+import { Button, ListGroup, ListRow, Screen } from '../ui/index.js';
+
+export function ResultStep({ answers, onBack, onContinue }) {
+  return (
+    <Screen
+      header={<StepHeader onBack={onBack} />}
+      action={<Button label="Meet the litter" onPress={onContinue} />}
+    >
+      <Gad7ResultView result={{ checkpoint: 'day1', total: calculateGad7Score(answers) }}>
+        <ListGroup>
+          <ListRow
+            icon="calendar"
+            title="We’ll look again together"
+            subtitle="On day 7 and day 30, side by side."
+          />
+        </ListGroup>
+      </Gad7ResultView>
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+import { getGad7ScoreHistory } from '../../database/gad7Repository.js';
+import { useDatabaseQuery } from '../../hooks/useDatabase.js';
+import { formatCount } from '../../utils/formatting.js';
+import { Card, Heading, QueryView, Skeleton, Typography } from '../ui/index.js';
+import { ScoreHistoryChart, ScoreMarker } from './ScoreHistoryChart.js';
+
+function describeHistory(results) {
+  if (results.length === 1) {
+    return 'One check so far. Each new one adds a point.';
+  }
+  return `From ${results[0].total} to ${results.at(-1).total} across ${formatCount(results.length, 'check')}. Lower is calmer.`;
+}
+
+/** Requires at least one stored result. */
+export function ScoreHistoryCard() {
+  const query = useDatabaseQuery(['gad7ScoreHistory'], getGad7ScoreHistory);
+  return (
+    <QueryView query={query} skeleton={<Skeleton height={360} />}>
+      {(results) => (
+        <Card>
+          <Heading variant="section">Over time</Heading>
+          <Typography variant="secondary">{describeHistory(results)}</Typography>
+          <ScoreHistoryChart results={results} />
+          <View aria-hidden style={styles.legend}>
+            <LegendItem label="Day 1, 7 and 30" />
+            <LegendItem label="Extra check" isExtra />
+          </View>
+        </Card>
+      )}
+    </QueryView>
+  );
+}
+
+function LegendItem({ label, isExtra = false }) {
+  return (
+    <View style={styles.legendItem}>
+      <Svg width={14} height={14}>
+        <ScoreMarker x={7} y={7} isExtra={isExtra} />
+      </Svg>
+      <Typography variant="caption">{label}</Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 18 },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+});

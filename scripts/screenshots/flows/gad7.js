@@ -1,0 +1,39 @@
+import { answerGad7 } from '../answerGad7.js';
+
+async function takeCheck(app, buttonName, answers) {
+  await app.pressButton(buttonName);
+  await answerGad7(app, answers);
+  await app.waitForText('A snapshot, not a diagnosis');
+}
+
+export async function captureCheckpoints({ app, captureState }) {
+  await app.launchApp({ scenario: 'onboarded' });
+  await app.pressButton('Progress');
+  await captureState('progress-pending');
+  await app.pressButton('Back');
+  await app.advanceClock({ days: 7 });
+  await app.scrollToText('A week in');
+  await captureState('home-due');
+  await app.advanceClock({ days: 5 });
+  await app.scrollToText('Still open');
+  await captureState('home-missed');
+  await app.pressButton('Progress');
+  await takeCheck(app, 'Take an extra check', [2, 2, 2, 2, 2, 1, 2]);
+  await captureState('result-same');
+  await app.pressButton('See my progress');
+  await app.advanceClock({ days: 18 });
+  await captureState('progress-missed-and-due');
+  await takeCheck(app, 'Take the day-30 check', [3, 3, 3, 3, 3, 3, 3]);
+  await captureState('result-higher');
+  await app.scrollToText('A next step');
+  await captureState('result-next-step');
+  await app.pressButton('See my progress');
+  await app.advanceClock({ days: 9 });
+  await takeCheck(app, 'Take the day-7 check', [0, 0, 0, 0, 0, 0, 0]);
+  await captureState('result-lower-and-late');
+  await app.pressButton('See my progress');
+  await app.scrollToText('Anxiety · GAD-7');
+  await captureState('progress-late-and-extremes');
+  await app.pressButton('See the details');
+  await captureState('detail-with-extra');
+}

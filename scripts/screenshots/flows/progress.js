@@ -1,0 +1,26 @@
+export async function captureMonth({ app, captureState }) {
+  await app.launchApp({ scenario: 'day30' });
+  await app.pressButton('Progress');
+  await captureState('progress');
+  await app.pressButton('See the details');
+  await captureState('detail-chart');
+  await app.scrollToText('Trouble relaxing');
+  await captureState('detail-items');
+  await app.scrollToText('Every check');
+  await captureState('detail-results');
+  await app.pressButton('Back');
+  await app.pressButton('SOS history');
+  await captureState('sos-history');
+}
+
+export async function captureFirstDay({ app, captureState }) {
+  await app.launchApp({ scenario: 'onboarded' });
+  await app.pressButton('Progress');
+  await app.pressButton('See the details');
+  await captureState('detail-first-day');
+  await app.pressButton('Back');
+  await app.scrollToText('How often you felt better');
+  await captureState('sos-rate-pending');
+  await app.pressButton('SOS history');
+  await captureState('sos-history-empty');
+}
