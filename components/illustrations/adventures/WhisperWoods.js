@@ -9,11 +9,13 @@ export const WhisperWoods = memo(function WhisperWoods() {
   return (
     <G>
       <GradientRect width={350} height={200} topColor="#F8E2B8" bottomColor="#FBF2DC" />
+      {/* Distant trees */}
       <Stroke
         d="M72 20V150M124 10V150M176 10V150M226 10V150M278 20V150"
         color="#E3CBA0"
         width={9}
       />
+      <Path d="M160 30h26l66 120H122Z" fill="#FFFBEA" opacity={0.55} />
       <Path
         d="M0 0H350V50q-24 22-52 4q-26 16-50-6q-30 12-52-8q-26 14-50 0q-24 22-52 8Q60 74 0 56Z"
         fill="#EFC984"
@@ -22,14 +24,15 @@ export const WhisperWoods = memo(function WhisperWoods() {
         d="M0 136q26-26 56-8q30-18 58 2q60-12 116 0q28-22 58-6q34-18 62 6V200H0Z"
         fill="#C5C88F"
       />
-      <Path d="M160 40h26l70 130H130Z" fill="#FFFBEA" opacity={0.35} />
+      {/* Ground and trail */}
       <Path d="M0 160Q170 134 350 160V200H0Z" fill="#9DB07C" />
       <Path d="M110 200Q150 166 168 147h18Q200 170 246 200Z" fill="#E6CC9C" />
+      {/* Near trees */}
       <Path
-        d="M20 30H52Q48 130 62 172H6Q24 130 20 30ZM300 30h26q-2 100 12 138H288Q302 130 300 30Z"
+        d="M20 30H52Q47 140 62 168q1 5-14 2q-12 7-26 0q-17 3-16-2Q25 140 20 30ZM300 30h26q-3 110 12 134q1 5-12 2q-12 6-24 0q-15 3-14-2Q303 140 300 30Z"
         fill="#96683F"
       />
-      <Stroke d="M48 84Q72 78 84 50M302 94Q278 92 256 86" color="#96683F" width={7} />
+      <Stroke d="M48 84Q72 78 84 50M302 97Q280 90 256 90" color="#96683F" width={7} />
       <Path d="M0 0H126q6 24-16 30q-2 28-32 24Q58 72 36 56Q14 66 0 54Z" fill="#D98853" />
       <Path d="M350 0H232q-6 24 18 28q4 26 34 22q22 20 44 4q12 6 22 2Z" fill="#E5A45C" />
       <Path
@@ -37,11 +40,13 @@ export const WhisperWoods = memo(function WhisperWoods() {
         fill="#C4694A"
       />
       <Ellipse cx={35} cy={112} rx={7} ry={11} fill="#5F402A" />
+      {/* Owl */}
       <Path d="M263 64l6 3h8l6-3v15q0 10-10 10t-10-10Z" fill="#8A7A78" />
       <Circle cx={269} cy={73} r={4} fill="#FFF7EC" />
       <Circle cx={277} cy={73} r={4} fill="#FFF7EC" />
       <Stroke d="M269 73h.1M277 73h.1" color="#2A2530" width={2.8} />
       <Path d="M271 77h4l-2 4Z" fill="#E9BE62" />
+      {/* Toadstools and leaves */}
       <Toadstool x={78} y={184} scale={1.2} />
       <Toadstool x={58} y={191} scale={0.8} />
       <Toadstool x={284} y={186} scale={1} />

@@ -16,7 +16,6 @@ const LIGHT_PALETTE = {
   windowFrame: '#FFFAF1',
   curtain: '#DE9F86',
   sunlightOpacity: 0.25,
-  decorOpacity: 1,
 };
 
 const DARK_PALETTE = {
@@ -29,7 +28,6 @@ const DARK_PALETTE = {
   windowFrame: '#556585',
   curtain: '#5C5A80',
   sunlightOpacity: 0.08,
-  decorOpacity: 0.88,
 };
 
 // Rugs are drawn from above. This foreshortens them about the center of their box.
@@ -62,11 +60,9 @@ export const Room = memo(function Room({ width, timeOfDay, hasDarkWalls, decorId
         <Path d="M140 320H250L300 430H90Z" fill="#FFF6DF" opacity={palette.sunlightOpacity} />
       )}
       <RoomWindow timeOfDay={timeOfDay} palette={palette} />
-      <G opacity={palette.decorOpacity}>
-        {occupiedSlots.map((slot) => (
-          <SlotDecor key={slot} slot={slot} decorId={decorIdsBySlot[slot]} />
-        ))}
-      </G>
+      {occupiedSlots.map((slot) => (
+        <SlotDecor key={slot} slot={slot} decorId={decorIdsBySlot[slot]} />
+      ))}
     </Svg>
   );
 });

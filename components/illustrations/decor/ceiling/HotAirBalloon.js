@@ -16,9 +16,9 @@ export const HotAirBalloon = memo(function HotAirBalloon() {
       <Ellipse cx={45.5} cy={80.5} rx={1.8} ry={3.2} fill="#B9774F" />
       <Ellipse cx={54.5} cy={80.5} rx={1.8} ry={3.2} fill="#B9774F" />
       <Stroke d="M48.3 79.5v.2M51.7 79.5v.2M50 81.3v.1" color="#2A2530" width={1.1} />
-      <Path d="M41 85H59l-2 11H43Z" fill="#C99B62" />
-      <Stroke d="M43 91H57M47 86v9M53 86v9" color="#AD7E47" width={1} />
-      <Rect x={39} y={83} width={22} height={4} rx={2} fill="#A07143" />
+      <Path d="M41 85H59l-2 11H43Z" fill="#5C9C93" />
+      <Stroke d="M43 91H57M47 86v9M53 86v9" color="#B7D2C7" width={1} />
+      <Rect x={39} y={83} width={22} height={4} rx={2} fill="#3E746D" />
     </G>
   );
 });

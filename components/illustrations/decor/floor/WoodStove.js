@@ -26,7 +26,7 @@ export const WoodStove = memo(function WoodStove() {
         strokeWidth={2.4}
         strokeLinejoin="round"
       />
-      <Glow x={50} y={67} radius={21} color="#FFB866" />
+      <Glow x={50} y={64} radius={15} color="#FFB866" />
       <Path
         d="M40 74Q35 66 42 60q0 4 3 4Q45 57 51 53q0 6 5 10q2-1 2-4Q66 67 60 74Z"
         fill="#EE8E48"

@@ -1,15 +1,20 @@
 import { memo } from 'react';
-import { Circle, G } from 'react-native-svg';
+import { Circle, G, Path } from 'react-native-svg';
 
-import { Flower } from '../../shapes/Flower.js';
 import { Stroke } from '../../shapes/Stroke.js';
+
+const PETAL_ANGLES = [0, 45, 90, 135, 180, 225, 270, 315];
+const PETAL_PATH = 'M-8-20L-13-34C-17-54 17-54 13-34L8-20Z';
 
 export const DaisyRug = memo(function DaisyRug() {
   return (
-    <G transform="translate(50 50) scale(1 0.68)">
-      <Flower x={0} y={0} radius={50} petalCount={12} color="#D9B9A5" />
-      <Circle cx={0} cy={0} r={38} fill="#D9B9A5" />
-      <Flower x={0} y={0} radius={47} petalCount={12} color="#FFF9EE" />
+    <G transform="translate(50 50) scale(1 0.7)">
+      {PETAL_ANGLES.map((angle) => (
+        <Path key={angle} d={PETAL_PATH} fill="#EBB1A0" transform={`rotate(${angle + 22.5})`} />
+      ))}
+      {PETAL_ANGLES.map((angle) => (
+        <Path key={angle} d={PETAL_PATH} fill="#FFF9EE" transform={`rotate(${angle})`} />
+      ))}
       <Circle cx={0} cy={0} r={25} fill="#EDBE5A" />
       <Circle
         cx={0}

@@ -10,7 +10,7 @@ export const KilimRug = memo(function KilimRug() {
     <G>
       <Stroke
         d="M9 25H91M8 30H92M7.5 35h85M7 40H93M6 45H94M5 50H95M4.5 55h91M4 60H96M3 65H97M2 70H98M1.5 75h97"
-        color="#EEDDBF"
+        color="#C9A877"
         width={1.4}
       />
       <Path d="M14 22H86L94 78H6Z" fill="#46608C" />
