@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { getLocalDate } from '../utils/dates.js';
 import { countCodePoints } from '../utils/text.js';
 
 /** Trimmed text of at most characterLimit code points. With requiredMessage, it cannot be empty. */
@@ -25,4 +26,8 @@ export function getFieldErrors(schema, values) {
 
 export function getCreationTimestamp({ createdAt, utcOffsetMinutes }) {
   return { epochMs: createdAt, utcOffsetMinutes };
+}
+
+export function getCreationDate(entry) {
+  return getLocalDate(getCreationTimestamp(entry));
 }

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import PROMPTS from '../content/journalPrompts.json' with { type: 'json' };
 import { createTextSchema } from './entryFields.js';
 
 export const JOURNAL_BODY_LIMIT = 50_000;
@@ -12,8 +13,9 @@ export const journalEntrySchema = v.object({
   body: createTextSchema(JOURNAL_BODY_LIMIT),
 });
 
+/** A title that is one of the prompts is not the user's text. */
 export function isJournalEntryEmpty({ title, body }) {
-  return title.trim() === '' && body.trim() === '';
+  return body.trim() === '' && (title.trim() === '' || PROMPTS.includes(title));
 }
 
 /** Returns a single-line excerpt of `body` that starts at a word shortly before searchText. */

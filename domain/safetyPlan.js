@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { createTextSchema } from './entryFields.js';
 
 export const SAFETY_PLAN_TEXT_LIMIT = 1000;
+export const CONTACT_NAME_LIMIT = 80;
 
 // Display order. Contacts are first, so that a call needs no scrolling.
 export const SAFETY_PLAN_SECTIONS = [
@@ -32,7 +33,7 @@ const phoneNumberSchema = v.pipe(
 export const safetyPlanItemSchema = v.variant('section', [
   v.object({
     section: v.literal('contacts'),
-    text: createTextSchema(SAFETY_PLAN_TEXT_LIMIT, 'Add their name.'),
+    text: createTextSchema(CONTACT_NAME_LIMIT, 'Add their name.'),
     phoneNumber: phoneNumberSchema,
   }),
   v.object({

@@ -1,11 +1,5 @@
 import * as v from 'valibot';
-import {
-  HOUR_MS,
-  MINUTE_MS,
-  addCalendarDays,
-  getLocalDate,
-  resolveLocalTime,
-} from '../utils/dates.js';
+import { HOUR_MS, addCalendarDays, getLocalDate, resolveLocalTime } from '../utils/dates.js';
 import { createTextSchema } from './entryFields.js';
 
 export const WORRY_TEXT_LIMIT = 5000;
@@ -40,9 +34,9 @@ export function getInitialWorryStatus({ isActionable }) {
 }
 
 /** Returns suggested plan times as { id, planAt }: one hour ahead, then later fixed times of day. */
-export function getSuggestedPlanTimes(timestamp, getUtcOffsetMinutes) {
-  const today = getLocalDate(timestamp);
-  const earliestPlanAt = Math.floor(timestamp.epochMs / MINUTE_MS) * MINUTE_MS + HOUR_MS;
+export function getSuggestedPlanTimes(epochMs, getUtcOffsetMinutes) {
+  const today = getLocalDate({ epochMs, utcOffsetMinutes: getUtcOffsetMinutes(epochMs) });
+  const earliestPlanAt = epochMs + HOUR_MS;
   const resolvePlanAt = (localDate, hour) =>
     resolveLocalTime({ localDate, hour }, getUtcOffsetMinutes).epochMs;
   const fixedTimes = [

@@ -1,3 +1,92 @@
-export function SafetyPlanView() {
-  return null;
+import CONTENT from '../../content/safetyPlan.json' with { type: 'json' };
+import { createCallUrl } from '../../utils/phoneUrls.js';
+import { ContactButtons } from '../crisis/ContactButtons.js';
+import { CrisisContacts } from '../crisis/CrisisContacts.js';
+import { useCrisisCountry } from '../crisis/useCrisisCountry.js';
+import { BulletList } from '../tools/BulletList.js';
+import {
+  Button,
+  Card,
+  Heading,
+  Notice,
+  Screen,
+  ScreenHeader,
+  Skeleton,
+  Typography,
+} from '../ui/index.js';
+import { SectionCard } from './SectionCard.js';
+import { useSafetyPlan } from './useSafetyPlan.js';
+
+const createCallContact = ({ text, phoneNumber }) => ({
+  label: `Call ${text}`,
+  icon: 'phone',
+  url: createCallUrl(phoneNumber),
+  address: phoneNumber,
+});
+
+/**
+ * Uses no navigation, so that the SOS overlay can render it. The crisis lines need no database and
+ * are present in every state.
+ */
+export function SafetyPlanView({ onClose, onEdit, ...screenProps }) {
+  const country = useCrisisCountry();
+  const query = useSafetyPlan();
+  const sections = query.data?.filter((section) => section.items.length > 0) ?? [];
+  const hasPlan = sections.length > 0;
+
+  return (
+    <Screen
+      header={<ScreenHeader title="My safety plan" onClose={onClose} />}
+      action={
+        onEdit &&
+        query.isSuccess && (
+          <Button
+            variant="secondary"
+            icon="edit-3"
+            label={hasPlan ? 'Edit my plan' : 'Make my plan'}
+            onPress={onEdit}
+          />
+        )
+      }
+      {...screenProps}
+    >
+      {query.isPending && <Skeleton height={160} />}
+      {!query.isPending && !hasPlan && <ImmediateSteps hasLoadError={query.isError} />}
+      {sections.map((section) => (
+        <SectionCard key={section.id} section={section}>
+          {section.id === 'contacts' ? (
+            section.items.map((item) => (
+              <ContactButtons key={item.id} contacts={[createCallContact(item)]} />
+            ))
+          ) : (
+            <BulletList texts={section.items.map((item) => item.text)} bulletColor={section.tone} />
+          )}
+        </SectionCard>
+      ))}
+      <CrisisContacts country={country} />
+      {query.isError && (
+        <Notice
+          message="Nothing in your plan has been deleted."
+          actionLabel="Try again"
+          onAction={() => query.refetch()}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function ImmediateSteps({ hasLoadError }) {
+  return (
+    <>
+      <Typography color="textSecondary">
+        {hasLoadError
+          ? 'Your plan didn’t load, but these steps can help.'
+          : 'No plan here yet, and you don’t need one to get help.'}
+      </Typography>
+      <Card tone="green">
+        <Heading variant="section">If it’s hard right now</Heading>
+        <BulletList texts={CONTENT.immediateSteps} bulletColor="green" />
+      </Card>
+    </>
+  );
 }

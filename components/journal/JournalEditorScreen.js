@@ -1,0 +1,72 @@
+import { StyleSheet } from 'react-native';
+import { getCreationDate } from '../../domain/entryFields.js';
+import { JOURNAL_BODY_LIMIT, isJournalEntryEmpty } from '../../domain/journal.js';
+import { useLocalDate } from '../../hooks/useClockValue.js';
+import { countCodePoints } from '../../utils/text.js';
+import { DeleteButton } from '../tools/DeleteButton.js';
+import { DeletionErrorNotice } from '../tools/ErrorNotices.js';
+import { formatDayName } from '../tools/formatDayName.js';
+import { FormScreen } from '../tools/FormScreen.js';
+import { Heading, MAXIMUM_FONT_SCALES, SPACING, ScreenHeader, Typography } from '../ui/index.js';
+import { JournalInputs } from './JournalInputs.js';
+import { JournalPrompts } from './JournalPrompts.js';
+import { useJournalEditor } from './useJournalEditor.js';
+
+export function JournalEditorScreen({ navigation, route }) {
+  const entryId = route.params?.entryId;
+  const today = useLocalDate();
+  const { form, deletion, finishEditing } = useJournalEditor(entryId);
+  const entryDate = form.values.createdAt ? getCreationDate(form.values) : today;
+
+  // The body input scrolls instead of the screen, so the platform keeps the caret visible.
+  return (
+    <FormScreen
+      form={form}
+      isScrollable={false}
+      contentStyle={styles.content}
+      header={
+        <ScreenHeader
+          onBack={navigation.goBack}
+          trailing={entryId && <DeleteButton deletion={deletion} entryId={entryId} />}
+        >
+          <Heading
+            variant="bodyStrong"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}
+          >
+            {formatDayName(entryDate, today)}
+          </Heading>
+          <SaveStatus form={form} />
+        </ScreenHeader>
+      }
+      actionLabel="Done"
+      onAction={finishEditing}
+    >
+      <DeletionErrorNotice deletion={deletion} />
+      <JournalInputs form={form} isNewEntry={!entryId} />
+      {isJournalEntryEmpty(form.values) && (
+        <JournalPrompts
+          selectedPrompt={form.values.title}
+          onSelect={(title) => form.updateValues({ title })}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+function SaveStatus({ form }) {
+  const characterCount = countCodePoints(form.values.body);
+  const counter = `${characterCount.toLocaleString()} / ${JOURNAL_BODY_LIMIT.toLocaleString()}`;
+  const status = form.hasDraftError ? 'Not saved yet' : 'Saved';
+  return (
+    <Typography
+      variant="caption"
+      color={characterCount > JOURNAL_BODY_LIMIT ? 'red' : 'textSecondary'}
+      maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}
+    >
+      {isJournalEntryEmpty(form.values) ? 'Saves as you type' : `${status} · ${counter}`}
+    </Typography>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: 10, paddingHorizontal: SPACING.screen } });

@@ -1,0 +1,103 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { getJournalPage } from '../../database/journalRepository.js';
+import { usePagedDatabaseQuery } from '../../hooks/useDatabase.js';
+import { Notebook } from '../illustrations/tools/Notebook.js';
+import { ArtworkDisc } from '../tools/ArtworkDisc.js';
+import { GroupedEntryList } from '../tools/GroupedEntryList.js';
+import { UnfinishedDraftCard } from '../tools/UnfinishedDraftCard.js';
+import { useUnfinishedDraft } from '../tools/useUnfinishedDraft.js';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  SPACING,
+  Screen,
+  ScreenHeader,
+  Skeleton,
+  TextField,
+} from '../ui/index.js';
+import { JournalEntryCard } from './JournalEntryCard.js';
+import { JOURNAL_DRAFT_KEY } from './useJournalEditor.js';
+
+export function JournalListScreen({ navigation }) {
+  const [searchInput, setSearchInput] = useState('');
+  const searchText = searchInput.trim();
+  const query = usePagedDatabaseQuery(
+    ['journalEntries', searchText],
+    (database, cursor) => getJournalPage(database, { searchText, cursor }),
+    { placeholderData: keepPreviousData },
+  );
+  const draft = useUnfinishedDraft(JOURNAL_DRAFT_KEY, ['body', 'title']);
+  const isSearching = searchInput !== '' || query.isPlaceholderData;
+  const clearSearch = () => setSearchInput('');
+  const openEditor = () => navigation.navigate('JournalEditor');
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<ScreenHeader title="Journal" onBack={navigation.goBack} />}
+      action={<Button label={draft ? 'Continue writing' : 'New entry'} onPress={openEditor} />}
+    >
+      {(isSearching || query.data?.length > 0) && (
+        <TextField
+          label="Search your journal"
+          isLabelHidden
+          icon="search"
+          placeholder="Search"
+          value={searchInput}
+          onChangeText={setSearchInput}
+          autoCorrect={false}
+          returnKeyType="search"
+          trailing={
+            searchInput !== '' && (
+              <IconButton
+                variant="plain"
+                icon="x"
+                label="Clear search"
+                onPress={clearSearch}
+                style={styles.clearButton}
+              />
+            )
+          }
+          style={styles.search}
+        />
+      )}
+      <GroupedEntryList
+        query={query}
+        ListHeaderComponent={
+          draft && !isSearching ? <UnfinishedDraftCard draft={draft} onPress={openEditor} /> : null
+        }
+        renderEntry={(entry) => (
+          <JournalEntryCard
+            entry={entry}
+            onPress={() => navigation.navigate('JournalEditor', { entryId: entry.id })}
+          />
+        )}
+        skeleton={<Skeleton height={96} count={4} />}
+        emptyState={
+          isSearching ? (
+            <EmptyState
+              title="No entries match"
+              message="Try a shorter or different word."
+              actionLabel="Show all entries"
+              onAction={clearSearch}
+            />
+          ) : (
+            <EmptyState
+              artwork={<ArtworkDisc tone="gold" Drawing={Notebook} />}
+              title="A page that’s only yours"
+              message="One line is enough. What you write stays on this phone."
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: SPACING.screen, marginBottom: 10 },
+  clearButton: { marginRight: -12 },
+});

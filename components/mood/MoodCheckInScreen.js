@@ -1,0 +1,62 @@
+import { StyleSheet } from 'react-native';
+import { deleteMoodCheckIn } from '../../database/moodRepository.js';
+import { MOOD_NOTE_LIMIT } from '../../domain/mood.js';
+import { DeleteButton } from '../tools/DeleteButton.js';
+import { DeletionErrorNotice } from '../tools/ErrorNotices.js';
+import { FormScreen } from '../tools/FormScreen.js';
+import { FormTextField } from '../tools/FormTextField.js';
+import { useEntryDeletion } from '../tools/useEntryDeletion.js';
+import { Card, Heading, ScreenHeader, Typography } from '../ui/index.js';
+import { MoodScale } from './MoodScale.js';
+import { MoodTagPicker } from './MoodTagPicker.js';
+import { useMoodCheckInForm } from './useMoodCheckInForm.js';
+
+export function MoodCheckInScreen({ navigation, route }) {
+  const { checkInId, score: initialScore } = route.params ?? {};
+  const form = useMoodCheckInForm({ checkInId, initialScore });
+  const deletion = useEntryDeletion({
+    noun: 'check-in',
+    deleteEntry: deleteMoodCheckIn,
+    onDeleted: navigation.goBack,
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      header={
+        <ScreenHeader
+          title="Check-in"
+          onBack={navigation.goBack}
+          trailing={checkInId && <DeleteButton deletion={deletion} entryId={checkInId} />}
+        />
+      }
+      actionLabel="Save"
+      onAction={() => form.submitForm(navigation.goBack)}
+    >
+      <DeletionErrorNotice deletion={deletion} />
+      <Card style={styles.scaleCard}>
+        <Heading variant="section">
+          {checkInId ? 'How were you feeling?' : 'How are you right now?'}
+        </Heading>
+        <MoodScale value={form.values.score} onChange={(score) => form.updateValues({ score })} />
+        {form.errors.score && (
+          <Typography role="alert" variant="secondary" color="red">
+            {form.errors.score}
+          </Typography>
+        )}
+      </Card>
+      <MoodTagPicker form={form} />
+      <FormTextField
+        form={form}
+        name="note"
+        label="Note (optional)"
+        placeholder="Anything you’d like to remember"
+        multiline
+        characterLimit={MOOD_NOTE_LIMIT}
+        inputStyle={styles.note}
+      />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({ scaleCard: { gap: 10 }, note: { minHeight: 88 } });

@@ -1,0 +1,42 @@
+import CONTENT from '../../content/thoughtRecord.json' with { type: 'json' };
+import { EMOTION_LIMIT } from '../../domain/thoughtRecord.js';
+import { ChipGroup } from '../tools/ChipGroup.js';
+import { Chip, TextField, Typography } from '../ui/index.js';
+import { IntensitySlider } from './IntensitySlider.js';
+
+export function EmotionStep({ form }) {
+  const { emotion, isEmotionTyped, intensityBefore } = form.values;
+  // isEmotionTyped keeps typed text that equals a preset, such as the start of "Fearful".
+  const isPresetSelected = !isEmotionTyped && CONTENT.emotions.includes(emotion);
+  return (
+    <>
+      <ChipGroup role="radiogroup" aria-label="Emotion">
+        {CONTENT.emotions.map((preset) => (
+          <Chip
+            key={preset}
+            role="radio"
+            label={preset}
+            isSelected={isPresetSelected && preset === emotion}
+            onPress={() => form.updateValues({ emotion: preset, isEmotionTyped: false })}
+          />
+        ))}
+      </ChipGroup>
+      <TextField
+        label="Your own word"
+        isLabelHidden
+        placeholder="Or your own word"
+        value={isPresetSelected ? '' : emotion}
+        error={form.errors.emotion}
+        characterLimit={EMOTION_LIMIT}
+        returnKeyType="done"
+        onChangeText={(text) => form.updateValues({ emotion: text, isEmotionTyped: true })}
+      />
+      <IntensitySlider
+        label="Strength of the feeling"
+        value={intensityBefore}
+        trailing={<Typography variant="bodyStrong">How strong was it?</Typography>}
+        onChange={(value) => form.updateValues({ intensityBefore: value })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { Badge, Typography } from '../ui/index.js';
+import { describeIntensityChange } from './intensityChange.js';
+import { IntensitySlider } from './IntensitySlider.js';
+import { ThoughtComparisonCard } from './ThoughtComparisonCard.js';
+import { selectRecord } from './useThoughtRecordForm.js';
+
+export function FinalRatingStep({ form }) {
+  const record = selectRecord(form.values);
+  return (
+    <>
+      <ThoughtComparisonCard record={record} />
+      <IntensitySlider
+        label="Strength of the feeling now"
+        value={record.intensityAfter}
+        trailing={<Badge {...describeIntensityChange(record).badge} />}
+        onChange={(value) => form.updateValues({ intensityAfter: value })}
+      />
+      <Typography variant="secondary" align="center">
+        {`You started at ${record.intensityBefore}. Any answer is okay.`}
+      </Typography>
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+import { deleteThoughtRecord, getThoughtRecord } from '../../database/thoughtRecordRepository.js';
+import { getCreationDate } from '../../domain/entryFields.js';
+import { useDatabaseQuery } from '../../hooks/useDatabase.js';
+import { formatLocalDate } from '../../utils/formatting.js';
+import { DeleteButton } from '../tools/DeleteButton.js';
+import { DeletionErrorNotice } from '../tools/ErrorNotices.js';
+import { LabeledText } from '../tools/LabeledText.js';
+import { useEntryDeletion } from '../tools/useEntryDeletion.js';
+import { Button, Card, ListGroup, QueryView, Screen, ScreenHeader } from '../ui/index.js';
+import { IntensityChangeRow } from './IntensityChangeRow.js';
+import { ThoughtComparisonCard } from './ThoughtComparisonCard.js';
+
+export function ThoughtRecordDetailScreen({ navigation, route }) {
+  const { recordId } = route.params;
+  const query = useDatabaseQuery(['thoughtRecord', recordId], (database) =>
+    getThoughtRecord(database, recordId),
+  );
+  const deletion = useEntryDeletion({
+    noun: 'record',
+    deleteEntry: deleteThoughtRecord,
+    onDeleted: navigation.goBack,
+  });
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={query.data && formatLocalDate(getCreationDate(query.data), 'medium')}
+          onBack={navigation.goBack}
+          trailing={<DeleteButton deletion={deletion} entryId={recordId} />}
+        />
+      }
+      action={
+        <Button
+          variant="secondary"
+          icon="edit-3"
+          label="Edit"
+          onPress={() => navigation.navigate('ThoughtRecord', { recordId })}
+        />
+      }
+    >
+      <DeletionErrorNotice deletion={deletion} />
+      {/* `record` is null while the screen closes after a deletion. */}
+      <QueryView query={query}>{(record) => record && <RecordDetails record={record} />}</QueryView>
+    </Screen>
+  );
+}
+
+function RecordDetails({ record }) {
+  const answers = [
+    { label: 'What happened', text: record.situation },
+    { label: 'Evidence for', text: record.evidenceFor },
+    { label: 'Evidence against', text: record.evidenceAgainst },
+  ].filter(({ text }) => text !== '');
+
+  return (
+    <>
+      <ThoughtComparisonCard record={record} />
+      <Card>
+        <IntensityChangeRow record={record} />
+      </Card>
+      <ListGroup>
+        {answers.map(({ label, text }) => (
+          <View key={label} style={styles.answer}>
+            <LabeledText label={label}>{text}</LabeledText>
+          </View>
+        ))}
+      </ListGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ answer: { paddingVertical: 14, paddingHorizontal: 2 } });

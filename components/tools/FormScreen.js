@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+import { Button, QueryView, SPACING, Screen } from '../ui/index.js';
+import { SaveErrorNotice } from './ErrorNotices.js';
+
+/** The Screen of a useEntryForm `form`. A save error stays fixed under the header. */
+export function FormScreen({ form, header, actionLabel, onAction, children, ...screenProps }) {
+  return (
+    <Screen
+      header={
+        <>
+          {header}
+          <SaveErrorNotice form={form} onRetry={onAction} style={styles.notice} />
+        </>
+      }
+      action={
+        form.query.isSuccess && (
+          <Button label={actionLabel} isLoading={form.isSubmitted} onPress={onAction} />
+        )
+      }
+      {...screenProps}
+    >
+      <QueryView query={form.query}>{() => children}</QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: SPACING.screen, marginBottom: 12 },
+});

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useHardwareBack } from '../../hooks/useHardwareBack.js';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
+import {
+  FadeIn,
+  Heading,
+  IconButton,
+  SPACING,
+  ScreenHeader,
+  StepIndicator,
+  Typography,
+} from '../ui/index.js';
+import { FormScreen } from './FormScreen.js';
+
+/** Step form.values.stepIndex of a multi-step form. Advancing validates fieldNames. */
+export function WizardScreen({
+  form,
+  overline,
+  title,
+  stepCount,
+  fieldNames,
+  submitLabel = 'Save',
+  onSaved,
+  children,
+}) {
+  const navigation = useNavigation();
+  const isScreenVisible = useIsScreenVisible();
+  const { stepIndex } = form.values;
+  const isFirstStep = stepIndex === 0;
+  const isLastStep = stepIndex === stepCount - 1;
+
+  const showPreviousStep = () => form.updateValues({ stepIndex: stepIndex - 1 });
+  useHardwareBack(showPreviousStep, isScreenVisible && !isFirstStep);
+
+  function handleAction() {
+    if (isLastStep) {
+      form.submitForm(onSaved);
+    } else if (form.validateFields(fieldNames)) {
+      form.updateValues({ stepIndex: stepIndex + 1 });
+    }
+  }
+
+  // The key resets the scroll position and the screen reader's focus on each step.
+  return (
+    <FormScreen
+      key={stepIndex}
+      form={form}
+      header={
+        <ScreenHeader
+          onBack={isFirstStep ? navigation.goBack : showPreviousStep}
+          trailing={
+            <IconButton
+              variant="plain"
+              icon="x"
+              label="Finish later"
+              onPress={() => navigation.goBack()}
+              style={styles.closeButton}
+            />
+          }
+        >
+          <StepIndicator stepIndex={stepIndex} stepCount={stepCount} />
+        </ScreenHeader>
+      }
+      actionLabel={isLastStep ? submitLabel : 'Next'}
+      onAction={handleAction}
+    >
+      <FadeIn style={styles.step}>
+        <View style={styles.titles}>
+          <Typography variant="overline">{overline}</Typography>
+          <Heading>{title}</Heading>
+        </View>
+        {children}
+      </FadeIn>
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  closeButton: { marginLeft: -8, marginRight: -12 },
+  step: { flexGrow: 1, gap: SPACING.gap },
+  titles: { gap: 6, marginTop: 10 },
+});

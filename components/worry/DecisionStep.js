@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import { useViewport } from '../../contexts/ViewportContext.js';
+import { useHaptics } from '../../hooks/useHaptics.js';
+import { ForkedTree } from '../illustrations/tools/ForkedTree.js';
+import { OptionCard, Typography } from '../ui/index.js';
+
+const OPTIONS = [
+  { isActionable: true, branch: 'yes', label: 'Yes', hint: 'There’s a step I can take' },
+  { isActionable: false, branch: 'no', label: 'No', hint: 'It’s out of my hands for now' },
+];
+
+export function DecisionStep({ form }) {
+  const { isCompact } = useViewport();
+  const playHaptic = useHaptics();
+  const selectedOption = OPTIONS.find((option) => option.isActionable === form.values.isActionable);
+
+  function selectOption({ isActionable }) {
+    playHaptic('selection');
+    form.updateValues({ isActionable });
+  }
+
+  return (
+    <>
+      <Typography color="textSecondary" numberOfLines={isCompact ? 2 : 4}>
+        {`“${form.values.text.trim()}”`}
+      </Typography>
+      <View style={styles.tree}>
+        <ForkedTree activeBranch={selectedOption?.branch} height={isCompact ? 132 : 262} />
+      </View>
+      {form.errors.isActionable && (
+        <Typography role="alert" variant="secondary" color="red" align="center">
+          {form.errors.isActionable}
+        </Typography>
+      )}
+      <View role="radiogroup" aria-label="Can I act on it?" style={styles.options}>
+        {OPTIONS.map((option) => (
+          <OptionCard
+            key={option.branch}
+            label={option.label}
+            accessibilityHint={option.hint}
+            isSelected={option === selectedOption}
+            onPress={() => selectOption(option)}
+            style={styles.option}
+          >
+            <View style={styles.optionText}>
+              <Typography variant="section" align="center">
+                {option.label}
+              </Typography>
+              <Typography variant="secondary" align="center">
+                {option.hint}
+              </Typography>
+            </View>
+          </OptionCard>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tree: { flexGrow: 1, justifyContent: 'center' },
+  options: { flexDirection: 'row', gap: 12 },
+  option: { flex: 1 },
+  optionText: { flex: 1, gap: 2, paddingVertical: 6 },
+});

@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../contexts/ServicesContext.js';
+import { deleteWorry, setWorryStatus } from '../../database/worryRepository.js';
+import { getCreationDate } from '../../domain/entryFields.js';
+import { useDatabaseMutation } from '../../hooks/useDatabase.js';
+import { useHaptics } from '../../hooks/useHaptics.js';
+import { getLocalDate } from '../../utils/dates.js';
+import { formatLocalTime } from '../../utils/formatting.js';
+import { DeleteButton } from '../tools/DeleteButton.js';
+import { DeletionErrorNotice } from '../tools/ErrorNotices.js';
+import { formatDayName } from '../tools/formatDayName.js';
+import { LabeledText } from '../tools/LabeledText.js';
+import { useEntryDeletion } from '../tools/useEntryDeletion.js';
+import { Button, Card, Divider, Icon, IconButton, Notice, Typography } from '../ui/index.js';
+
+const STATUS_ACTIONS = {
+  open: {
+    nextStatus: 'done',
+    buttonProps: { label: 'Mark as done', icon: 'check', variant: 'tonal' },
+  },
+  done: {
+    nextStatus: 'open',
+    buttonProps: { label: 'Reopen', icon: 'rotate-ccw', variant: 'secondary' },
+  },
+};
+
+export function WorryCard({ worry, today }) {
+  const navigation = useNavigation();
+  const deletion = useEntryDeletion({ noun: 'worry', deleteEntry: deleteWorry });
+  return (
+    <Card>
+      <View style={styles.header}>
+        <Typography variant="secondary" style={styles.text}>
+          {formatDayName(getCreationDate(worry), today)}
+        </Typography>
+        {worry.status === 'open' && (
+          <IconButton
+            variant="plain"
+            icon="edit-3"
+            iconSize={18}
+            label="Edit plan"
+            onPress={() => navigation.navigate('WorryTree', { worryId: worry.id })}
+          />
+        )}
+        <DeleteButton variant="plain" deletion={deletion} entryId={worry.id} />
+      </View>
+      <Typography variant="cardTitle">{worry.text}</Typography>
+      {worry.status !== 'let_go' && <PlanDetails worry={worry} today={today} />}
+      <DeletionErrorNotice deletion={deletion} />
+    </Card>
+  );
+}
+
+function PlanDetails({ worry, today }) {
+  const playHaptic = useHaptics();
+  const statusMutation = useDatabaseMutation(setWorryStatus);
+  const { nextStatus, buttonProps } = STATUS_ACTIONS[worry.status];
+
+  function changeStatus() {
+    playHaptic('light');
+    statusMutation.mutate({ id: worry.id, status: nextStatus });
+  }
+
+  return (
+    <>
+      <Divider style={styles.divider} />
+      <LabeledText label="Your step" labelColor="green">
+        {worry.plan}
+      </LabeledText>
+      {worry.status === 'open' && worry.planAt !== null && <PlanTime worry={worry} today={today} />}
+      <Button isSmall {...buttonProps} onPress={changeStatus} style={styles.statusButton} />
+      {statusMutation.isError && (
+        <Notice
+          tone="red"
+          message="Couldn’t save that just now."
+          actionLabel="Try again"
+          onAction={changeStatus}
+        />
+      )}
+    </>
+  );
+}
+
+function PlanTime({ worry, today }) {
+  const { clock } = useServices();
+  const { planAt, isReminderEnabled } = worry;
+  const timestamp = { epochMs: planAt, utcOffsetMinutes: clock.getUtcOffsetMinutes(planAt) };
+  const time = `${formatDayName(getLocalDate(timestamp), today)} at ${formatLocalTime(timestamp)}`;
+  return (
+    <View style={styles.planTime}>
+      <Icon name={isReminderEnabled ? 'bell' : 'clock'} size={15} color="textSecondary" />
+      <Typography variant="secondary" style={styles.text}>
+        {isReminderEnabled ? `${time} · reminder on` : time}
+      </Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', marginVertical: -10, marginRight: -12 },
+  text: { flex: 1 },
+  divider: { marginVertical: 6 },
+  planTime: { flexDirection: 'row', alignItems: 'center', gap: 7 },
+  statusButton: { marginTop: 8 },
+});

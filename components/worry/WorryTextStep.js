@@ -1,0 +1,26 @@
+import { useViewport } from '../../contexts/ViewportContext.js';
+import { WORRY_TEXT_LIMIT } from '../../domain/worry.js';
+import { ForkedTree } from '../illustrations/tools/ForkedTree.js';
+import { FormTextField } from '../tools/FormTextField.js';
+import { Typography } from '../ui/index.js';
+
+export function WorryTextStep({ form }) {
+  const { isCompact } = useViewport();
+  return (
+    <>
+      <Typography color="textSecondary">
+        One worry at a time. The others can wait their turn.
+      </Typography>
+      <FormTextField
+        form={form}
+        name="text"
+        label="Worry"
+        isLabelHidden
+        placeholder="I’m worried that…"
+        multiline
+        characterLimit={WORRY_TEXT_LIMIT}
+      />
+      {!isCompact && <ForkedTree height={250} />}
+    </>
+  );
+}
