@@ -80,7 +80,7 @@ const SELF_INFLICTION = matchAny(
   '(days?|weeks?|months?|years?) clean|clean (for|streak)|urges?|on purpose',
   'i deserve|punish|to feel (something|anything)|(need|want) to see|long sleeves|to myself',
 );
-const ELEVATED_LOCATION = `(on|at|to|by)( top of)? (the|a|my) (\\w+ )?(${HEIGHT}|edge(?! of)|tracks|platform|station)`;
+const ELEVATED_LOCATION = `(on|at|to|by)(( the)? top of)? (the|a|my) (\\w+ )?(${HEIGHT}|edge(?! of)|tracks|platform|station)`;
 const JUMPING = matchAny(
   '(to|i|will|might|could|should|and) jump|(about|of|like) jumping|step(ping)? off',
   'over the rail\\w*|not coming (back|down|home)',

@@ -58,6 +58,7 @@ export const IDIOM = {
   distraction: '(drown|drowning) myself in (work|music|coffee)',
   figurativeSuicide: '(career|social|political) suicide|suicide (squad|mission)',
   controlOfLife: '(take|taking|took) my life (back|seriously|in a|savings|over)',
+  breakupByPartner: '(he|she|bf|gf|(boy|girl)friend|partner|husband|wife) wants to end things',
   breakup:
     '(end|ending) (it|things) (with (him|her|them|my (bf|gf|\\w*friend|partner|husband|wife|therapist))|between)',
 };

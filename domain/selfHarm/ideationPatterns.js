@@ -88,7 +88,7 @@ export const PASSIVE_WISH = {
     `(${WISH}|should|better|rather)${skipWords(3)}(never|not)${skipWords(2)}(born|survived)`,
     'why was i born|regret being (born|alive)',
   ),
-  noDesireToLive: `${NO_DESIRE} ((keep |go on |continue (to )?)?${LIVING}|${CONTINUING} (anymore|with life)|this life${PHRASE_END})`,
+  noDesireToLive: `${NO_DESIRE} ((keep |go on |continue (to )?)?${LIVING}|${CONTINUING} anymore|(go|carry) on${PHRASE_END}|this life${PHRASE_END})`,
   desireToStopLiving: matchAny(
     `(${DESIRE}|${IDEATION}|why cannot i|can i) (not|stop|stopping|quit|cease to|no longer) (${LIVING}|breathing${PHRASE_END})`,
     '(stop(ped)? existing|(cease to|to not|not to) exist)',
@@ -162,5 +162,5 @@ export const BURDEN = {
   ),
   beingBurden: `(i (am|have become|have been|feel like)|(of|stop) being) (nothing but |too )?(of )?(an? (\\w+ )?burden|burden|dead weight)`,
   worthlessness: 'waste of (space|air|oxygen|(a )?life)|world does not (need|want) me',
-  burdenEnding: `(not have to (deal with|worry about|put up with) me|i (will not|am not going to) (be (a|your|their|anyones) (problem|burden|bother)|(be )?(bother|burden)(ing)?))${skipWords(2)}(anymore|soon|long|longer|after)`,
+  burdenEnding: `((not|no ones?( will| is)?( going to)?) have to (deal with|worry about|put up with) me|i (will not|am not going to) (be (a|your|their|anyones) (problem|burden|bother)|(be )?(bother|burden)(ing)?))${skipWords(2)}(anymore|soon|long|longer|after)`,
 };

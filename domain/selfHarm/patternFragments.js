@@ -20,7 +20,8 @@ const TRAILING_WORD = matchAny(
   'now|today|tonight|tomorrow|soon|lately|earlier|yesterday|forever|for good|permanently',
   '(this|last|next|every) (morning|night|day|week|weekend|month|year|time)|a lot|all (day|the time)',
   'right now|at (night|this point)|(these|most|some) (days|nights)|everyday|daily|recently|alot',
-  'for (a while|days|weeks|months|years|real)|since|then|that is|no one|(everyone|everything) (is|hates|hurts|would)',
+  'for (\\w+ ){0,2}(while|ages|days|weeks|months?|years?|real)|one of these days',
+  'since|then|that is|no one|(everyone|everything) (is|hates|hurts|would)',
   'to be honest|istg|ugh|help|tbh|ngl|fr|lol|lmao|haha|man|bro|dude|please|pls|bad|badly',
 );
 
@@ -51,7 +52,7 @@ export const MEDICATION = matchAny(
   'paracetamol|tylenol|ibuprofen|aspirin|benadryl|advil|ambien|xanax|benzos|sertraline',
 );
 export const HEIGHT =
-  '(bridge|roof|rooftop|ledge|cliff|balcony|building|overpass|window|something (tall|high))';
+  '(bridge|roof|rooftop|ledge|cliff|balcony|building|overpass|window|car park|parking garage|something (tall|high))';
 export const VEHICLE = '(car|bus|truck|lorry|train|traffic)';
 export const MEANS = `(${MEDICATION}|rope|gun|blades?|razors?|knife|knives|sharp things)`;
 export const BODY_PART = '(wrists?|arms?|thighs?|legs?|skin|hips?|stomach|throat)';
