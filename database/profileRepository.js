@@ -1,5 +1,6 @@
 import { protectStreak } from '../domain/streak.js';
 import { getLocalDate } from '../utils/dates.js';
+import { addStarterDecor } from './roomRepository.js';
 
 /** Returns the single profile row, or null before onboarding completes. */
 export async function getProfile(database) {
@@ -14,7 +15,7 @@ export async function getProfile(database) {
   return { ...row, onboardedDay, isPaused: row.pausedAt !== null };
 }
 
-/** Inserts the profile and the pet. Does nothing when a profile exists. */
+/** Inserts the profile, the pet and the starter decor. Does nothing when a profile exists. */
 export async function createProfile(transaction, { id, breed, petName, timestamp }) {
   if (await getProfile(transaction)) {
     return;
@@ -28,6 +29,7 @@ export async function createProfile(transaction, { id, breed, petName, timestamp
     .insertInto('pet')
     .values({ id, breed, name: petName, updatedAt: epochMs })
     .execute();
+  await addStarterDecor(transaction, timestamp);
 }
 
 export async function updateProfile(transaction, { changes, timestamp }) {

@@ -42,7 +42,7 @@ export async function storeQuestRewards(transaction, timestamp) {
   }
 }
 
-export function getUnclaimedQuestRewards(database) {
+function getUnclaimedQuestRewards(database) {
   return database.selectFrom('questRewards').selectAll().where('claimedAt', 'is', null).execute();
 }
 

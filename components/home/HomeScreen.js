@@ -1,26 +1,74 @@
-import { Gad7MissedRow } from '../gad7/Gad7MissedRow.js';
-import { Gad7Prompt } from '../gad7/Gad7Prompt.js';
-import { IconButton, Screen, ScreenHeader } from '../ui/index.js';
+import { Animated, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useViewport } from '../../contexts/ViewportContext.js';
+import { useAnimatedValue } from '../../hooks/useAnimatedValue.js';
+import { useHomeQuery } from '../../hooks/useHomeQuery.js';
+import { PetRoom } from '../pet/PetRoom.js';
+import { QueryView, SPACING, Screen, Skeleton, useStyles } from '../ui/index.js';
+import { HomeSections } from './HomeSections.js';
+import { HomeTopBar } from './HomeTopBar.js';
 
-export function HomeScreen({ navigation }) {
-  const buttons = (
-    <>
-      <IconButton
-        icon="bar-chart-2"
-        label="Progress"
-        onPress={() => navigation.navigate('Progress')}
-      />
-      <IconButton
-        icon="settings"
-        label="Settings"
-        onPress={() => navigation.navigate('Settings')}
-      />
-    </>
-  );
+const STATUS_BAR_FADE = { inputRange: [0, 60], outputRange: [0, 1], extrapolate: 'clamp' };
+
+export function HomeScreen() {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const homeQuery = useHomeQuery();
+  const scrollOffset = useAnimatedValue(0);
+
   return (
-    <Screen hasBottomBar={false} header={<ScreenHeader title="Home" trailing={buttons} />}>
-      <Gad7Prompt />
-      <Gad7MissedRow />
+    <Screen isFullBleed isScrollable={false} hasBottomBar={false}>
+      <Animated.ScrollView
+        bounces={false}
+        scrollEventThrottle={16}
+        onScroll={Animated.event([{ nativeEvent: { contentOffset: { y: scrollOffset } } }], {
+          useNativeDriver: true,
+        })}
+        contentContainerStyle={styles.content}
+      >
+        <HomeTopBar homeState={homeQuery.data} />
+        <QueryView query={homeQuery} skeleton={<HomeSkeleton />}>
+          {(homeState) =>
+            homeState && (
+              <>
+                <PetRoom homeState={homeState} />
+                <HomeSections homeState={homeState} />
+              </>
+            )
+          }
+        </QueryView>
+      </Animated.ScrollView>
+      <Animated.View
+        style={[
+          styles.statusBarBackground,
+          { height: insets.top, opacity: scrollOffset.interpolate(STATUS_BAR_FADE) },
+        ]}
+      />
     </Screen>
   );
 }
+
+function HomeSkeleton() {
+  const styles = useStyles(createStyles);
+  const { width } = useViewport();
+  return (
+    <View>
+      <Skeleton height={width} radius={0} />
+      <Skeleton count={3} style={styles.skeletonCards} />
+    </View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    content: { flexGrow: 1 },
+    skeletonCards: { padding: SPACING.screen },
+    statusBarBackground: {
+      position: 'absolute',
+      top: 0,
+      left: 0,
+      right: 0,
+      backgroundColor: colors.background,
+      pointerEvents: 'none',
+    },
+  });

@@ -1,3 +1,24 @@
+import { startPause } from '../../database/profileRepository.js';
+import { useDatabaseMutation } from '../../hooks/useDatabase.js';
+import { ListGroup, Notice, SwitchRow } from '../ui/index.js';
+
 export function PauseSettings() {
-  return null;
+  const pauseMutation = useDatabaseMutation(startPause);
+  return (
+    <>
+      <ListGroup title="Take a break">
+        <SwitchRow
+          icon="moon"
+          tone="purple"
+          title="Pause mode"
+          subtitle="Hides everything but SOS, quiets reminders and keeps your streak"
+          isOn={pauseMutation.isPending || pauseMutation.isSuccess}
+          onChange={() => pauseMutation.mutate()}
+        />
+      </ListGroup>
+      {pauseMutation.isError && (
+        <Notice tone="red" message="Pause mode didn’t start. Please try again." />
+      )}
+    </>
+  );
 }

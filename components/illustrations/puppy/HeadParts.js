@@ -2,7 +2,7 @@ import { Circle, Ellipse, G, Path } from 'react-native-svg';
 import { FEATURE_COLOR } from './breedStyles.js';
 import { MirroredPair } from './Rig.js';
 
-const CLOSED_EYE_PATHS = { happy: 'M88 93Q96 82 104 93', sleeping: 'M88 91Q96 99 104 91' };
+const CLOSED_EYE_PATHS = { smiling: 'M88 93Q96 82 104 93', sleeping: 'M88 91Q96 99 104 91' };
 
 export function Ear({ ear }) {
   return (
@@ -13,12 +13,12 @@ export function Ear({ ear }) {
   );
 }
 
-export function Eyes({ pose }) {
-  if (pose !== 'idle') {
+export function Eyes({ shape }) {
+  if (shape !== 'open') {
     return (
       <MirroredPair>
         <Path
-          d={CLOSED_EYE_PATHS[pose]}
+          d={CLOSED_EYE_PATHS[shape]}
           fill="none"
           stroke={FEATURE_COLOR}
           strokeWidth={3.6}

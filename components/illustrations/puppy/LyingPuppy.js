@@ -32,7 +32,7 @@ export function LyingPuppy({ breedStyle, size, isAnimated, breathValue }) {
         <G transform="translate(-18 91) scale(0.88) rotate(-4 120 136)">
           {ear.isUpright && ears}
           <Face breedStyle={breedStyle} />
-          <Eyes pose="sleeping" />
+          <Eyes shape="sleeping" />
           {!ear.isUpright && ears}
         </G>
         <LyingPaw left={30} color={markingColor} />

@@ -7,9 +7,9 @@ import { SittingPuppy } from './SittingPuppy.js';
 const SLEEPING_HEIGHT_RATIO = 0.62;
 
 /**
- * `pose` is 'idle', 'happy' or 'sleeping'. The view is `size` wide and square, except that the
- * sleeping pose omits the empty top. breathValue, an Animated value in [0, 1], drives the sleeping
- * pose's breathing instead of its own loop.
+ * `pose` is 'sleeping' or a key of SITTING_POSES. The view is `size` wide and square, except that
+ * the sleeping pose omits the empty top. breathValue, an Animated value in [0, 1], drives the
+ * sleeping pose's breathing instead of its own loop.
  */
 export const Puppy = memo(function Puppy({
   breed,

@@ -3,15 +3,13 @@ import { interpolateRange } from '../../../utils/animation.js';
 import { GroundShadow, SittingBody, Tail } from './BodyParts.js';
 import { Ear, Eyes, Face } from './HeadParts.js';
 import { MIRROR_TRANSFORM, RigJoint, RigLayer } from './Rig.js';
+import { SITTING_POSES } from './sittingPoses.js';
 
 export function SittingPuppy({ breedStyle, pose, size, isAnimated }) {
-  const isHappy = pose === 'happy';
+  const { wagPeriodMs, headTilt, isHopping = false } = SITTING_POSES[pose];
   const breath = useOscillation({ periodMs: 3600, isRunning: isAnimated });
-  const wag = useOscillation({ periodMs: isHappy ? 320 : 2200, isRunning: isAnimated });
-  const hop = useOscillation({ periodMs: 440, delayMs: 700, isRunning: isAnimated && isHappy });
-  const headTilt = isHappy
-    ? interpolateRange(breath, '-6deg', '4deg')
-    : interpolateRange(breath, '0deg', '1.5deg');
+  const wag = useOscillation({ periodMs: wagPeriodMs, isRunning: isAnimated });
+  const hop = useOscillation({ periodMs: 440, delayMs: 700, isRunning: isAnimated && isHopping });
 
   return (
     <>
@@ -46,7 +44,7 @@ export function SittingPuppy({ breedStyle, pose, size, isAnimated }) {
           pivot={[120, 136]}
           transform={[
             { translateY: interpolateRange(breath, 0, -0.008 * size) },
-            { rotate: headTilt },
+            { rotate: interpolateRange(breath, ...headTilt) },
           ]}
         >
           <Head
@@ -64,10 +62,11 @@ export function SittingPuppy({ breedStyle, pose, size, isAnimated }) {
 
 function Head({ breedStyle, pose, size, earLift, isAnimated }) {
   const { ear } = breedStyle;
+  const { eyeShape, isMouthOpen } = SITTING_POSES[pose];
   const blink = useOscillation({
     periodMs: 220,
     delayMs: 3800,
-    isRunning: isAnimated && pose === 'idle',
+    isRunning: isAnimated && eyeShape === 'open',
   });
   const ears = (
     <>
@@ -96,7 +95,7 @@ function Head({ breedStyle, pose, size, earLift, isAnimated }) {
     <>
       {ear.isUpright && ears}
       <RigLayer>
-        <Face breedStyle={breedStyle} isMouthOpen={pose === 'happy'} />
+        <Face breedStyle={breedStyle} isMouthOpen={isMouthOpen} />
       </RigLayer>
       <RigJoint
         size={size}
@@ -104,7 +103,7 @@ function Head({ breedStyle, pose, size, earLift, isAnimated }) {
         transform={[{ scaleY: interpolateRange(blink, 1, 0.1) }]}
       >
         <RigLayer>
-          <Eyes pose={pose} />
+          <Eyes shape={eyeShape} />
         </RigLayer>
       </RigJoint>
       {!ear.isUpright && ears}

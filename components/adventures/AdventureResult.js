@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { getAdventureStory } from '../../domain/adventures.js';
+import { CoinReward } from '../rewards/CoinReward.js';
+import { Badge, Button, Notice, Sheet } from '../ui/index.js';
+import { AdventureBanner } from './AdventureBanner.js';
+import { StoryText } from './StoryText.js';
+
+export function AdventureResult({ pet, adventure, claimMutation }) {
+  const navigation = useNavigation();
+  const story = getAdventureStory(adventure);
+  const isClaimed = claimMutation.isSuccess;
+  const action = isClaimed ? (
+    <Button variant="secondary" label="Done" onPress={() => navigation.goBack()} />
+  ) : (
+    <Button
+      label={`Collect ${adventure.coins} coins`}
+      isLoading={claimMutation.isPending}
+      onPress={() => claimMutation.mutate(adventure)}
+    />
+  );
+  const badge = isClaimed ? (
+    <Badge tone="green" icon="check" label={`${adventure.coins} collected`} />
+  ) : (
+    <CoinReward coinCount={adventure.coins} />
+  );
+
+  return (
+    <Sheet onClose={navigation.goBack} action={action}>
+      {claimMutation.isError && (
+        <Notice
+          tone="red"
+          message="The coins weren’t collected, but she still has them. Please try again."
+        />
+      )}
+      <AdventureBanner
+        locationId={story.locationId}
+        breed={pet.breed}
+        pose="happy"
+        hasConfetti={isClaimed}
+      />
+      <StoryText story={story} petName={pet.name} overline={`${pet.name} is back`} badge={badge} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
+import { StyleSheet } from 'react-native';
+import { ENERGY_PER_GOAL } from '../../domain/goals.js';
+import { Button, Divider } from '../ui/index.js';
+import { ACTIVITIES } from './activities.js';
+import { ActivityRow } from './ActivityRow.js';
+import { SectionCard } from './SectionCard.js';
+
+const ENERGY_LABEL = `+${ENERGY_PER_GOAL} energy`;
+
+export function GoalsCard({ goals, reflectedGoalKinds }) {
+  const navigation = useNavigation();
+  const doneGoals = goals.filter((goal) => goal.isDone);
+  const unreflectedGoal = doneGoals.findLast((goal) => !reflectedGoalKinds.includes(goal.kind));
+
+  return (
+    <SectionCard title="Today’s goals" detail={`${doneGoals.length} of ${goals.length}`}>
+      {goals.map(({ kind, isDone }, index) => (
+        <Fragment key={kind}>
+          {index > 0 && <Divider />}
+          <ActivityRow
+            kind={kind}
+            title={ACTIVITIES[kind].goalTitle}
+            subtitle={isDone ? `Done · ${ENERGY_LABEL}` : ENERGY_LABEL}
+            isDone={isDone}
+          />
+          {kind === unreflectedGoal?.kind && (
+            <Button
+              isSmall
+              variant="tonal"
+              icon="feather"
+              label="Add a reflection"
+              accessibilityHint="Optional"
+              onPress={() => navigation.navigate('GoalReflection', { kind })}
+              style={styles.reflectionButton}
+            />
+          )}
+        </Fragment>
+      ))}
+    </SectionCard>
+  );
+}
+
+const styles = StyleSheet.create({ reflectionButton: { marginBottom: 12 } });

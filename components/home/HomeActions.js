@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useViewport } from '../../contexts/ViewportContext.js';
+import { getRemainingMinutes } from '../../domain/adventures.js';
+import { useClockValue } from '../../hooks/useClockValue.js';
+import { Icon, RADII, Touchable, Typography, useColors, useStyles } from '../ui/index.js';
+
+export function HomeActions({ homeState: { adventure, hasGift, questBoard } }) {
+  const styles = useStyles(createStyles);
+  const hasReturned = useClockValue(
+    (timestamp) => adventure !== null && getRemainingMinutes(adventure, timestamp) === 0,
+  );
+  const hasQuestReward =
+    questBoard.earlierRewards.length > 0 || questBoard.quests.some((quest) => quest.isClaimable);
+
+  return (
+    <View style={styles.row}>
+      <ActionTile
+        label="Adventure"
+        routeName="Adventure"
+        icon="compass"
+        tone="green"
+        hasReward={hasReturned}
+      />
+      <ActionTile label="Gift" routeName="DailyGift" icon="gift" tone="red" hasReward={hasGift} />
+      <ActionTile
+        label="Quests"
+        routeName="Quests"
+        icon="flag"
+        tone="purple"
+        hasReward={hasQuestReward}
+      />
+      <ActionTile label="Shop" routeName="Shop" icon="shopping-bag" tone="gold" />
+    </View>
+  );
+}
+
+function ActionTile({ label, routeName, icon, tone, hasReward = false }) {
+  const navigation = useNavigation();
+  const colors = useColors();
+  const styles = useStyles(createStyles);
+  const { hasLargeText } = useViewport();
+  return (
+    <Touchable
+      label={label}
+      accessibilityHint={hasReward ? 'Something is waiting for you' : undefined}
+      onPress={() => navigation.navigate(routeName)}
+      style={[
+        styles.tile,
+        hasLargeText && styles.wideTile,
+        { backgroundColor: colors[`${tone}Container`] },
+      ]}
+    >
+      <Icon name={icon} color={tone} />
+      <Typography variant="captionStrong" color={tone} numberOfLines={1} adjustsFontSizeToFit>
+        {label}
+      </Typography>
+      {hasReward && <View style={styles.indicator} />}
+    </Touchable>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+    tile: {
+      flexGrow: 1,
+      flexBasis: '20%',
+      minHeight: 58,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 3,
+      paddingVertical: 8,
+      borderRadius: RADII.field,
+    },
+    wideTile: { flexBasis: '40%' },
+    indicator: {
+      position: 'absolute',
+      top: -3,
+      right: -1,
+      width: 17,
+      height: 17,
+      borderRadius: RADII.pill,
+      borderWidth: 3,
+      borderColor: colors.background,
+      backgroundColor: colors.highlight,
+    },
+  });

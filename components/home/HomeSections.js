@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Gad7MissedRow } from '../gad7/Gad7MissedRow.js';
+import { Gad7Prompt } from '../gad7/Gad7Prompt.js';
+import { SpecialQuestCard } from '../quests/SpecialQuestCard.js';
+import { ListGroup, ListRow, SPACING } from '../ui/index.js';
+import { WeekPlanCard } from '../weekPlan/WeekPlanCard.js';
+import { GoalsCard } from './GoalsCard.js';
+import { HomeActions } from './HomeActions.js';
+import { InsightCard } from './InsightCard.js';
+
+export function HomeSections({ homeState }) {
+  const navigation = useNavigation();
+  const { localDate, pet, goals, reflectedGoalKinds, weekPlan, questBoard } = homeState;
+  return (
+    <View style={styles.sections}>
+      <Gad7Prompt />
+      <HomeActions homeState={homeState} />
+      <GoalsCard goals={goals} reflectedGoalKinds={reflectedGoalKinds} />
+      <InsightCard localDate={localDate} />
+      {weekPlan && <WeekPlanCard weekPlan={weekPlan} />}
+      <SpecialQuestCard quests={questBoard.quests} localDate={localDate} />
+      <Gad7MissedRow />
+      <ListGroup>
+        <ListRow
+          icon="map"
+          tone="green"
+          title="Stories"
+          subtitle={`Where ${pet.name} has been`}
+          onPress={() => navigation.navigate('AdventureStories')}
+        />
+        <ListRow
+          icon="feather"
+          tone="purple"
+          title="Reflections"
+          subtitle="What you noticed along the way"
+          onPress={() => navigation.navigate('GoalReflections')}
+        />
+      </ListGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: { gap: 12, paddingHorizontal: SPACING.screen, paddingVertical: 12 },
+});

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSettings } from '../../contexts/SettingsContext.js';
+import { formatCount } from '../../utils/formatting.js';
+import { CoinBalance } from '../rewards/CoinBalance.js';
+import { Badge, Icon, IconButton } from '../ui/index.js';
+
+/** Lies over the room. Without homeState it shows only its buttons. */
+export function HomeTopBar({ homeState }) {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { isStreakVisible } = useSettings().settings;
+  return (
+    <View style={[styles.bar, { top: insets.top + 4 }]}>
+      <View style={styles.badges}>
+        {isStreakVisible && homeState?.streakCount > 0 && (
+          <StreakBadge streakCount={homeState.streakCount} />
+        )}
+        {homeState && <CoinBalance coinCount={homeState.coinCount} />}
+      </View>
+      <IconButton
+        icon="bar-chart-2"
+        label="Progress"
+        onPress={() => navigation.navigate('Progress')}
+      />
+      <IconButton
+        icon="settings"
+        label="Settings"
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </View>
+  );
+}
+
+function StreakBadge({ streakCount }) {
+  const label = formatCount(streakCount, 'day');
+  return (
+    <View accessible role="img" aria-label={`Streak: ${label}`}>
+      <Badge leading={<Icon name="sun" size={16} color="gold" />} label={label} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { position: 'absolute', zIndex: 1, left: 14, right: 14, flexDirection: 'row', gap: 8 },
+  badges: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingTop: 5 },
+});

@@ -1,0 +1,50 @@
+import { memo, useId } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+
+const STAR_PATH = 'M0 -1Q0 0 1 0Q0 0 0 1Q0 0 -1 0Q0 0 0 -1Z';
+
+// [x, y, radius]
+const STARS = [
+  [50, 120, 4.5],
+  [200, 130, 2.5],
+  [290, 90, 2.5],
+  [330, 170, 3.5],
+  [120, 210, 2.5],
+  [40, 330, 2.5],
+  [356, 380, 2.5],
+];
+
+/** A backdrop that fills its parent. */
+export const NightHills = memo(function NightHills() {
+  const gradientId = useId();
+  return (
+    <Svg
+      aria-hidden
+      width="100%"
+      height="100%"
+      viewBox="0 0 390 844"
+      preserveAspectRatio="xMidYMid slice"
+      style={StyleSheet.absoluteFill}
+    >
+      <Defs>
+        <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+          <Stop offset={0} stopColor="#101A2B" />
+          <Stop offset={0.75} stopColor="#253252" />
+        </LinearGradient>
+      </Defs>
+      <Rect width={390} height={844} fill={`url(#${gradientId})`} />
+      {STARS.map(([x, y, radius]) => (
+        <Path
+          key={x}
+          d={STAR_PATH}
+          transform={`translate(${x} ${y}) scale(${radius})`}
+          fill="#F6E7BC"
+        />
+      ))}
+      <Path d="M295 194A26 26 0 1 0 316 227A21 21 0 0 1 295 194Z" fill="#F6E7BC" />
+      <Path d="M0 640C70 596 150 590 230 630C290 662 350 664 390 620V844H0Z" fill="#1E3552" />
+      <Path d="M0 700C110 660 250 660 390 700V844H0Z" fill="#16263C" />
+    </Svg>
+  );
+});

@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native';
+import { useViewport } from '../../contexts/ViewportContext.js';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
+import { Heading, RADII, SPACING, useStyles } from '../ui/index.js';
+import { EnergyMeter } from './EnergyMeter.js';
+import { InteractivePuppy } from './InteractivePuppy.js';
+import { ReturnNote } from './ReturnNote.js';
+import { getPuppyFrame } from './roomFrames.js';
+import { RoomScene } from './RoomScene.js';
+import { usePetBehavior } from './usePetBehavior.js';
+
+const STATUS_PHRASES = {
+  idle: 'is glad you’re here',
+  ready: 'is ready to explore',
+  away: 'is out exploring',
+  returned: 'has a story for you',
+  gentle: 'is staying close',
+  sleeping: 'is fast asleep',
+};
+
+/** The top of Home: the puppy in her room, above her status and energy. */
+export function PetRoom({ homeState }) {
+  const styles = useStyles(createStyles);
+  const { width } = useViewport();
+  const isVisible = useIsScreenVisible();
+  const { status, reaction, handlePuppyPress } = usePetBehavior(homeState, isVisible);
+  const { pet, room, adventure } = homeState;
+  const puppyFrame = getPuppyFrame(width);
+
+  return (
+    <View>
+      <RoomScene width={width} decorIdsBySlot={room.decorIdsBySlot} />
+      <View style={puppyFrame}>
+        {status === 'away' ? (
+          <ReturnNote adventure={adventure} size={puppyFrame.width} />
+        ) : (
+          <InteractivePuppy
+            pet={pet}
+            status={status}
+            reaction={reaction}
+            size={puppyFrame.width}
+            isAnimated={isVisible}
+            onPress={handlePuppyPress}
+          />
+        )}
+      </View>
+      <View style={styles.panel}>
+        <EnergyMeter energy={pet.energy}>
+          <Heading variant="section">{`${pet.name} ${STATUS_PHRASES[status]}`}</Heading>
+        </EnergyMeter>
+      </View>
+    </View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    panel: {
+      marginTop: -RADII.sheet,
+      paddingTop: SPACING.card,
+      paddingHorizontal: SPACING.screen,
+      borderTopLeftRadius: RADII.sheet,
+      borderTopRightRadius: RADII.sheet,
+      backgroundColor: colors.background,
+    },
+  });

@@ -1,0 +1,76 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { detectPetReaction, getPetStatus } from '../../domain/petBehavior.js';
+import { getCyclicItem, getDayNumber } from '../../domain/rotation.js';
+import { useForegroundEffect } from '../../hooks/useAppState.js';
+import { useClockValue } from '../../hooks/useClockValue.js';
+import { useHaptics } from '../../hooks/useHaptics.js';
+import { PET_REACTIONS } from './petReactions.js';
+
+const REACTION_DURATION_MS = 3600;
+
+const GENTLE_REACTION_KINDS = {
+  greeting: 'gentleGreeting',
+  tap: 'gentleTap',
+  goal: 'gentleGoal',
+  allGoals: 'gentleGoal',
+};
+
+function selectReaction({ kind, sequenceNumber }, { status, localDate }) {
+  if (kind === null || status === 'away' || status === 'sleeping') {
+    return null;
+  }
+  const gentleKind = GENTLE_REACTION_KINDS[kind] ?? kind;
+  const { lines, ...appearance } = PET_REACTIONS[status === 'gentle' ? gentleKind : kind];
+  const line = getCyclicItem(lines, getDayNumber(localDate) + sequenceNumber);
+  return { ...appearance, line, sequenceNumber };
+}
+
+/** A change made while Home is covered gets its reaction when isVisible is true again. */
+export function usePetBehavior(homeState, isVisible) {
+  const playHaptic = useHaptics();
+  const [observedState, setObservedState] = useState(homeState);
+  const [event, setEvent] = useState({ kind: null, sequenceNumber: 0 });
+  const [isAwakened, setIsAwakened] = useState(false);
+  const status = useClockValue((timestamp) => getPetStatus(homeState, { timestamp, isAwakened }));
+  const reaction = selectReaction(event, { status, localDate: homeState.localDate });
+
+  function startReaction(kind) {
+    setEvent(({ sequenceNumber }) => ({ kind, sequenceNumber: sequenceNumber + 1 }));
+  }
+
+  if (isVisible && observedState !== homeState) {
+    setObservedState(homeState);
+    const kind = detectPetReaction(observedState, homeState);
+    if (kind) {
+      setIsAwakened(true);
+      startReaction(kind);
+    }
+  }
+
+  useForegroundEffect(() => {
+    setIsAwakened(false);
+    startReaction('greeting');
+  });
+
+  const playReactionHaptic = useEffectEvent(() => {
+    if (reaction?.haptic) {
+      playHaptic(reaction.haptic);
+    }
+  });
+
+  useEffect(() => {
+    if (event.kind === null) {
+      return undefined;
+    }
+    playReactionHaptic();
+    const timeoutId = setTimeout(() => setEvent({ ...event, kind: null }), REACTION_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [event]);
+
+  function handlePuppyPress() {
+    setIsAwakened(true);
+    startReaction(status === 'sleeping' ? 'wake' : 'tap');
+  }
+
+  return { status, reaction, handlePuppyPress };
+}

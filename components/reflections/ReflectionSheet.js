@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../contexts/ServicesContext.js';
+import { getReflectionDraftKey, saveReflection } from '../../database/reflectionRepository.js';
+import { MAXIMUM_REFLECTION_LENGTH, getReflectionError } from '../../domain/reflections.js';
+import { useDraft } from '../../hooks/useDraft.js';
+import { useRewardMutation } from '../rewards/useRewardMutation.js';
+import {
+  Button,
+  Heading,
+  Notice,
+  QueryView,
+  Sheet,
+  Skeleton,
+  TextField,
+  Typography,
+} from '../ui/index.js';
+import { REFLECTION_PROMPTS } from './reflectionPrompts.js';
+
+export function ReflectionSheet({ navigation, route }) {
+  const { kind } = route.params;
+  const { random } = useServices();
+  const { query, draft, updateDraft, hasWriteError } = useDraft(
+    getReflectionDraftKey(kind),
+    () => ({ id: random.createId(), text: '' }),
+  );
+  const saveMutation = useRewardMutation(saveReflection);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+
+  function handleSubmit() {
+    setHasSubmitted(true);
+    if (!getReflectionError(draft.text)) {
+      saveMutation.mutate({ ...draft, kind }, { onSuccess: () => navigation.goBack() });
+    }
+  }
+
+  return (
+    <Sheet
+      onClose={navigation.goBack}
+      action={
+        draft && (
+          <Button
+            label="Save reflection"
+            isLoading={saveMutation.isPending}
+            onPress={handleSubmit}
+          />
+        )
+      }
+    >
+      <View style={styles.text}>
+        <Heading>{REFLECTION_PROMPTS[kind]}</Heading>
+        <Typography color="textSecondary">
+          A few words are plenty, and skipping is fine too.
+        </Typography>
+      </View>
+      <QueryView query={query} skeleton={<Skeleton height={146} />}>
+        {() => (
+          <TextField
+            multiline
+            isLabelHidden
+            label="Your reflection"
+            placeholder="I noticed…"
+            value={draft.text}
+            onChangeText={(text) => updateDraft({ text })}
+            characterLimit={MAXIMUM_REFLECTION_LENGTH}
+            error={hasSubmitted ? getReflectionError(draft.text) : null}
+          />
+        )}
+      </QueryView>
+      {(saveMutation.isError || hasWriteError) && (
+        <Notice
+          tone="red"
+          message="Your words are still here, but they aren’t saved yet. Please try again."
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ text: { gap: 6 } });

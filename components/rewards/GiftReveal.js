@@ -1,0 +1,65 @@
+import { Animated, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from '../../contexts/ReducedMotionContext.js';
+import { useViewport } from '../../contexts/ViewportContext.js';
+import { interpolateRange } from '../../utils/animation.js';
+import { Coin } from '../illustrations/Coin.js';
+import { DecorArtwork } from '../illustrations/decor/DecorArtwork.js';
+import { ParticleBurst } from '../illustrations/effects/ParticleBurst.js';
+import { GiftBox } from '../illustrations/GiftBox.js';
+import { Card } from '../ui/index.js';
+
+const SHAKE_KEYFRAMES = {
+  inputRange: [0, 0.2, 0.3, 0.4, 0.5, 0.6, 0.68, 1],
+  outputRange: ['0deg', '0deg', '-7deg', '7deg', '-7deg', '6deg', '0deg', '0deg'],
+};
+const OPEN_KEYFRAMES = { inputRange: [0, 0.68, 0.85, 1], outputRange: [0, 0, 0.85, 1] };
+
+/** As `progress` goes from 0 to 1, the box shakes, opens, and `gift` rises out of it. */
+export function GiftReveal({ gift, progress, isRevealed }) {
+  const isMotionReduced = useReducedMotion();
+  const { isCompact } = useViewport();
+  const boxSize = isCompact ? 130 : 170;
+  const openProgress = progress.interpolate(OPEN_KEYFRAMES);
+  const prizeOffset = -0.62 * boxSize;
+  const prizeTransform = isMotionReduced
+    ? [{ translateY: prizeOffset }]
+    : [
+        { translateY: interpolateRange(openProgress, 0, prizeOffset) },
+        { scale: interpolateRange(openProgress, 0.3, 1) },
+      ];
+
+  return (
+    <Card tone="red" style={[styles.stage, { height: 1.5 * boxSize }]}>
+      <View>
+        {gift && (
+          <Animated.View
+            style={[
+              StyleSheet.absoluteFill,
+              styles.prize,
+              { opacity: openProgress, transform: prizeTransform },
+            ]}
+          >
+            {gift.decorId ? (
+              <DecorArtwork decorId={gift.decorId} size={0.62 * boxSize} />
+            ) : (
+              <Coin size={0.42 * boxSize} />
+            )}
+          </Animated.View>
+        )}
+        <Animated.View
+          style={
+            !isMotionReduced && { transform: [{ rotate: progress.interpolate(SHAKE_KEYFRAMES) }] }
+          }
+        >
+          <GiftBox size={boxSize} openProgress={openProgress} />
+        </Animated.View>
+      </View>
+      {isRevealed && <ParticleBurst radius={0.8 * boxSize} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { alignItems: 'center', justifyContent: 'flex-end', padding: 8, overflow: 'hidden' },
+  prize: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,11 @@
+import { useDatabaseMutation } from '../../hooks/useDatabase.js';
+import { useHaptics } from '../../hooks/useHaptics.js';
+
+/** A database mutation that plays the success haptic once it is saved. */
+export function useRewardMutation(writeData) {
+  const playHaptic = useHaptics();
+  return useDatabaseMutation(async (database, variables) => {
+    await writeData(database, variables);
+    playHaptic('success');
+  });
+}

@@ -1,0 +1,100 @@
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useViewport } from '../../contexts/ViewportContext.js';
+import { setRoomSlot } from '../../database/roomRepository.js';
+import { purchaseDecor } from '../../database/shopRepository.js';
+import { getDecorItem, getDecorStatus, getMissingCoinCount } from '../../domain/decor.js';
+import { useDatabaseMutation } from '../../hooks/useDatabase.js';
+import { useHaptics } from '../../hooks/useHaptics.js';
+import { formatCount } from '../../utils/formatting.js';
+import { HomeStateGate } from '../home/HomeStateGate.js';
+import { ParticleBurst } from '../illustrations/effects/ParticleBurst.js';
+import { CoinBalance } from '../rewards/CoinBalance.js';
+import { Button, Heading, Notice, SPACING, Sheet, Typography } from '../ui/index.js';
+import { RoomPreview } from './RoomPreview.js';
+
+const COMPACT_ROOM_WIDTH = 190;
+const STATUS_LABELS = { forSale: 'Preview', owned: 'Owned', placed: 'In the room' };
+
+export function DecorPreviewSheet({ navigation, route }) {
+  const item = getDecorItem(route.params.decorId);
+  return (
+    <HomeStateGate>
+      {(homeState) => (
+        <DecorPreview item={item} homeState={homeState} onClose={navigation.goBack} />
+      )}
+    </HomeStateGate>
+  );
+}
+
+function DecorPreview({ item, homeState: { pet, room, coinCount }, onClose }) {
+  const { width, isCompact } = useViewport();
+  const playHaptic = useHaptics();
+  const purchaseMutation = useDatabaseMutation(purchaseDecor);
+  const slotMutation = useDatabaseMutation(setRoomSlot);
+  const status = getDecorStatus(item, room);
+  const isPlaced = status === 'placed';
+  const refusalMessage = `You need ${formatCount(getMissingCoinCount(item, coinCount), 'more coin')}. Gifts, quests and adventures all bring some.`;
+
+  function handlePurchaseResult(result) {
+    if (result === 'purchased') {
+      playHaptic('success');
+    } else if (result === 'insufficientCoins') {
+      AccessibilityInfo.announceForAccessibility(refusalMessage);
+    }
+  }
+
+  const actionsByStatus = {
+    forSale: (
+      <Button
+        label={`Buy for ${item.price} coins`}
+        isLoading={purchaseMutation.isPending}
+        onPress={() =>
+          purchaseMutation.mutate({ decorId: item.id }, { onSuccess: handlePurchaseResult })
+        }
+      />
+    ),
+    owned: (
+      <Button
+        label="Place in the room"
+        isLoading={slotMutation.isPending}
+        onPress={() => slotMutation.mutate({ slot: item.slot, decorId: item.id })}
+      />
+    ),
+    placed: <Button variant="secondary" label="Done" onPress={() => onClose()} />,
+  };
+
+  return (
+    <Sheet onClose={onClose} action={actionsByStatus[status]}>
+      <RoomPreview
+        width={isCompact ? COMPACT_ROOM_WIDTH : width - 2 * SPACING.screen}
+        decorIdsBySlot={{ ...room.decorIdsBySlot, [item.slot]: item.id }}
+        highlightedSlot={isPlaced ? null : item.slot}
+        breed={pet.breed}
+        pose={isPlaced ? 'happy' : 'curious'}
+      >
+        {purchaseMutation.data === 'purchased' && <ParticleBurst radius={150} />}
+      </RoomPreview>
+      <View style={styles.header}>
+        <View style={styles.title}>
+          <Typography variant="overline" color={isPlaced ? 'green' : undefined}>
+            {STATUS_LABELS[status]}
+          </Typography>
+          <Heading>{item.name}</Heading>
+        </View>
+        <CoinBalance coinCount={coinCount} />
+      </View>
+      {purchaseMutation.data === 'insufficientCoins' && <Notice message={refusalMessage} />}
+      {(purchaseMutation.isError || slotMutation.isError) && (
+        <Notice
+          tone="red"
+          message="That didn’t go through, and no coins were spent. Please try again."
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  title: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import { useViewport } from '../../contexts/ViewportContext.js';
+import { claimWeekPlanReward } from '../../database/weekPlanRepository.js';
+import { WEEK_PLAN_REWARD_COINS } from '../../domain/weekPlan.js';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
+import { HomeStateGate } from '../home/HomeStateGate.js';
+import { ParticleBurst } from '../illustrations/effects/ParticleBurst.js';
+import { PartyGarland } from '../illustrations/PartyGarland.js';
+import { Puppy } from '../illustrations/puppy/Puppy.js';
+import { useRewardMutation } from '../rewards/useRewardMutation.js';
+import { Button, Card, Heading, Notice, Sheet, Typography } from '../ui/index.js';
+
+export function WeekPlanCelebrationSheet({ navigation }) {
+  const { isCompact } = useViewport();
+  const isVisible = useIsScreenVisible();
+  const claimMutation = useRewardMutation(claimWeekPlanReward);
+  const puppySize = isCompact ? 116 : 180;
+  const action = (
+    <Button
+      label={`Collect ${WEEK_PLAN_REWARD_COINS} coins`}
+      isLoading={claimMutation.isPending}
+      onPress={() => claimMutation.mutate({}, { onSuccess: () => navigation.goBack() })}
+    />
+  );
+
+  return (
+    <HomeStateGate>
+      {({ pet }) => (
+        <Sheet onClose={navigation.goBack} action={action}>
+          {claimMutation.isError && (
+            <Notice
+              tone="red"
+              message="The coins weren’t collected, but they’re still yours. Please try again."
+            />
+          )}
+          <Card tone="green" style={styles.stage}>
+            <PartyGarland />
+            <Puppy breed={pet.breed} pose="happy" size={puppySize} isAnimated={isVisible} />
+            <ParticleBurst radius={0.85 * puppySize} />
+          </Card>
+          <View style={styles.text}>
+            <Typography variant="overline">First week complete</Typography>
+            <Heading>Seven steps, all yours</Heading>
+            <Typography color="textSecondary">
+              {`You checked in, breathed, learned, and took a fair look at your thoughts and worries. ${pet.name} couldn’t be prouder.`}
+            </Typography>
+          </View>
+        </Sheet>
+      )}
+    </HomeStateGate>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { alignItems: 'center', padding: 0, paddingTop: 44, overflow: 'hidden' },
+  text: { gap: 6, marginTop: 6 },
+});

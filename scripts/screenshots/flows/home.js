@@ -1,0 +1,106 @@
+const REACTION_DURATION_MS = 3800;
+
+export async function captureFirstDay({ app, captureState }) {
+  await app.launchApp({ scenario: 'onboarded' });
+  await app.pressButton('Pet Maple');
+  await captureState('first-day');
+  await app.pressButton('Adventure');
+  await captureState('adventure-low-energy');
+  await app.pressButton('Close');
+  await app.pressButton('Gift');
+  await app.page.waitForTimeout(2000);
+  await captureState('gift-opened');
+  await app.pressButton('Close');
+  await app.pressButton('Gift');
+  await captureState('gift-claimed');
+  await app.pressButton('Done');
+  await app.scrollToText('Your first week');
+  await captureState('first-day-scrolled');
+  await app.pressButton('See all seven steps');
+  await captureState('week-plan');
+  await app.pressButton('Back');
+  await app.pressButton('Stories');
+  await captureState('stories-empty');
+  await app.pressButton('Back');
+  await app.pressButton('Reflections');
+  await captureState('reflections-empty');
+}
+
+export async function captureAdventure({ app, captureState }) {
+  await app.launchApp({ scenario: 'day30' });
+  await app.page.waitForTimeout(REACTION_DURATION_MS);
+  await captureState('day-30');
+  await app.pressButton('Adventure');
+  await captureState('adventure-ready');
+  await app.pressButton('Start adventure');
+  await app.waitForText('2 h left');
+  await app.advanceClock({ minutes: 40 });
+  await captureState('adventure-away');
+  await app.pressButton('See you soon');
+  await captureState('room-away');
+  await app.advanceClock({ hours: 2 });
+  await app.pressButton('Adventure');
+  await captureState('adventure-returned');
+  await app.pressButton(/^Collect/);
+  await app.pressButton('Done');
+  await app.pressButton('Quests');
+  await captureState('quests');
+  await app.pressButton('Done');
+  await app.advanceClock({ hours: 10 });
+  await captureState('room-night');
+  await app.advanceClock({ hours: 20 });
+  await app.pressButton('Quests');
+  await captureState('quests-earlier-reward');
+  await app.pressButton('Done');
+  await app.pressButton('Stories');
+  await captureState('stories');
+}
+
+export async function captureShop({ app, captureState }) {
+  await app.launchApp({ scenario: 'day30' });
+  await app.pressButton('Shop');
+  await captureState('shop');
+  await app.pressRadio('Floor');
+  await captureState('shop-floor');
+  await app.pressButton(/^Sunflowers/);
+  await app.pressButton(/^Buy for/);
+  await captureState('decor-purchased');
+  await app.pressButton('Close');
+  await app.pressButton(/^Starry tent/);
+  await app.pressButton(/^Buy for/);
+  await captureState('decor-refused');
+  await app.pressButton('Close');
+  await app.pressButton('Arrange the room');
+  await captureState('room-editor');
+  await app.pressButton('Done');
+  await captureState('room-new-decor');
+}
+
+export async function captureGoal({ app, captureState }) {
+  await app.launchApp({ scenario: 'day30' });
+  await app.pressButton('Check in with your mood');
+  await app.page.getByRole('radio').first().click();
+  await app.pressButton(/^Save/);
+  await app.page.waitForTimeout(REACTION_DURATION_MS);
+  await captureState('room-gentle');
+  await app.scrollToText('Add a reflection');
+  await captureState('goal-done');
+  await app.pressButton('Add a reflection');
+  await app.enterText('Your reflection', 'Naming it made it a little smaller.');
+  await captureState('reflection');
+  await app.pressButton('Save reflection');
+  await app.pressButton('Reflections');
+  await captureState('reflections');
+}
+
+export async function capturePause({ app, captureState }) {
+  await app.launchApp({ scenario: 'onboarded' });
+  await app.pressButton('Settings');
+  await captureState('settings');
+  await app.pressButton('Her name');
+  await captureState('rename');
+  await app.pressButton('Save name');
+  await app.pressControl('switch', 'Pause mode');
+  await app.waitForText('End pause');
+  await captureState('paused');
+}
