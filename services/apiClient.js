@@ -112,6 +112,12 @@ export function createApiClient({ baseUrl, tokenStore, clock, adapter }) {
       return () => accountListeners.delete(listener);
     },
 
+    /** Takes [{ role, text }] and returns { reply, flagged }. */
+    async requestCompanionReply(messages) {
+      const request = { method: 'POST', path: '/companion/messages', data: { messages } };
+      return (await sendRequest({ ...request, identity: 'required' })).data;
+    },
+
     async requestSignInCode(email) {
       await sendPost('/auth/request-code', { data: { email } });
     },

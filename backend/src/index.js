@@ -1,0 +1,53 @@
+import { buildApp } from './app.js';
+import { scheduleCleanup } from './cleanup.js';
+import { createCompanionModel } from './companionModel.js';
+import { readConfiguration } from './configuration.js';
+import { connectToDatabase, migrateDatabase } from './database.js';
+import { createMailer } from './mailer.js';
+import { createPurchaseVerifier } from './purchaseVerifier.js';
+
+const clock = { getTimestamp: () => ({ epochMs: Date.now(), utcOffsetMinutes: 0 }) };
+
+/** On SIGINT or SIGTERM, stops accepting requests and closes after those in progress. */
+function addGracefulShutdown(app) {
+  let isClosing = false;
+  // A connection that becomes idle after app.close() would delay the exit by its keep-alive timeout.
+  app.addHook('onResponse', async () => {
+    if (isClosing) {
+      app.server.closeIdleConnections();
+    }
+  });
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => {
+      isClosing = true;
+      app.log.info({ signal }, 'Server closing');
+      app.close();
+    });
+  }
+}
+
+async function startServer() {
+  const configuration = readConfiguration(process.env);
+  const database = connectToDatabase(configuration.databaseUrl);
+  const app = buildApp({
+    clock,
+    companionModel: createCompanionModel(configuration.companion),
+    configuration,
+    database,
+    mailer: createMailer(configuration.mail),
+    purchaseVerifier: createPurchaseVerifier(process.env),
+  });
+  app.addHook('onClose', () => database.destroy());
+  scheduleCleanup(app, { database, clock });
+
+  await migrateDatabase(database);
+  addGracefulShutdown(app);
+  await app.listen({ host: configuration.host, port: configuration.port });
+}
+
+try {
+  await startServer();
+} catch (error) {
+  console.error(error);
+  process.exit(1);
+}

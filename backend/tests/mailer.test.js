@@ -1,0 +1,70 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+import { test } from 'node:test';
+import { SMTPServer } from 'smtp-server';
+import { createMailer } from '../src/mailer.js';
+import { createTestBackend } from './support/backend.js';
+
+const EMAIL = 'sam@example.com';
+
+async function createSmtpBackend(testContext, { deliveryError } = {}) {
+  const emails = [];
+  const smtpServer = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    async onData(stream, { envelope }, callback) {
+      const recipients = envelope.rcptTo.map(({ address }) => address);
+      emails.push({ recipients, source: (await text(stream)).replaceAll('=\r\n', '') });
+      callback(deliveryError);
+    },
+  });
+  const listener = smtpServer.listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  testContext.after(() => smtpServer.close());
+
+  const smtpUrl = `smtp://127.0.0.1:${listener.address().port}`;
+  const mailer = createMailer({ smtpUrl, from: 'Stillpaw <hello@example.com>' });
+  return { ...createTestBackend({ mailer }), emails };
+}
+
+const sendCodeRequest = (backend) =>
+  backend.sendRequest('POST', '/auth/request-code', { body: { email: EMAIL } });
+
+const readCode = ({ source }) => source.match(/^Subject: (\d{6}) /m)[1];
+
+test('the email goes to the requested address only', async (testContext) => {
+  const backend = await createSmtpBackend(testContext);
+
+  await sendCodeRequest(backend);
+
+  assert.deepEqual(backend.emails[0].recipients, ['sam@example.com']);
+});
+
+test('the code that arrives over SMTP signs in', async (testContext) => {
+  const backend = await createSmtpBackend(testContext);
+  await sendCodeRequest(backend);
+  const body = { email: EMAIL, code: readCode(backend.emails[0]) };
+
+  const response = await backend.sendRequest('POST', '/auth/verify', { body });
+
+  assert.equal(response.statusCode, 200);
+});
+
+test('the text part and the HTML part both contain the code', async (testContext) => {
+  const backend = await createSmtpBackend(testContext);
+
+  await sendCodeRequest(backend);
+
+  const [email] = backend.emails;
+  const code = readCode(email);
+  assert.match(email.source, new RegExp(`text/plain.*${code}.*text/html.*>${code}<`, 's'));
+});
+
+test('a rejected delivery gets 502', async (testContext) => {
+  const backend = await createSmtpBackend(testContext, { deliveryError: new Error('Rejected') });
+
+  const response = await sendCodeRequest(backend);
+
+  assert.equal(response.statusCode, 502);
+});
