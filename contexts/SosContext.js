@@ -6,25 +6,27 @@ const SosStateContext = createContext(null);
 const SosActionsContext = createContext(null);
 
 export function SosProvider({ children }) {
-  const [initialTool, setInitialTool] = useState(null);
+  const [request, setRequest] = useState(null);
   const [isLauncherVisible, setIsLauncherVisible] = useState(true);
 
   const state = useMemo(
-    () => ({ isSosOpen: initialTool !== null, initialTool, isLauncherVisible }),
-    [initialTool, isLauncherVisible],
+    () => ({ isSosOpen: request !== null, request, isLauncherVisible }),
+    [request, isLauncherVisible],
   );
-  const actions = useMemo(
-    () => ({
-      /** `tool` is 'breathe', 'grounding', 'tipp' or 'stop'. A running session is left unchanged. */
-      openSos(tool = 'breathe') {
-        Keyboard.dismiss();
-        setInitialTool((currentTool) => currentTool ?? tool);
-      },
-      closeSos: () => setInitialTool(null),
+  const actions = useMemo(() => {
+    // A request during a running session leaves that session unchanged.
+    function openOverlay(nextRequest) {
+      Keyboard.dismiss();
+      setRequest((currentRequest) => currentRequest ?? nextRequest);
+    }
+    return {
+      openSos: () => openOverlay({ tool: 'breathe', isPractice: false }),
+      /** Opens 'grounding', 'tipp' or 'stop' with no outcome question and no session record. */
+      openSkillPractice: (tool) => openOverlay({ tool, isPractice: true }),
+      closeSos: () => setRequest(null),
       setIsLauncherVisible,
-    }),
-    [],
-  );
+    };
+  }, []);
 
   return (
     <SosActionsContext value={actions}>

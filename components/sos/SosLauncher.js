@@ -7,11 +7,12 @@ import {
   SIZES,
   Touchable,
   Typography,
+  useBottomBarLayout,
   useStyles,
 } from '../ui/index.js';
 
 /** The round SOS button. */
-export function SosLauncher({ size = SIZES.sosLauncher, fontSize = 16, style }) {
+export function SosLauncher({ size = SIZES.sosLauncher, fontSize = 16, style, ...touchableProps }) {
   const styles = useStyles(createStyles);
   const { openSos } = useSosActions();
   return (
@@ -20,6 +21,7 @@ export function SosLauncher({ size = SIZES.sosLauncher, fontSize = 16, style }) 
       accessibilityHint="Starts guided breathing right away"
       onPress={() => openSos()}
       style={[styles.button, { width: size, height: size }, style]}
+      {...touchableProps}
     >
       <Typography
         variant="bodyStrong"
@@ -30,6 +32,17 @@ export function SosLauncher({ size = SIZES.sosLauncher, fontSize = 16, style }) 
         SOS
       </Typography>
     </Touchable>
+  );
+}
+
+/** The SOS button at the bottom right, above the keyboard. */
+export function FloatingSosLauncher(launcherProps) {
+  const { margin, bottomOffset } = useBottomBarLayout();
+  return (
+    <SosLauncher
+      style={{ position: 'absolute', right: margin, bottom: bottomOffset }}
+      {...launcherProps}
+    />
   );
 }
 

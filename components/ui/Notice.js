@@ -1,5 +1,5 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { Button } from './Button.js';
 import { Card } from './Card.js';
 import { Icon } from './Icon.js';
@@ -9,12 +9,7 @@ import { Typography } from './Typography.js';
 /** An inline message with an optional action. Tone 'red' is an error, which is announced. */
 export function Notice({ message, tone = 'gold', icon, actionLabel, onAction, style }) {
   const isError = tone === 'red';
-
-  useEffect(() => {
-    if (isError) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [isError, message]);
+  useAnnouncement(message, isError);
 
   return (
     <Card tone={tone} style={[styles.card, style]}>

@@ -11,6 +11,7 @@ export { IconButton } from './IconButton.js';
 export { IconTile } from './IconTile.js';
 export { ListGroup } from './ListGroup.js';
 export { ListRow } from './ListRow.js';
+export { NightScreen } from './NightScreen.js';
 export { Notice } from './Notice.js';
 export { OptionCard } from './OptionCard.js';
 export { PagedList } from './PagedList.js';

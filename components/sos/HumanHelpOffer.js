@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useClockValue } from '../../hooks/useClockValue.js';
+import { MINUTE_MS, SECOND_MS } from '../../utils/dates.js';
+import {
+  Card,
+  FadeIn,
+  IconButton,
+  MAXIMUM_FONT_SCALES,
+  SIZES,
+  SPACING,
+  Touchable,
+  Typography,
+} from '../ui/index.js';
+
+const OFFER_DELAY_MS = 20 * MINUTE_MS;
+const CHECK_INTERVAL_MS = 5 * SECOND_MS;
+
+export function HumanHelpOffer({ startTimestamp, onHelpPress }) {
+  const [isDismissed, setIsDismissed] = useState(false);
+  const isDue = useClockValue(
+    ({ epochMs }) => epochMs - startTimestamp.epochMs >= OFFER_DELAY_MS,
+    CHECK_INTERVAL_MS,
+  );
+
+  if (!isDue || isDismissed) {
+    return null;
+  }
+  return (
+    <FadeIn durationMs={900} aria-live="polite">
+      <Card style={styles.card}>
+        <Touchable
+          label="Talk to a person"
+          accessibilityHint="This is a long one."
+          onPress={onHelpPress}
+          style={styles.offer}
+        >
+          <Typography variant="secondary" maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}>
+            This is a long one.
+          </Typography>
+          <Typography
+            variant="secondaryStrong"
+            color="gold"
+            maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}
+          >
+            Talk to a person, if you’d like
+          </Typography>
+        </Touchable>
+        <IconButton
+          variant="plain"
+          icon="x"
+          iconSize={18}
+          label="Not now"
+          onPress={() => setIsDismissed(true)}
+        />
+      </Card>
+    </FadeIn>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: SPACING.screen,
+    marginBottom: 6,
+    paddingVertical: 4,
+    paddingRight: 4,
+  },
+  offer: { flex: 1, minHeight: SIZES.touchTarget, justifyContent: 'center' },
+});

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import { useSettings } from '../../contexts/SettingsContext.js';
+import { useViewport } from '../../contexts/ViewportContext.js';
+import { Puppy } from '../illustrations/puppy/Puppy.js';
+import { Heading, Typography } from '../ui/index.js';
+
+/** The puppy above a centered heading. With isSpacious, she is larger. */
+export function PuppyMessage({ pose = 'idle', overline, title, message, isSpacious = false }) {
+  const { breed } = useSettings().settings;
+  const { isCompact } = useViewport();
+  const size = (isCompact ? 92 : 190) + (isSpacious ? 50 : 0);
+  return (
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <Puppy isAnimated breed={breed} pose={pose} size={size} />
+      {overline && (
+        <Typography variant="overline" align="center">
+          {overline}
+        </Typography>
+      )}
+      <Heading align="center" style={styles.title}>
+        {title}
+      </Heading>
+      {message && (
+        <Typography variant={isCompact ? 'body' : 'reading'} color="textSecondary" align="center">
+          {message}
+        </Typography>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 10 },
+  compactContainer: { gap: 4 },
+  title: { maxWidth: 300 },
+});

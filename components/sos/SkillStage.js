@@ -1,0 +1,49 @@
+import { SOS_TOOLS } from '../../domain/sos.js';
+import { SegmentedControl } from '../ui/index.js';
+import { GuardedButton } from './GuardedButton.js';
+import { HumanHelpOffer } from './HumanHelpOffer.js';
+import { BreatheSkill } from './skills/BreatheSkill.js';
+import { SteppedSkill } from './skills/SteppedSkill.js';
+import { SosFooter } from './SosFooter.js';
+import { SOS_TOOL_LABELS } from './sosLabels.js';
+
+const TOOL_OPTIONS = SOS_TOOLS.map((tool) => ({ value: tool, label: SOS_TOOL_LABELS[tool] }));
+
+// "It passed" appears at the position of the SOS button.
+const OPENING_GUARD_MS = 1000;
+
+export function SkillStage({ session, isMuted, onHelpPress }) {
+  const { tool, startTimestamp } = session.record;
+  return (
+    <>
+      <HumanHelpOffer startTimestamp={startTimestamp} onHelpPress={onHelpPress} />
+      {tool === 'breathe' ? (
+        <BreatheSkill isMuted={isMuted} />
+      ) : (
+        <SteppedSkill
+          key={tool}
+          tool={tool}
+          isMuted={isMuted}
+          onBreathePress={() => session.selectTool('breathe')}
+        />
+      )}
+      <SosFooter>
+        <SegmentedControl
+          label="Skill"
+          options={TOOL_OPTIONS}
+          value={tool}
+          onChange={session.selectTool}
+        />
+        {session.isPractice ? (
+          <GuardedButton label="Finish practice" onPress={session.requestClose} />
+        ) : (
+          <GuardedButton
+            label="It passed"
+            guardMs={OPENING_GUARD_MS}
+            onPress={session.askOutcome}
+          />
+        )}
+      </SosFooter>
+    </>
+  );
+}

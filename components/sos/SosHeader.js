@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+import { MuteButton } from '../breathing/MuteButton.js';
+import { Button, IconButton, SPACING } from '../ui/index.js';
+
+export function SosHeader({ isMuted, onMutedChange, onClose, onHelpPress }) {
+  return (
+    <View style={styles.header}>
+      <IconButton icon="x" label="Close" onPress={onClose} />
+      {onMutedChange && <MuteButton isMuted={isMuted} onChange={onMutedChange} />}
+      <Button
+        isSmall
+        variant="secondary"
+        icon="phone"
+        label="Get help now"
+        onPress={onHelpPress}
+        style={styles.helpButton}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: SPACING.screen,
+    paddingVertical: 10,
+  },
+  helpButton: { flexShrink: 1, marginLeft: 'auto' },
+});

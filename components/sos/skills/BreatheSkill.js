@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import { useSettings } from '../../../contexts/SettingsContext.js';
+import { useReducedMotion } from '../../../contexts/ReducedMotionContext.js';
+import { useViewport } from '../../../contexts/ViewportContext.js';
+import { getCaption } from '../../../domain/cueSheets.js';
+import { GuideFrame } from '../../breathing/GuideFrame.js';
+import { BreathingOrb } from '../../illustrations/BreathingOrb.js';
+import { Puppy } from '../../illustrations/puppy/Puppy.js';
+import { FadeIn, Heading, ScrollContent, Typography } from '../../ui/index.js';
+import { ResumeVoiceButton } from './ResumeVoiceButton.js';
+import { useSosGuide } from './useSosGuide.js';
+
+export function BreatheSkill({ isMuted }) {
+  const { breed } = useSettings().settings;
+  const { isCompact } = useViewport();
+  const isMotionReduced = useReducedMotion();
+  const guide = useSosGuide({ sheetId: 'sos', isMuted });
+  const caption = getCaption(guide.cueSheet, guide.positionMs);
+
+  return (
+    <ScrollContent style={styles.scrollView} contentStyle={styles.content}>
+      <View>
+        <Heading variant="display" align="center">
+          {guide.phaseLabel}
+        </Heading>
+        <FadeIn key={caption} durationMs={600}>
+          <Typography
+            variant={isCompact ? 'secondary' : 'reading'}
+            color="textSecondary"
+            align="center"
+          >
+            {caption}
+          </Typography>
+        </FadeIn>
+      </View>
+      <ResumeVoiceButton voice={guide} />
+      <GuideFrame guide={guide} isSmall={isCompact}>
+        <BreathingOrb expansion={guide.expansion} />
+      </GuideFrame>
+      <Puppy
+        breed={breed}
+        pose="sleeping"
+        size={isCompact ? 104 : 180}
+        breathValue={isMotionReduced ? undefined : guide.expansion}
+      />
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flex: 1 },
+  content: { alignItems: 'center', justifyContent: 'space-evenly', gap: 6, paddingBottom: 0 },
+});

@@ -1,0 +1,36 @@
+import { useViewport } from '../../../contexts/ViewportContext.js';
+import { getPhaseCue } from '../../../domain/cueSheets.js';
+import { GuideFrame } from '../../breathing/GuideFrame.js';
+import { BreathingOrb } from '../../illustrations/BreathingOrb.js';
+import { Heading, Typography } from '../../ui/index.js';
+import { ResumeVoiceButton } from './ResumeVoiceButton.js';
+import { useSosGuide } from './useSosGuide.js';
+
+export function PacedCardContent({ step, isMuted }) {
+  const { isCompact } = useViewport();
+  const guide = useSosGuide({
+    sheetId: step.id,
+    isMuted,
+    getPhaseLabel: step.isLabelledByCue ? getPhaseCue : undefined,
+  });
+
+  return (
+    <>
+      <ResumeVoiceButton voice={guide} />
+      <GuideFrame isSmall guide={guide}>
+        <BreathingOrb expansion={guide.expansion} />
+      </GuideFrame>
+      <Typography
+        variant={isCompact ? 'secondaryStrong' : 'bodyStrong'}
+        color="mint"
+        align="center"
+      >
+        {guide.phaseLabel}
+      </Typography>
+      <Heading variant={isCompact ? 'section' : 'title'}>{step.title}</Heading>
+      <Typography variant={isCompact ? 'secondary' : 'reading'} color="textPrimary">
+        {step.instruction}
+      </Typography>
+    </>
+  );
+}
