@@ -12,9 +12,9 @@ import {
 import { Gad7Item } from './Gad7Item.js';
 import { StepHeader } from './StepHeader.js';
 
-const UNANSWERED_HINT = 'Choose the closest answer to go on.';
+const UNANSWERED_HINT = 'No wrong answers. Choose one to go on.';
 
-/** One item a screen. onChange receives { answers } or { itemIndex }; onExit precedes item 0. */
+/** One item a screen. onChange receives { answers } or { itemIndex }. Back on item 0 calls onExit. */
 export function Gad7Questionnaire({
   answers,
   itemIndex,

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+import { useServices } from '../../contexts/ServicesContext.js';
 import { saveGad7Result } from '../../database/gad7Repository.js';
 import { useDatabaseMutation } from '../../hooks/useDatabase.js';
 import { QueryView, Screen, ScreenHeader, Skeleton } from '../ui/index.js';
@@ -18,13 +20,15 @@ export function Gad7QuestionnaireScreen({ navigation, route }) {
 }
 
 function CheckpointForm({ checkpoint, navigation }) {
+  const { random } = useServices();
+  const [resultId] = useState(() => random.createId());
   const { query, draft, updateDraft } = useGad7Draft(checkpoint);
   const saveMutation = useDatabaseMutation(saveGad7Result);
 
   function handleComplete() {
     saveMutation.mutate(
-      { id: draft.id, checkpoint, answers: draft.answers },
-      { onSuccess: () => navigation.replace('Gad7Result', { resultId: draft.id }) },
+      { id: resultId, checkpoint, answers: draft.answers },
+      { onSuccess: () => navigation.replace('Gad7Result', { resultId }) },
     );
   }
 

@@ -6,7 +6,16 @@ import {
   getGad7Band,
   getReferralReason,
 } from '../../domain/gad7.js';
-import { Card, FadeIn, Heading, ListGroup, ListRow, SPACING, Typography } from '../ui/index.js';
+import {
+  Card,
+  FadeIn,
+  Heading,
+  ListGroup,
+  ListRow,
+  Notice,
+  SPACING,
+  Typography,
+} from '../ui/index.js';
 import { Gad7ChangeCard } from './Gad7ChangeCard.js';
 import { Gad7Gauge } from './Gad7Gauge.js';
 import { GAD7_BAND_LABELS, GAD7_CHECKPOINT_LABELS, formatGad7ResultDate } from './gad7Labels.js';
@@ -19,7 +28,7 @@ const CHECKPOINT_CAPTIONS = {
 
 const TITLES = {
   baseline: 'Thank you for being honest with yourself.',
-  lower: 'Things sound a little lighter.',
+  lower: 'It sounds like things have eased.',
   same: 'You showed up, and that matters.',
   higher: 'It sounds like a harder stretch.',
 };
@@ -30,7 +39,7 @@ const ADVICE = {
   none: 'Panic can come with any score, so trust how you feel too.',
 };
 
-/** `result` needs only checkpoint and total, unless it is late or extra, when its date is shown. */
+/** `result` has checkpoint and total. A late or extra one also has takenAt and utcOffsetMinutes. */
 export function Gad7ResultView({ result, baselineResult = null, isLate = false, children }) {
   const navigation = useNavigation();
   const { checkpoint, total } = result;
@@ -66,6 +75,9 @@ export function Gad7ResultView({ result, baselineResult = null, isLate = false, 
         </ListGroup>
       )}
       {change && <Gad7ChangeCard baselineResult={baselineResult} result={result} change={change} />}
+      {checkpoint === 'day7' && !isLate && (
+        <Notice message="These 2 weeks overlap with day 1’s, so day 30 will tell you more." />
+      )}
       {children}
     </FadeIn>
   );

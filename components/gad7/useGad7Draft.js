@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useServices } from '../../contexts/ServicesContext.js';
 import { getGad7DraftKey } from '../../database/gad7Repository.js';
 import { createEmptyGad7Answers } from '../../domain/gad7.js';
 import { isGad7DraftExpired } from '../../domain/gad7Schedule.js';
@@ -8,10 +7,8 @@ import { useDraft } from '../../hooks/useDraft.js';
 
 /** The unfinished questionnaire of `checkpoint`. An expired draft starts again from item 0. */
 export function useGad7Draft(checkpoint) {
-  const { random } = useServices();
   const today = useLocalDate();
   const { query, draft, updateDraft, resetDraft } = useDraft(getGad7DraftKey(checkpoint), () => ({
-    id: random.createId(),
     startDate: today,
     answers: createEmptyGad7Answers(),
     itemIndex: 0,

@@ -19,7 +19,7 @@ export function BreedPicker({ selectedBreed, onSelect }) {
   const playHaptic = useHaptics();
   const isScreenVisible = useIsScreenVisible();
   const puppySize =
-    useArtworkHeight({ reservedHeight: 476, minimumHeight: 124, maximumHeight: 280 }) / ROW_COUNT;
+    useArtworkHeight({ reservedHeight: 464, minimumHeight: 106, maximumHeight: 280 }) / ROW_COUNT;
 
   function handleSelect(breed) {
     playHaptic('selection');

@@ -8,12 +8,12 @@ import { useArtworkHeight } from './useArtworkHeight.js';
 export function NotificationPreview({ breed, petName }) {
   const isScreenVisible = useIsScreenVisible();
   const puppySize = useArtworkHeight({
-    reservedHeight: 592,
+    reservedHeight: 600,
     minimumHeight: 72,
     maximumHeight: 200,
   });
   return (
-    <Card aria-hidden tone="gold" style={styles.scene}>
+    <Card aria-hidden tone="purple" style={styles.scene}>
       <Card style={styles.banner}>
         <IconTile icon="bell" />
         <View style={styles.text}>
@@ -31,7 +31,7 @@ export function NotificationPreview({ breed, petName }) {
 }
 
 const styles = StyleSheet.create({
-  scene: { alignItems: 'center', padding: 12, gap: 4 },
+  scene: { alignItems: 'center', padding: 12, gap: 12 },
   banner: {
     alignSelf: 'stretch',
     flexDirection: 'row',

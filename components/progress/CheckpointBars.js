@@ -39,12 +39,12 @@ export function ScoreBar({ totalScore, plotHeight, isLate }) {
         style={[styles.bar, { height, backgroundColor: GAD7_BAND_COLORS[getGad7Band(totalScore)] }]}
       >
         {isLabelInside && label}
+        {isLate && (
+          <View style={styles.lateMark}>
+            <Icon name="clock" size={13} color="purple" />
+          </View>
+        )}
       </View>
-      {isLate && (
-        <View style={styles.lateMark}>
-          <Icon name="clock" size={13} color="purple" />
-        </View>
-      )}
     </FadeIn>
   );
 }

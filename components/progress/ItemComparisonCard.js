@@ -14,8 +14,8 @@ export function ItemComparisonCard() {
           <Heading variant="section">Question by question</Heading>
           <View aria-hidden style={styles.legend}>
             {GAD7_ANSWER_LABELS.map((answerLabel, answer) => (
-              <Typography key={answerLabel} variant="secondary">
-                <Typography variant="secondaryStrong">{answer}</Typography> {answerLabel}
+              <Typography key={answerLabel} variant="caption" style={styles.legendItem}>
+                <Typography variant="captionStrong">{answer}</Typography> {answerLabel}
               </Typography>
             ))}
           </View>
@@ -36,5 +36,6 @@ export function ItemComparisonCard() {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: 6 },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 2 },
+  legendItem: { minWidth: '50%', paddingRight: 8 },
 });

@@ -53,31 +53,43 @@ export function ItemComparisonHeader({ schedule }) {
 }
 
 export function ItemComparisonRow({ schedule, itemIndex }) {
-  const { hasLargeText } = useViewport();
+  const { isNarrow, hasLargeText } = useViewport();
+  const isStacked = isNarrow || hasLargeText;
   const trend = getItemTrend(schedule, itemIndex);
+  const label = (
+    <Typography variant="secondary" color="textPrimary">
+      {GAD7_ITEM_LABELS[itemIndex]}
+    </Typography>
+  );
+
   return (
     <View
       accessible
       role="img"
       aria-label={getAccessibleName(schedule, itemIndex)}
-      style={styles.row}
+      style={styles.item}
     >
-      <View style={hasLargeText ? styles.fullWidthText : styles.text}>
-        <Typography variant="secondary" color="textPrimary">
-          {GAD7_ITEM_LABELS[itemIndex]}
-        </Typography>
-        {trend && (
-          <View style={styles.trend}>
-            <Icon name={trend.icon} size={13} color={trend.color} />
-            <Typography variant="captionStrong" color={trend.color}>
-              {trend.label}
-            </Typography>
-          </View>
-        )}
+      {isStacked && label}
+      <View style={styles.row}>
+        <View style={styles.text}>
+          {!isStacked && label}
+          {trend && (
+            <View style={styles.trend}>
+              <Icon name={trend.icon} size={13} color={trend.color} />
+              <Typography
+                variant="captionStrong"
+                color={trend.color}
+                maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}
+              >
+                {trend.label}
+              </Typography>
+            </View>
+          )}
+        </View>
+        {schedule.map(({ checkpoint, result }) => (
+          <AnswerCell key={checkpoint} answer={result ? result.answers[itemIndex] : null} />
+        ))}
       </View>
-      {schedule.map(({ checkpoint, result }) => (
-        <AnswerCell key={checkpoint} answer={result ? result.answers[itemIndex] : null} />
-      ))}
     </View>
   );
 }
@@ -105,15 +117,9 @@ function AnswerCell({ answer }) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', justifyContent: 'flex-end', paddingVertical: 8 },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    paddingVertical: 11,
-  },
+  item: { gap: 6, paddingVertical: 11 },
+  row: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1, paddingRight: 6 },
-  fullWidthText: { width: '100%' },
   trend: { flexDirection: 'row', alignItems: 'center', gap: 4, marginTop: 2 },
   cell: { width: 45, alignItems: 'center' },
 });

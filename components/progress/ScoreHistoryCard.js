@@ -1,14 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
 import { getGad7ScoreHistory } from '../../database/gad7Repository.js';
 import { useDatabaseQuery } from '../../hooks/useDatabase.js';
 import { formatCount } from '../../utils/formatting.js';
-import { Card, Heading, QueryView, Skeleton, Typography } from '../ui/index.js';
-import { ScoreHistoryChart, ScoreMarker } from './ScoreHistoryChart.js';
+import { Card, Heading, QueryView, RADII, Skeleton, Typography, useColors } from '../ui/index.js';
+import { ScoreHistoryChart } from './ScoreHistoryChart.js';
 
 function describeHistory(results) {
   if (results.length === 1) {
-    return 'One check so far. Each new one adds a point.';
+    return 'One check so far. Each new one appears here.';
   }
   return `From ${results[0].total} to ${results.at(-1).total} across ${formatCount(results.length, 'check')}. Lower is calmer.`;
 }
@@ -34,11 +33,15 @@ export function ScoreHistoryCard() {
 }
 
 function LegendItem({ label, isExtra = false }) {
+  const { primary, surface } = useColors();
   return (
     <View style={styles.legendItem}>
-      <Svg width={14} height={14}>
-        <ScoreMarker x={7} y={7} isExtra={isExtra} />
-      </Svg>
+      <View
+        style={[
+          styles.legendMarker,
+          { borderColor: primary, backgroundColor: isExtra ? surface : primary },
+        ]}
+      />
       <Typography variant="caption">{label}</Typography>
     </View>
   );
@@ -47,4 +50,5 @@ function LegendItem({ label, isExtra = false }) {
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 18 },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  legendMarker: { width: 10, height: 10, borderWidth: 2, borderRadius: RADII.pill },
 });

@@ -37,3 +37,24 @@ export async function captureCheckpoints({ app, captureState }) {
   await app.pressButton('See the details');
   await captureState('detail-with-extra');
 }
+
+export async function captureFailedSave({ app, captureState }) {
+  await app.launchApp({ scenario: 'onboarded' });
+  await app.advanceClock({ days: 7 });
+  await app.pressButton('Take the day-7 check');
+  await answerGad7(app, [2, 2, 2, 1, 1, 1]);
+  await app.pressRadio('Several days');
+  await app.page.evaluate(() => {
+    const { databaseConnection } = globalThis.services;
+    const { getDatabase } = databaseConnection;
+    databaseConnection.getDatabase = () => {
+      databaseConnection.getDatabase = getDatabase;
+      return Promise.reject(new Error('database is unavailable'));
+    };
+  });
+  await app.pressButton('Next');
+  await captureState('save-failed');
+  await app.pressButton('Try again');
+  await app.scrollToText('A next step');
+  await captureState('result-early-look');
+}

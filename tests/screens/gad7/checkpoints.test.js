@@ -1,0 +1,133 @@
+import { screen } from '@testing-library/react-native';
+import { saveDraft } from '../../../database/draftRepository.js';
+import { getGad7DraftKey } from '../../../database/gad7Repository.js';
+import {
+  advanceClock,
+  advanceTimers,
+  pressButton,
+  readTable,
+  relaunchApp,
+  renderApp,
+} from '../../support/app.js';
+import { setReadOnly } from '../../support/database.js';
+import { answerGad7 } from './answerGad7.js';
+
+// The onboarded scenario has a day-1 score of 14, taken on March 10.
+async function renderHome({ elapsedDayCount }) {
+  const services = await renderApp();
+  await advanceClock(services, { days: elapsedDayCount });
+  return services;
+}
+
+/** Opens the last item of the day-7 check, with `answers` restored from a draft. */
+async function renderLastItem(answers) {
+  const services = await renderHome({ elapsedDayCount: 7 });
+  const database = await services.databaseConnection.getDatabase();
+  await saveDraft(database, getGad7DraftKey('day7'), {
+    startDate: '2027-03-17',
+    itemIndex: 6,
+    answers,
+  });
+  await pressButton('Take the day-7 check');
+  return database;
+}
+
+function getOfferedCheckLabels() {
+  return screen.queryAllByText(/^Take the day-/).map((element) => element.props.children);
+}
+
+test.each([
+  [6, []],
+  [7, ['Take the day-7 check']],
+  [30, ['Take the day-30 check']],
+])('after %i days Home offers %j', async (elapsedDayCount, expectedLabels) => {
+  await renderHome({ elapsedDayCount });
+
+  expect(getOfferedCheckLabels()).toEqual(expectedLabels);
+});
+
+test('a row replaces the day-7 prompt after 3 days', async () => {
+  await renderHome({ elapsedDayCount: 10 });
+
+  expect(screen.queryByText('A week in. How are you?')).toBeNull();
+  expect(screen.getByText('Still open, and there’s no rush.')).toBeOnTheScreen();
+});
+
+test('a missed check keeps its checkpoint', async () => {
+  const services = await renderHome({ elapsedDayCount: 12 });
+  await pressButton('Take the day-7 check');
+
+  await answerGad7([1, 1, 1, 1, 1, 1, 1]);
+
+  expect(await readTable(services, 'gad7Results')).toMatchObject([
+    { checkpoint: 'day1', total: 14 },
+    { checkpoint: 'day7', total: 7 },
+  ]);
+});
+
+test.each([
+  [[2, 2, 2, 1, 1, 1, 1], '4 points lower than day 1'],
+  [[2, 2, 2, 2, 1, 1, 1], 'About the same as day 1'],
+  [[3, 3, 3, 3, 2, 2, 2], '4 points higher than day 1'],
+])('the result of %j reads "%s"', async (answers, expectedHeading) => {
+  await renderLastItem(answers);
+
+  await pressButton('Next');
+
+  expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+});
+
+test.each([
+  [[2, 2, 2, 2, 2, 2, 2], 0],
+  [[3, 2, 2, 2, 2, 2, 2], 1],
+])('the result of %j has %i links to the crisis screen', async (answers, expectedCount) => {
+  await renderLastItem(answers);
+
+  await pressButton('Next');
+
+  expect(screen.queryAllByRole('button', { name: 'Get help now' })).toHaveLength(expectedCount);
+});
+
+test('the result suggests a tool for the item with the highest answer', async () => {
+  await renderLastItem([1, 1, 1, 1, 1, 1, 3]);
+
+  await pressButton('Next');
+
+  expect(screen.getByRole('button', { name: 'Try a thought record' })).toBeOnTheScreen();
+});
+
+test('"See my progress" shows the new bar', async () => {
+  await renderLastItem([1, 1, 1, 1, 1, 1, 1]);
+  await pressButton('Next');
+
+  await pressButton('See my progress');
+  await advanceTimers(1000);
+
+  expect(screen.getByRole('img', { name: 'Day 7: 7 out of 21, Mild' })).toBeOnTheScreen();
+});
+
+test('a failed save keeps the answers for a retry', async () => {
+  const database = await renderLastItem([1, 1, 1, 1, 1, 1, 1]);
+  await setReadOnly(database, true);
+  await pressButton('Next');
+  await setReadOnly(database, false);
+
+  await pressButton('Try again');
+
+  expect(screen.getByRole('img', { name: 'Score: 7 out of 21' })).toBeOnTheScreen();
+});
+
+test.each([
+  [1, 'Step 2 of 7'],
+  [2, 'Step 1 of 7'],
+])('an unfinished check that is %i days old opens at "%s"', async (days, expectedStep) => {
+  const services = await renderHome({ elapsedDayCount: 7 });
+  await pressButton('Take the day-7 check');
+  await answerGad7([1]);
+  await advanceClock(services, { days });
+  await relaunchApp(services);
+
+  await pressButton('Take the day-7 check');
+
+  expect(screen.getByRole('progressbar', { name: expectedStep })).toBeOnTheScreen();
+});
