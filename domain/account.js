@@ -16,3 +16,8 @@ export const emailSchema = v.pipe(
 );
 
 export const signInCodeSchema = v.pipe(v.string(), v.digits(), v.length(SIGN_IN_CODE_LENGTH));
+
+/** Returns the leading digits of typed or pasted text, such as '123 456' or the email's subject. */
+export function extractSignInCode(text) {
+  return text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+}

@@ -1,1 +1,3 @@
-export const ACCOUNT_ROUTES = [];
+import { AccountScreen } from './AccountScreen.js';
+
+export const ACCOUNT_ROUTES = [{ name: 'Account', component: AccountScreen }];

@@ -1,1 +1,5 @@
-export const COMPANION_ROUTES = [];
+import { CompanionOptionsSheet } from './CompanionOptionsSheet.js';
+
+export const COMPANION_ROUTES = [
+  { name: 'CompanionOptions', component: CompanionOptionsSheet, isSheet: true },
+];

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import * as v from 'valibot';
+import { emailSchema } from '../../domain/account.js';
+import { Button, Notice, TextField } from '../ui/index.js';
+import { AccountLayout } from './AccountLayout.js';
+import { getSignInErrorMessage } from './signInErrors.js';
+import { useCodeRequestMutation } from './useAccountMutations.js';
+
+export function EmailStep({ text, notice, onChangeText, onCodeSent }) {
+  const requestMutation = useCodeRequestMutation();
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const { success: isValid, output: email } = v.safeParse(emailSchema, text);
+
+  function handleSubmit() {
+    setIsSubmitted(true);
+    if (isValid && !requestMutation.isPending) {
+      requestMutation.mutate(email, { onSuccess: onCodeSent });
+    }
+  }
+
+  return (
+    <AccountLayout
+      title="Take Premium with you"
+      message="An account is optional. It only restores Premium on another phone, and your entries stay on this one."
+      action={
+        <Button label="Send code" isLoading={requestMutation.isPending} onPress={handleSubmit} />
+      }
+    >
+      {notice}
+      <TextField
+        label="Email"
+        icon="mail"
+        value={text}
+        placeholder="you@example.com"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        error={isSubmitted && !isValid ? 'Enter an address like you@example.com.' : null}
+        onChangeText={onChangeText}
+        onSubmitEditing={handleSubmit}
+      />
+      {requestMutation.isError && (
+        <Notice tone="red" message={getSignInErrorMessage(requestMutation.error)} />
+      )}
+    </AccountLayout>
+  );
+}

@@ -1,0 +1,68 @@
+import { useEffect, useMemo, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { getLocalDate } from '../../utils/dates.js';
+import { Notice, PagedList } from '../ui/index.js';
+import { MessageRow } from './MessageRow.js';
+import { ToolShortcuts } from './ToolShortcuts.js';
+import { TypingIndicator } from './TypingIndicator.js';
+
+function getMessageDate({ sentAt, utcOffsetMinutes }) {
+  return getLocalDate({ epochMs: sentAt, utcOffsetMinutes });
+}
+
+/** Sets separatorDate on the earliest message of each day. `messages` is newest first. */
+function addSeparatorDates(messages) {
+  const dates = messages.map(getMessageDate);
+  return messages.map((message, index) => ({
+    ...message,
+    separatorDate: dates[index] === dates[index + 1] ? null : dates[index],
+  }));
+}
+
+const renderMessage = ({ item }) => <MessageRow {...item} />;
+
+export function MessageList({ query, isSending, onRetry }) {
+  const listRef = useRef(null);
+  const messages = useMemo(() => addSeparatorDates(query.data), [query.data]);
+  const [latestMessage] = messages;
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0 });
+  }, [latestMessage.id]);
+
+  // The list is inverted, so its header is below the latest message.
+  return (
+    <PagedList
+      ref={listRef}
+      inverted
+      query={query}
+      data={messages}
+      renderItem={renderMessage}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <ReplyStatus latestMessage={latestMessage} isSending={isSending} onRetry={onRetry} />
+      }
+    />
+  );
+}
+
+function ReplyStatus({ latestMessage, isSending, onRetry }) {
+  if (latestMessage.role === 'assistant') {
+    return <ToolShortcuts />;
+  }
+  if (isSending) {
+    return <TypingIndicator />;
+  }
+  return (
+    <Notice
+      tone="red"
+      message="Couldn’t reach the companion, try again."
+      actionLabel="Try again"
+      onAction={() => onRetry(latestMessage)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'flex-end', gap: 0, paddingTop: 4, paddingBottom: 0 },
+});

@@ -1,0 +1,74 @@
+import { AccessibilityInfo } from 'react-native';
+import { useServices } from '../../contexts/ServicesContext.js';
+import { CHAT_DRAFT_KEY, saveUserMessage } from '../../database/companionRepository.js';
+import { detectSelfHarm } from '../../domain/selfHarm.js';
+import { useDatabaseMutation } from '../../hooks/useDatabase.js';
+import { useDraft } from '../../hooks/useDraft.js';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
+import { useRemainingMessageCount } from './useCompanion.js';
+import { useOpenScreen } from './useOpenScreen.js';
+import { useReplyMutation } from './useReplyMutation.js';
+
+/** The draft, and the steps that send it: the crisis check, the daily limit, storage, the request. */
+export function useConversation() {
+  const openScreen = useOpenScreen();
+  const { random } = useServices();
+  const isScreenVisible = useIsScreenVisible();
+  const isAtLimit = useRemainingMessageCount() === 0;
+  const {
+    query: draftQuery,
+    draft,
+    updateDraft,
+    resetDraft,
+  } = useDraft(CHAT_DRAFT_KEY, () => ({
+    id: random.createId(),
+    text: '',
+  }));
+  const saveMutation = useDatabaseMutation(saveUserMessage);
+  const replyMutation = useReplyMutation({ onReply: handleReply, onRefusal: handleRefusal });
+
+  function handleReply({ reply, flagged }, message) {
+    if (flagged && !message.hasCrisisCard) {
+      openScreen('Crisis');
+    } else if (isScreenVisible) {
+      AccessibilityInfo.announceForAccessibility(reply);
+    }
+  }
+
+  function handleRefusal(message) {
+    updateDraft({ text: `${message.text}\n${draft.text}`.trim() });
+    if (isScreenVisible) {
+      openScreen('Paywall');
+    }
+  }
+
+  function sendMessage(text) {
+    const message = { id: draft.id, text, hasCrisisCard: detectSelfHarm(text) };
+    if (message.hasCrisisCard) {
+      openScreen('Crisis');
+    } else if (isAtLimit) {
+      openScreen('Paywall');
+    }
+    if (isAtLimit) {
+      return;
+    }
+    // After a double tap, only the second call's onSuccess runs, so one request is sent.
+    saveMutation.mutate(message, {
+      onSuccess() {
+        resetDraft();
+        replyMutation.mutate(message);
+      },
+    });
+  }
+
+  return {
+    draftQuery,
+    draft,
+    isAtLimit,
+    isSending: saveMutation.isPending || replyMutation.isPending,
+    hasSaveError: saveMutation.isError,
+    setDraftText: (text) => updateDraft({ text }),
+    sendMessage,
+    retryMessage: replyMutation.mutate,
+  };
+}

@@ -1,0 +1,60 @@
+import Svg, { Circle, Ellipse, Path, Rect } from 'react-native-svg';
+import { useColors } from '../ui/useTheme.js';
+
+const VIEW_WIDTH = 240;
+const VIEW_HEIGHT = 180;
+const DIGIT_CENTERS = [90, 102, 114, 126, 138, 150];
+
+/** An open envelope. Its letter shows a code, or a check mark when isVerified. */
+export function Envelope({ width, isVerified = false }) {
+  const colors = useColors();
+  return (
+    <Svg
+      aria-hidden
+      width={width}
+      height={(width * VIEW_HEIGHT) / VIEW_WIDTH}
+      viewBox={`0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`}
+    >
+      <Circle cx={120} cy={86} r={80} fill={colors.greenContainer} />
+      <Ellipse cx={120} cy={168} rx={76} ry={6} fill="#1C2B3A" opacity={0.08} />
+      <Path d="M54 88l59-48a11 11 0 0 1 14 0l59 48v56H54Z" fill="#C2953F" />
+      <Rect x={72} y={30} width={96} height={104} rx={10} fill="#FFFDF8" />
+      {isVerified ? (
+        <>
+          <Circle cx={120} cy={70} r={23} fill="#5F9486" />
+          <Path
+            d="M110 70l7 7 14-14"
+            fill="none"
+            stroke="#FFFDF8"
+            strokeWidth={5}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        </>
+      ) : (
+        <>
+          <Rect x={98} y={46} width={44} height={6} rx={3} fill="#DDD6C8" />
+          <Rect x={80} y={62} width={80} height={26} rx={8} fill="#F5E9CC" />
+          {DIGIT_CENTERS.map((centerX) => (
+            <Circle key={centerX} cx={centerX} cy={75} r={3.5} fill="#24384E" />
+          ))}
+        </>
+      )}
+      <Path d="M54 88l66 40 66-40v66a12 12 0 0 1-12 12H66a12 12 0 0 1-12-12Z" fill="#D9AC55" />
+      <Path
+        d="M58 163l55-44a11 11 0 0 1 14 0l55 44a12 12 0 0 1-8 3H66a12 12 0 0 1-8-3Z"
+        fill="#E8C87F"
+      />
+      <Path d="M120 144c5 0 10 6 10 10s-5 4-10 3c-5 1-10 1-10-3s5-10 10-10Z" fill="#B4873A" />
+      <Circle cx={108} cy={144} r={3.2} fill="#B4873A" />
+      <Circle cx={115.5} cy={137.5} r={3.4} fill="#B4873A" />
+      <Circle cx={124.5} cy={137.5} r={3.4} fill="#B4873A" />
+      <Circle cx={132} cy={144} r={3.2} fill="#B4873A" />
+      <Path
+        d="M202 32q1 8 9 9-8 1-9 9-1-8-9-9 8-1 9-9ZM30 100q1 6 7 7-6 1-7 7-1-6-7-7 6-1 7-7Z"
+        fill="#D9AC55"
+      />
+      <Circle cx={44} cy={34} r={2.5} fill="#D9AC55" />
+    </Svg>
+  );
+}
