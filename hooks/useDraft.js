@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useId, useRef, useState } from 'react';
 import { useServices } from '../contexts/ServicesContext.js';
 import { deleteDraft, getDraft, saveDraft } from '../database/draftRepository.js';
@@ -20,18 +20,20 @@ export function useDraft(draftKey, createInitialDraft) {
     },
     gcTime: 0,
   });
-  const writeMutation = useMutation({
-    mutationFn: async (value) => {
-      const database = await databaseConnection.getDatabase();
-      return value === null
-        ? deleteDraft(database, draftKey)
-        : saveDraft(database, draftKey, value);
-    },
-    gcTime: 0,
-  });
+  const [hasWriteError, setHasWriteError] = useState(false);
   const [editedDraft, setEditedDraft] = useState(null);
   // Lets two updates within one render build on each other.
   const editedDraftRef = useRef(null);
+
+  // useMutation would clear the error at the start of each write, so it would flicker while typing.
+  async function runWrite(writeData) {
+    try {
+      await writeData(await databaseConnection.getDatabase());
+      setHasWriteError(false);
+    } catch {
+      setHasWriteError(true);
+    }
+  }
 
   function replaceDraft(nextDraft) {
     editedDraftRef.current = nextDraft;
@@ -41,12 +43,12 @@ export function useDraft(draftKey, createInitialDraft) {
   function updateDraft(changes) {
     const nextDraft = { ...(editedDraftRef.current ?? query.data), ...changes };
     replaceDraft(nextDraft);
-    writeMutation.mutate(nextDraft);
+    runWrite((database) => saveDraft(database, draftKey, nextDraft));
   }
 
   function resetDraft() {
     replaceDraft(createInitialDraft());
-    writeMutation.mutate(null);
+    runWrite((database) => deleteDraft(database, draftKey));
   }
 
   return {
@@ -54,6 +56,6 @@ export function useDraft(draftKey, createInitialDraft) {
     draft: editedDraft ?? query.data,
     updateDraft,
     resetDraft,
-    hasWriteError: writeMutation.isError,
+    hasWriteError,
   };
 }
