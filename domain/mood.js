@@ -38,3 +38,17 @@ export function splitAtMissingDays(dailyAverages) {
 export function calculateMeanMood(dailyAverages) {
   return dailyAverages.reduce((sum, day) => sum + day.averageScore, 0) / dailyAverages.length;
 }
+
+/** Returns a moving average of consecutive days. Weights fall linearly over `radius` days each way. */
+export function smoothDailyAverages(days, radius) {
+  return days.map(({ localDate }, centerIndex) => {
+    let weightedSum = 0;
+    let totalWeight = 0;
+    days.forEach(({ averageScore }, index) => {
+      const weight = Math.max(0, radius + 1 - Math.abs(index - centerIndex));
+      weightedSum += weight * averageScore;
+      totalWeight += weight;
+    });
+    return { localDate, averageScore: weightedSum / totalWeight };
+  });
+}

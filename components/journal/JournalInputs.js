@@ -32,7 +32,7 @@ export function JournalInputs({ form, isNewEntry }) {
         form={form}
         name="body"
         aria-label="Journal entry"
-        placeholder="Start anywhere. This stays on your phone."
+        placeholder="Start anywhere."
         maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.text}
         multiline
         autoFocus={isNewEntry}

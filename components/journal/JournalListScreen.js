@@ -88,7 +88,7 @@ export function JournalListScreen({ navigation }) {
             <EmptyState
               artwork={<ArtworkDisc tone="gold" Drawing={Notebook} />}
               title="A page that’s only yours"
-              message="One line is enough. What you write stays on this phone."
+              message="One line is enough. It stays on this phone."
             />
           )
         }

@@ -5,6 +5,7 @@ import { DeleteButton } from '../tools/DeleteButton.js';
 import { DeletionErrorNotice } from '../tools/ErrorNotices.js';
 import { FormScreen } from '../tools/FormScreen.js';
 import { FormTextField } from '../tools/FormTextField.js';
+import { UnsavedEditsNotice } from '../tools/UnsavedEditsNotice.js';
 import { useEntryDeletion } from '../tools/useEntryDeletion.js';
 import { Card, Heading, ScreenHeader, Typography } from '../ui/index.js';
 import { MoodScale } from './MoodScale.js';
@@ -34,6 +35,7 @@ export function MoodCheckInScreen({ navigation, route }) {
       onAction={() => form.submitForm(navigation.goBack)}
     >
       <DeletionErrorNotice deletion={deletion} />
+      <UnsavedEditsNotice form={form} />
       <Card style={styles.scaleCard}>
         <Heading variant="section">
           {checkInId ? 'How were you feeling?' : 'How are you right now?'}

@@ -1,15 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { MAXIMUM_FONT_SCALES, SIZES, Touchable, Typography } from '../ui/index.js';
+import { useViewport } from '../../contexts/ViewportContext.js';
+import { IconButton, MAXIMUM_FONT_SCALES, SIZES, Touchable, Typography } from '../ui/index.js';
 
 export function MoodHistoryLink() {
   const navigation = useNavigation();
+  const { isNarrow } = useViewport();
+  const buttonProps = { label: 'Mood history', onPress: () => navigation.navigate('MoodHistory') };
+
+  if (isNarrow) {
+    return <IconButton variant="plain" icon="calendar" style={styles.icon} {...buttonProps} />;
+  }
   return (
-    <Touchable
-      label="Mood history"
-      onPress={() => navigation.navigate('MoodHistory')}
-      style={styles.link}
-    >
+    <Touchable style={styles.link} {...buttonProps}>
       <Typography
         variant="secondaryStrong"
         color="green"
@@ -22,5 +25,6 @@ export function MoodHistoryLink() {
 }
 
 const styles = StyleSheet.create({
+  icon: { marginLeft: -8, marginRight: -12 },
   link: { minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, justifyContent: 'center' },
 });

@@ -84,7 +84,7 @@ function MoodTrend({ dailyAverages, endDate }) {
         <Typography variant="secondary">
           {isEmpty
             ? 'A longer range shows your earlier ones.'
-            : `You checked in on ${visibleAverages.length} of these days.`}
+            : 'Each dot is a day you checked in.'}
         </Typography>
       </View>
       <MoodTrendChart dailyAverages={visibleAverages} startDate={startDate} dayCount={dayCount} />

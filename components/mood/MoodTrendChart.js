@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Path } from 'react-native-svg';
-import { MOOD_SCORES, splitAtMissingDays } from '../../domain/mood.js';
+import { MOOD_SCORES, smoothDailyAverages, splitAtMissingDays } from '../../domain/mood.js';
 import { addCalendarDays, countCalendarDays } from '../../utils/dates.js';
 import { formatLocalDate } from '../../utils/formatting.js';
 import { MoodFace } from '../illustrations/MoodFace.js';
@@ -12,17 +12,33 @@ const PLOT_HEIGHT = 132;
 const PLOT_INSET = 5;
 const FACE_SIZE = 18;
 const SCORE_SPACING = (PLOT_HEIGHT - FACE_SIZE) / (MOOD_SCORES.length - 1);
-// Up to this many days, every point has a marker. Above it, only a point with no line has one.
-const MARKER_DAY_LIMIT = 7;
+
+const PLOT_OPTIONS_BY_DAY_COUNT = {
+  7: { smoothingRadius: 0, markerRadius: 4, markerOpacity: 1 },
+  30: { smoothingRadius: 2, markerRadius: 2.8, markerOpacity: 0.7 },
+  90: { smoothingRadius: 5, markerRadius: 1.7, markerOpacity: 0.7 },
+};
 
 const getY = (score) => PLOT_HEIGHT - FACE_SIZE / 2 - (score - 1) * SCORE_SPACING;
 
-// Horizontal tangents keep the curve between the scores of its two days.
+// The smaller of the two adjacent slopes, and 0 at an extremum, so the curve never overshoots.
+function getSlopePerDay(points, index) {
+  const { y } = points[index];
+  const incomingSlope = y - (points[index - 1]?.y ?? y);
+  const outgoingSlope = (points[index + 1]?.y ?? y) - y;
+  if (incomingSlope * outgoingSlope <= 0) {
+    return 0;
+  }
+  return Math.abs(incomingSlope) < Math.abs(outgoingSlope) ? incomingSlope : outgoingSlope;
+}
+
 function buildCurvePath(points) {
-  const curves = points.slice(1).map((point, index) => {
-    const previousPoint = points[index];
-    const middleX = (previousPoint.x + point.x) / 2;
-    return `C${middleX} ${previousPoint.y} ${middleX} ${point.y} ${point.x} ${point.y}`;
+  const curves = points.slice(1).map((end, index) => {
+    const start = points[index];
+    const handleWidth = (end.x - start.x) / 3;
+    const startHandle = [start.x + handleWidth, start.y + getSlopePerDay(points, index) / 3];
+    const endHandle = [end.x - handleWidth, end.y - getSlopePerDay(points, index + 1) / 3];
+    return `C${[...startHandle, ...endHandle, end.x, end.y].join(' ')}`;
   });
   return `M${points[0].x} ${points[0].y}${curves.join('')}`;
 }
@@ -36,10 +52,11 @@ function formatChartSummary(dailyAverages) {
   return `Mood chart, from ${formatDay(dailyAverages[0])} to ${formatDay(dailyAverages.at(-1))}`;
 }
 
-/** Plots dayCount days from startDate. The line breaks at a day with no check-in. */
+/** Plots a marker per day from startDate, and a trend line that breaks at a missing day. */
 export function MoodTrendChart({ dailyAverages, startDate, dayCount }) {
   const colors = useColors();
   const [plotWidth, setPlotWidth] = useState(0);
+  const { smoothingRadius, markerRadius, markerOpacity } = PLOT_OPTIONS_BY_DAY_COUNT[dayCount];
   const daySpacing = (plotWidth - 2 * PLOT_INSET) / (dayCount - 1);
   const getPoint = ({ localDate, averageScore }) => ({
     localDate,
@@ -71,8 +88,17 @@ export function MoodTrendChart({ dailyAverages, startDate, dayCount }) {
           {splitAtMissingDays(dailyAverages).map((days) => (
             <Segment
               key={days[0].localDate}
-              points={days.map(getPoint)}
-              hasMarkers={days.length === 1 || dayCount <= MARKER_DAY_LIMIT}
+              points={smoothDailyAverages(days, smoothingRadius).map(getPoint)}
+            />
+          ))}
+          {dailyAverages.map(getPoint).map(({ localDate, x, y }) => (
+            <Circle
+              key={localDate}
+              cx={x}
+              cy={y}
+              r={markerRadius}
+              fill={colors.green}
+              opacity={markerOpacity}
             />
           ))}
         </Svg>
@@ -92,7 +118,7 @@ export function MoodTrendChart({ dailyAverages, startDate, dayCount }) {
   );
 }
 
-function Segment({ points, hasMarkers }) {
+function Segment({ points }) {
   const colors = useColors();
   const curvePath = buildCurvePath(points);
   return (
@@ -105,10 +131,6 @@ function Segment({ points, hasMarkers }) {
         strokeWidth={2.5}
         strokeLinecap="round"
       />
-      {hasMarkers &&
-        points.map(({ localDate, x, y }) => (
-          <Circle key={localDate} cx={x} cy={y} r={3.5} fill={colors.green} />
-        ))}
     </G>
   );
 }

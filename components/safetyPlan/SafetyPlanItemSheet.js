@@ -14,6 +14,7 @@ import { ChipGroup } from '../tools/ChipGroup.js';
 import { DeleteButton } from '../tools/DeleteButton.js';
 import { DeletionErrorNotice, SaveErrorNotice } from '../tools/ErrorNotices.js';
 import { FormTextField } from '../tools/FormTextField.js';
+import { UnsavedEditsNotice } from '../tools/UnsavedEditsNotice.js';
 import { useEntryDeletion } from '../tools/useEntryDeletion.js';
 import { useEntryForm } from '../tools/useEntryForm.js';
 import { Button, Chip, Heading, QueryView, Sheet, Skeleton, Typography } from '../ui/index.js';
@@ -55,6 +56,7 @@ export function SafetyPlanItemSheet({ navigation, route }) {
       </View>
       <SaveErrorNotice form={form} onRetry={saveItem} />
       <DeletionErrorNotice deletion={deletion} />
+      <UnsavedEditsNotice form={form} />
       <QueryView query={form.query} skeleton={<Skeleton height={80} count={2} />}>
         {() => <Fields form={form} content={content} />}
       </QueryView>

@@ -8,7 +8,7 @@ import {
   Button,
   Card,
   Heading,
-  Notice,
+  IconButton,
   Screen,
   ScreenHeader,
   Skeleton,
@@ -36,7 +36,22 @@ export function SafetyPlanView({ onClose, onEdit, ...screenProps }) {
 
   return (
     <Screen
-      header={<ScreenHeader title="My safety plan" onClose={onClose} />}
+      header={
+        <ScreenHeader
+          title="My safety plan"
+          onClose={onClose}
+          trailing={
+            query.isError && (
+              <IconButton
+                icon="refresh-cw"
+                iconSize={18}
+                label="Try again"
+                onPress={() => query.refetch()}
+              />
+            )
+          }
+        />
+      }
       action={
         onEdit &&
         query.isSuccess && (
@@ -64,13 +79,6 @@ export function SafetyPlanView({ onClose, onEdit, ...screenProps }) {
         </SectionCard>
       ))}
       <CrisisContacts country={country} />
-      {query.isError && (
-        <Notice
-          message="Nothing in your plan has been deleted."
-          actionLabel="Try again"
-          onAction={() => query.refetch()}
-        />
-      )}
     </Screen>
   );
 }
@@ -80,8 +88,8 @@ function ImmediateSteps({ hasLoadError }) {
     <>
       <Typography color="textSecondary">
         {hasLoadError
-          ? 'Your plan didn’t load, but these steps can help.'
-          : 'No plan here yet, and you don’t need one to get help.'}
+          ? 'It didn’t load, but help is still here.'
+          : 'No plan yet, but help is still here.'}
       </Typography>
       <Card tone="green">
         <Heading variant="section">If it’s hard right now</Heading>

@@ -1,3 +1,4 @@
+import { useViewport } from '../../contexts/ViewportContext.js';
 import { Badge, Typography } from '../ui/index.js';
 import { describeIntensityChange } from './intensityChange.js';
 import { IntensitySlider } from './IntensitySlider.js';
@@ -5,16 +6,19 @@ import { ThoughtComparisonCard } from './ThoughtComparisonCard.js';
 import { selectRecord } from './useThoughtRecordForm.js';
 
 export function FinalRatingStep({ form }) {
+  const { isCompact } = useViewport();
   const record = selectRecord(form.values);
+  // On a small screen the slider comes first, so that it needs no scrolling.
   return (
     <>
-      <ThoughtComparisonCard record={record} />
+      {!isCompact && <ThoughtComparisonCard record={record} />}
       <IntensitySlider
         label="Strength of the feeling now"
         value={record.intensityAfter}
         trailing={<Badge {...describeIntensityChange(record).badge} />}
         onChange={(value) => form.updateValues({ intensityAfter: value })}
       />
+      {isCompact && <ThoughtComparisonCard record={record} />}
       <Typography variant="secondary" align="center">
         {`You started at ${record.intensityBefore}. Any answer is okay.`}
       </Typography>

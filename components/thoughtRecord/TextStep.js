@@ -28,6 +28,7 @@ export function TextStep({ form, step }) {
         isLabelHidden
         placeholder={placeholder}
         multiline
+        autoFocus={!questions && form.values[fieldName] === ''}
         characterLimit={THOUGHT_TEXT_LIMIT}
       />
       {questions && (

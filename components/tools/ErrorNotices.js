@@ -18,7 +18,7 @@ export function SaveErrorNotice({ form, onRetry, style }) {
 }
 
 /** `deletion` is the result of useEntryDeletion. */
-export function DeletionErrorNotice({ deletion, style }) {
+export function DeletionErrorNotice({ deletion }) {
   if (!deletion.hasError) {
     return null;
   }
@@ -28,7 +28,6 @@ export function DeletionErrorNotice({ deletion, style }) {
       message="Couldn’t delete that just now."
       actionLabel="Try again"
       onAction={deletion.retryDeletion}
-      style={style}
     />
   );
 }

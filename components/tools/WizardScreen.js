@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useViewport } from '../../contexts/ViewportContext.js';
 import { useHardwareBack } from '../../hooks/useHardwareBack.js';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
 import {
@@ -12,6 +13,7 @@ import {
   Typography,
 } from '../ui/index.js';
 import { FormScreen } from './FormScreen.js';
+import { UnsavedEditsNotice } from './UnsavedEditsNotice.js';
 
 /** Step form.values.stepIndex of a multi-step form. Advancing validates fieldNames. */
 export function WizardScreen({
@@ -26,6 +28,7 @@ export function WizardScreen({
 }) {
   const navigation = useNavigation();
   const isScreenVisible = useIsScreenVisible();
+  const { isCompact } = useViewport();
   const { stepIndex } = form.values;
   const isFirstStep = stepIndex === 0;
   const isLastStep = stepIndex === stepCount - 1;
@@ -66,8 +69,13 @@ export function WizardScreen({
       onAction={handleAction}
     >
       <FadeIn style={styles.step}>
-        <View style={styles.titles}>
-          <Typography variant="overline">{overline}</Typography>
+        <UnsavedEditsNotice form={form} />
+        <View>
+          {!isCompact && (
+            <Typography variant="overline" style={styles.overline}>
+              {overline}
+            </Typography>
+          )}
           <Heading>{title}</Heading>
         </View>
         {children}
@@ -79,5 +87,5 @@ export function WizardScreen({
 const styles = StyleSheet.create({
   closeButton: { marginLeft: -8, marginRight: -12 },
   step: { flexGrow: 1, gap: SPACING.gap },
-  titles: { gap: 6, marginTop: 10 },
+  overline: { marginTop: 10, marginBottom: 6 },
 });

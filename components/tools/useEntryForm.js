@@ -6,6 +6,12 @@ import { useDatabaseMutation, useDatabaseQuery } from '../../hooks/useDatabase.j
 import { useDraft } from '../../hooks/useDraft.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
 
+function hasEntryEdits(draft, entry) {
+  return (
+    Boolean(draft && entry) && Object.keys(draft).some((name) => name !== 'id' && name in entry)
+  );
+}
+
 /**
  * The form of entry entryId, or of a new entry without it. `values` layers the draft over the stored
  * entry over defaultValues. selectFields(values) returns the input of `schema` and saveEntry.
@@ -31,6 +37,7 @@ export function useEntryForm({
     query: draftQuery,
     draft,
     updateDraft,
+    resetDraft,
     hasWriteError,
   } = useDraft(draftKey, () => ({
     id: entryId ?? random.createId(),
@@ -42,6 +49,8 @@ export function useEntryForm({
   const fields = selectFields(values);
   const fieldErrors = getFieldErrors(schema, fields);
   const isSubmitted = saveMutation.isPending || saveMutation.isSuccess;
+  const hasRestoredEdits =
+    hasEntryEdits(draftQuery.data, entryQuery.data) && hasEntryEdits(draft, entryQuery.data);
 
   function updateValues(changes) {
     // Autocorrect can change the text as the screen closes, which would restore the deleted draft.
@@ -84,7 +93,9 @@ export function useEntryForm({
     updateValues,
     validateFields,
     submitForm,
+    discardEdits: resetDraft,
     isSubmitted,
+    hasRestoredEdits,
     hasSaveError: saveMutation.isError,
     hasDraftError: hasWriteError,
   };

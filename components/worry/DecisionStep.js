@@ -5,7 +5,7 @@ import { ForkedTree } from '../illustrations/tools/ForkedTree.js';
 import { OptionCard, Typography } from '../ui/index.js';
 
 const OPTIONS = [
-  { isActionable: true, branch: 'yes', label: 'Yes', hint: 'There’s a step I can take' },
+  { isActionable: true, branch: 'yes', label: 'Yes', hint: 'There’s something I can do' },
   { isActionable: false, branch: 'no', label: 'No', hint: 'It’s out of my hands for now' },
 ];
 
@@ -25,7 +25,7 @@ export function DecisionStep({ form }) {
         {`“${form.values.text.trim()}”`}
       </Typography>
       <View style={styles.tree}>
-        <ForkedTree activeBranch={selectedOption?.branch} height={isCompact ? 132 : 262} />
+        <ForkedTree activeBranch={selectedOption?.branch} height={isCompact ? 156 : 262} />
       </View>
       {form.errors.isActionable && (
         <Typography role="alert" variant="secondary" color="red" align="center">

@@ -18,7 +18,7 @@ export function LetGoStep({ form }) {
       </Animated.View>
       <LeafOnStream
         width={width - 2 * SPACING.screen}
-        height={isCompact ? 160 : 300}
+        height={isCompact ? 190 : 300}
         breathValue={breathValue}
         driftValue={driftValue}
       />

@@ -28,8 +28,9 @@ const STATUS_ACTIONS = {
 export function WorryCard({ worry, today }) {
   const navigation = useNavigation();
   const deletion = useEntryDeletion({ noun: 'worry', deleteEntry: deleteWorry });
+  const isLetGo = worry.status === 'let_go';
   return (
-    <Card>
+    <Card tone={isLetGo ? 'green' : undefined}>
       <View style={styles.header}>
         <Typography variant="secondary" style={styles.text}>
           {formatDayName(getCreationDate(worry), today)}
@@ -45,8 +46,14 @@ export function WorryCard({ worry, today }) {
         )}
         <DeleteButton variant="plain" deletion={deletion} entryId={worry.id} />
       </View>
-      <Typography variant="cardTitle">{worry.text}</Typography>
-      {worry.status !== 'let_go' && <PlanDetails worry={worry} today={today} />}
+      {isLetGo ? (
+        <>
+          <Typography variant="cardTitle">You set this one down.</Typography>
+          <Typography color="textSecondary">{worry.text}</Typography>
+        </>
+      ) : (
+        <PlanDetails worry={worry} today={today} />
+      )}
       <DeletionErrorNotice deletion={deletion} />
     </Card>
   );
@@ -64,6 +71,7 @@ function PlanDetails({ worry, today }) {
 
   return (
     <>
+      <Typography variant="cardTitle">{worry.text}</Typography>
       <Divider style={styles.divider} />
       <LabeledText label="Your step" labelColor="green">
         {worry.plan}

@@ -8,9 +8,7 @@ export function WorryTextStep({ form }) {
   const { isCompact } = useViewport();
   return (
     <>
-      <Typography color="textSecondary">
-        One worry at a time. The others can wait their turn.
-      </Typography>
+      <Typography color="textSecondary">One worry at a time. The others can wait.</Typography>
       <FormTextField
         form={form}
         name="text"
@@ -20,7 +18,7 @@ export function WorryTextStep({ form }) {
         multiline
         characterLimit={WORRY_TEXT_LIMIT}
       />
-      {!isCompact && <ForkedTree height={250} />}
+      <ForkedTree height={isCompact ? 132 : 262} />
     </>
   );
 }

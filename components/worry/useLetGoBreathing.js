@@ -1,12 +1,15 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, Animated, Easing } from 'react-native';
+import { Animated, Easing } from 'react-native';
+import { BREATHING_PATTERNS } from '../../domain/breathing.js';
 import { useAnimatedValue } from '../../hooks/useAnimatedValue.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
 import { useWakeLock } from '../../hooks/useWakeLock.js';
 
-const INHALE = { title: 'Breathe in', durationMs: 4000, breathTarget: 1 };
-const EXHALE = { title: 'Breathe out', durationMs: 6000, breathTarget: 0 };
+const [PACED_INHALE, PACED_EXHALE] = BREATHING_PATTERNS.paced;
+const INHALE = { ...PACED_INHALE, title: 'Breathe in', breathTarget: 1 };
+const EXHALE = { ...PACED_EXHALE, title: 'Breathe out', breathTarget: 0 };
 
 const PHASES = [
   { ...INHALE, driftTarget: 0.03, caption: 'Picture the worry resting on the leaf.' },
@@ -30,6 +33,7 @@ export function useLetGoBreathing() {
   const playHaptic = useHaptics();
   const isRunning = useIsScreenVisible() && phaseIndex < PHASES.length;
   const { title, caption } = PHASES[phaseIndex] ?? COMPLETION_TEXT;
+  useAnnouncement(`${title}. ${caption}`);
   useWakeLock('letGoExercise', isRunning);
 
   useEffect(() => {
@@ -54,10 +58,6 @@ export function useLetGoBreathing() {
       clearTimeout(timeoutId);
     };
   }, [isRunning, phaseIndex, breathValue, driftValue, playHaptic]);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${caption}`);
-  }, [title, caption]);
 
   return { title, caption, breathValue, driftValue };
 }

@@ -1,6 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addMoodTag, calculateMeanMood, splitAtMissingDays } from '../../domain/mood.js';
+import {
+  addMoodTag,
+  calculateMeanMood,
+  smoothDailyAverages,
+  splitAtMissingDays,
+} from '../../domain/mood.js';
 
 test('addMoodTag appends trimmed text', () => {
   assert.deepEqual(addMoodTag(['Work'], ' choir ', []), ['Work', 'choir']);
@@ -31,4 +36,12 @@ test('splitAtMissingDays starts a segment after a missing day', () => {
 
 test('calculateMeanMood averages the daily averages', () => {
   assert.equal(calculateMeanMood([{ averageScore: 1.5 }, { averageScore: 4 }]), 2.75);
+});
+
+test('smoothDailyAverages with radius 1 gives a day twice the weight of its neighbors', () => {
+  const days = [1, 4, 1].map((averageScore) => ({ averageScore }));
+
+  const scores = smoothDailyAverages(days, 1).map((day) => day.averageScore);
+
+  assert.deepEqual(scores, [2, 2.5, 2]);
 });

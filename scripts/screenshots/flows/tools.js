@@ -22,6 +22,12 @@ export async function captureMonth({ app, captureState }) {
   await captureState('tools');
   await app.pressButton('Mood history');
   await captureState('mood-history');
+  await app.pressButton(/^Great.*Exercise/);
+  await app.pressRadio('Good');
+  await app.pressButton('Back');
+  await app.pressButton(/^Great.*Exercise/);
+  await captureState('mood-unsaved-edits');
+  await app.pressButton('Back');
   await app.pressButton('Back');
   await app.pressButton('Thought Record');
   await captureState('thought-list');
@@ -121,6 +127,9 @@ export async function captureFirstEntries({ app, captureState }) {
   await app.scrollToText('No moods here yet');
   await captureState('mood-trend-empty');
   await app.pressButton('Back');
+  await app.pressButton('Mood history');
+  await captureState('mood-history-empty');
+  await app.pressButton('Back');
   await app.pressRadio('Low');
   await app.pressControl('checkbox', 'Sleep');
   await captureState('mood-check-in');
@@ -149,6 +158,17 @@ export async function captureFirstEntries({ app, captureState }) {
   await app.enterText('Name', 'Maya');
   await app.pressButton('Save');
   await captureState('safety-plan-contact');
+}
+
+export async function captureLargeHistory({ app, captureState }) {
+  await openTools(app, 'largeHistory');
+  await app.pressButton('Progress');
+  await app.pressRadio('90 days');
+  await captureState('mood-trend-90');
+  await app.pressButton('Back');
+  await app.pressButton('Journal');
+  await app.enterText('Search your journal', 'tunnel');
+  await captureState('journal-search');
 }
 
 export async function captureLoadError({ app, captureState }) {

@@ -72,6 +72,21 @@ describe('mood', () => {
     expect(screen.getByRole('button', { name: /^Great/ })).toBeOnTheScreen();
   });
 
+  test('discarding restored edits shows the stored check-in', async () => {
+    await renderTools();
+    await saveMood('Low');
+    await pressButton('Mood history');
+    await pressButton(/^Low/);
+    await pressRadio('Great');
+    await pressButton('Back');
+    await pressButton(/^Low/);
+    await pressButton('Discard changes');
+
+    await pressButton('Discard');
+
+    expect(screen.getByRole('radio', { name: 'Low' })).toBeChecked();
+  });
+
   test('a canceled deletion keeps the check-in', async () => {
     const services = await renderTools();
     await saveMood('Low');

@@ -26,14 +26,15 @@ test('an empty plan offers the crisis line', async () => {
   expect(screen.getByRole('button', { name: 'Call 988' })).toBeOnTheScreen();
 });
 
-test('a plan that fails to load offers immediate steps', async () => {
+test('a plan that fails to load offers a retry and the crisis line', async () => {
   const services = await renderTools();
   const database = await services.databaseConnection.getDatabase();
   await database.schema.dropTable('safetyPlan').execute();
 
   await pressButton('My safety plan');
 
-  expect(screen.getByText('Your plan didn’t load, but these steps can help.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Call 988' })).toBeOnTheScreen();
 });
 
 test('one tap calls a contact', async () => {

@@ -1,4 +1,6 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { saveDraft } from '../../../database/draftRepository.js';
 import { saveThoughtRecord } from '../../../database/thoughtRecordRepository.js';
 import {
@@ -191,6 +193,27 @@ describe('worry tree', () => {
     await pressRadio('Tomorrow morning');
     return services;
   }
+
+  async function pickDate(label, date) {
+    const event = { nativeEvent: { timestamp: date.getTime() } };
+    jest
+      .spyOn(DateTimePickerAndroid, 'open')
+      .mockImplementation(({ onValueChange }) => onValueChange(event, date));
+    await pressButton(new RegExp(`^${label},`));
+    if (Platform.OS === 'ios') {
+      await runAction(() => fireEvent(screen.getByLabelText(label), 'change', event));
+    }
+  }
+
+  test('the platform pickers set the day and time of a plan', async () => {
+    await enterPlan();
+    await pickDate('Day', new Date(2027, 2, 15));
+    await pickDate('Time', new Date(2001, 0, 15, 14, 45));
+
+    await pressButton('Save');
+
+    expect(screen.getByText(/Monday, March 15 at 2:45\sPM/)).toBeOnTheScreen();
+  });
 
   test('a plan is stored with its time and reminder', async () => {
     const services = await enterPlan();
