@@ -1,3 +1,18 @@
+import { getEntitlements } from '../database/entitlementRepository.js';
+import { findTrustedEntitlement } from '../domain/entitlement.js';
+import { useClockValue } from './useClockValue.js';
+import { useDatabaseQuery } from './useDatabase.js';
+
+export function useEntitlementsQuery() {
+  return useDatabaseQuery(['entitlements'], getEntitlements);
+}
+
+/** Reads only the cache, which EntitlementSync refreshes. `entitlement` is null without premium. */
 export function usePremium() {
-  return { hasPremium: false, isLoading: false };
+  const { data: entitlements = [], isPending } = useEntitlementsQuery();
+  const trustedSource = useClockValue(
+    ({ epochMs }) => findTrustedEntitlement(entitlements, epochMs)?.source,
+  );
+  const entitlement = entitlements.find(({ source }) => source === trustedSource) ?? null;
+  return { hasPremium: entitlement !== null, isLoading: isPending, entitlement };
 }

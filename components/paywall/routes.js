@@ -1,1 +1,3 @@
-export const PAYWALL_ROUTES = [];
+import { PaywallScreen } from './PaywallScreen.js';
+
+export const PAYWALL_ROUTES = [{ name: 'Paywall', component: PaywallScreen }];

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+import { useViewport } from '../../contexts/ViewportContext.js';
+import { Icon, Typography } from '../ui/index.js';
+import { BENEFITS } from './benefits.js';
+
+export function BenefitGrid() {
+  const { hasLargeText, isNarrow } = useViewport();
+  return (
+    <View style={styles.grid}>
+      {BENEFITS.map(({ title }) => (
+        <View key={title} style={[styles.benefit, hasLargeText && styles.fullWidth]}>
+          <Icon name="check" size={16} color="green" />
+          <Typography
+            variant={isNarrow ? 'caption' : 'secondary'}
+            color="textPrimary"
+            style={styles.title}
+          >
+            {title}
+          </Typography>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6, marginBottom: 4 },
+  benefit: { width: '50%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  fullWidth: { width: '100%' },
+  title: { flex: 1 },
+});

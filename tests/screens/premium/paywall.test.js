@@ -1,0 +1,169 @@
+import { screen } from '@testing-library/react-native';
+import {
+  pressButton,
+  pressRadio,
+  readTable,
+  relaunchApp,
+  renderApp,
+  runAction,
+} from '../../support/app.js';
+import { createTestServices } from '../../support/createTestServices.js';
+import { setReadOnly } from '../../support/database.js';
+import { getHeading, openPaywall, pressStoreButton } from './paywallActions.js';
+
+async function renderPaywall({ result = 'success', ownedProductId } = {}) {
+  const services = createTestServices();
+  if (ownedProductId) {
+    await services.billing.purchaseOutsideApp(ownedProductId);
+  }
+  await services.billing.setResult(result);
+  await renderApp({ services });
+  await openPaywall();
+  return services;
+}
+
+test('each plan states its billed price before its offer', async () => {
+  await renderPaywall();
+
+  const names = screen.getAllByRole('radio').map((radio) => radio.props.accessibilityLabel);
+
+  expect(names).toEqual([
+    'Yearly, $49.99 a year. 7 days free, then billed yearly',
+    'Monthly, $8.99 a month. $2.99 for the first month',
+    'Lifetime, $119.99. Pay once',
+  ]);
+});
+
+test('the renewal terms give the date on which the trial ends', async () => {
+  await renderPaywall();
+
+  expect(screen.getByText(/^Renews at \$49.99 a year from Mar 17 unless/)).toBeOnTheScreen();
+});
+
+test('a former subscriber is not offered the trial', async () => {
+  const services = createTestServices();
+  await services.billing.purchaseOutsideApp('premium_yearly');
+  await services.billing.revokePurchase();
+  await renderApp({ services });
+
+  await openPaywall();
+
+  expect(screen.getByRole('button', { name: 'Subscribe yearly' })).toBeOnTheScreen();
+});
+
+test('the selected plan is the one that is purchased', async () => {
+  const services = await renderPaywall();
+  await pressRadio(/^Lifetime/);
+
+  await pressStoreButton('Buy for $119.99');
+
+  expect(await readTable(services, 'entitlements')).toMatchObject([
+    { source: 'store', productId: 'premium_lifetime' },
+  ]);
+});
+
+test('a second purchase cannot start while the store is slow', async () => {
+  const services = await renderPaywall();
+  await services.billing.setResult('slow');
+
+  await pressStoreButton('Start 7 days free');
+
+  expect(screen.getByRole('button', { name: 'Waiting for the store' })).toBeDisabled();
+});
+
+test.each([
+  ['cancel', /^No purchase was made/],
+  ['fail', /^The store couldn’t complete the purchase/],
+  ['pending', /^Your purchase is waiting for approval/],
+])('billing result %s has its own message', async (result, expectedMessage) => {
+  await renderPaywall({ result });
+
+  await pressStoreButton('Start 7 days free');
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('a pending purchase unlocks premium when it is approved', async () => {
+  const services = await renderPaywall({ result: 'pending' });
+  await pressStoreButton('Start 7 days free');
+
+  await runAction(() => services.billing.setResult('success'));
+
+  expect(getHeading('Welcome to Premium')).toBeOnTheScreen();
+});
+
+test('the plans load on a retry after the store was unavailable', async () => {
+  const services = await renderPaywall({ result: 'unavailable' });
+  await services.billing.setResult('success');
+
+  await pressButton('Try again');
+
+  expect(screen.getAllByRole('radio')).toHaveLength(3);
+});
+
+test('a purchase that cannot be cached is not reported as refused', async () => {
+  const services = await renderPaywall();
+  await setReadOnly(await services.databaseConnection.getDatabase(), true);
+
+  await pressStoreButton('Start 7 days free');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Your purchase is safe/);
+});
+
+test('a purchase that completes after the paywall closes unlocks premium', async () => {
+  await renderPaywall();
+  await pressButton('Start 7 days free');
+
+  await pressStoreButton('Close');
+
+  expect(screen.getByText('Yearly plan · Manage or cancel')).toBeOnTheScreen();
+});
+
+test('Restore unlocks premium after a reinstall', async () => {
+  const { billing } = await renderPaywall();
+  await pressStoreButton('Start 7 days free');
+  screen.unmount();
+  await billing.setResult('emptyCache');
+  await renderApp({ services: createTestServices({ billing }) });
+  await openPaywall();
+
+  await pressStoreButton('Restore');
+
+  expect(getHeading('Premium is restored')).toBeOnTheScreen();
+});
+
+test('Restore does not wait for a server that never responds', async () => {
+  const services = await renderPaywall({ result: 'emptyCache', ownedProductId: 'premium_yearly' });
+  services.apiClient.routeHandlers['POST /auth/guest'] = () => new Promise(() => {});
+
+  await pressStoreButton('Restore');
+
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeEnabled();
+});
+
+test('Restore without a purchase offers to sign in', async () => {
+  await renderPaywall();
+
+  await pressStoreButton('Restore');
+
+  expect(screen.getByRole('button', { name: 'Sign in to restore' })).toBeOnTheScreen();
+});
+
+test('a failed Restore leaves premium unlocked', async () => {
+  const services = await renderPaywall({ ownedProductId: 'premium_yearly' });
+  await services.billing.setResult('unavailable');
+
+  await pressStoreButton('Restore');
+  await relaunchApp(services);
+  await openPaywall();
+
+  expect(getHeading('You have Premium')).toBeOnTheScreen();
+});
+
+test('a subscriber can open the subscription page of the store', async () => {
+  const services = await renderPaywall({ ownedProductId: 'premium_monthly' });
+
+  await pressButton('Manage subscription');
+
+  expect(services.links.openedUrls).toEqual(['https://apps.apple.com/account/subscriptions']);
+});
