@@ -15,6 +15,12 @@ export function getDecorStatus(item, { ownedDecorIds, decorIdsBySlot }) {
   return ownedDecorIds.includes(item.id) ? 'owned' : 'forSale';
 }
 
+/** Returns the catalog with the items for sale before the owned ones. */
+export function getShopItems({ ownedDecorIds }) {
+  const isOwned = (item) => ownedDecorIds.includes(item.id);
+  return [...DECOR_ITEMS.filter((item) => !isOwned(item)), ...DECOR_ITEMS.filter(isOwned)];
+}
+
 export function getMissingCoinCount(item, coinCount) {
   return Math.max(0, item.price - coinCount);
 }

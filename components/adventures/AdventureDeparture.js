@@ -15,7 +15,7 @@ import { useRewardMutation } from '../rewards/useRewardMutation.js';
 import { Button, Card, Heading, Notice, Sheet, Typography } from '../ui/index.js';
 import { AdventureBanner } from './AdventureBanner.js';
 
-const DESCRIPTION = `She’s away for ${ADVENTURE_DURATION_MINUTES / 60} hours, and brings back a story and ${ADVENTURE_COIN_RANGE.minimum} to ${ADVENTURE_COIN_RANGE.maximum} coins.`;
+const DESCRIPTION = `A trip takes ${ADVENTURE_ENERGY_COST} energy and ${ADVENTURE_DURATION_MINUTES / 60} hours. She brings back a story and ${ADVENTURE_COIN_RANGE.minimum} to ${ADVENTURE_COIN_RANGE.maximum} coins.`;
 
 export function AdventureDeparture({ pet }) {
   const navigation = useNavigation();
@@ -60,7 +60,7 @@ export function AdventureDeparture({ pet }) {
       </View>
       <Card>
         <EnergyMeter energy={pet.energy}>
-          <Typography variant="secondaryStrong">{`A trip takes ${ADVENTURE_ENERGY_COST} energy`}</Typography>
+          <Typography variant="secondaryStrong">Her energy</Typography>
         </EnergyMeter>
       </Card>
     </Sheet>

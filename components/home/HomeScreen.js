@@ -1,5 +1,7 @@
+import { useRef } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useReducedMotion } from '../../contexts/ReducedMotionContext.js';
 import { useViewport } from '../../contexts/ViewportContext.js';
 import { useAnimatedValue } from '../../hooks/useAnimatedValue.js';
 import { useHomeQuery } from '../../hooks/useHomeQuery.js';
@@ -14,11 +16,18 @@ export function HomeScreen() {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const homeQuery = useHomeQuery();
+  const isMotionReduced = useReducedMotion();
   const scrollOffset = useAnimatedValue(0);
+  const scrollViewRef = useRef(null);
+
+  function scrollToRoom() {
+    scrollViewRef.current.scrollTo({ y: 0, animated: !isMotionReduced });
+  }
 
   return (
     <Screen isFullBleed isScrollable={false} hasBottomBar={false}>
       <Animated.ScrollView
+        ref={scrollViewRef}
         bounces={false}
         scrollEventThrottle={16}
         onScroll={Animated.event([{ nativeEvent: { contentOffset: { y: scrollOffset } } }], {
@@ -31,7 +40,7 @@ export function HomeScreen() {
           {(homeState) =>
             homeState && (
               <>
-                <PetRoom homeState={homeState} />
+                <PetRoom homeState={homeState} onCelebrate={scrollToRoom} />
                 <HomeSections homeState={homeState} />
               </>
             )

@@ -14,9 +14,7 @@ export function HomeTopBar({ homeState }) {
   return (
     <View style={[styles.bar, { top: insets.top + 4 }]}>
       <View style={styles.badges}>
-        {isStreakVisible && homeState?.streakCount > 0 && (
-          <StreakBadge streakCount={homeState.streakCount} />
-        )}
+        {isStreakVisible && homeState && <StreakBadge streakCount={homeState.streakCount} />}
         {homeState && <CoinBalance coinCount={homeState.coinCount} />}
       </View>
       <IconButton
@@ -34,7 +32,8 @@ export function HomeTopBar({ homeState }) {
 }
 
 function StreakBadge({ streakCount }) {
-  const label = formatCount(streakCount, 'day');
+  // A count of 0 is never shown, because it would announce a lost streak.
+  const label = streakCount > 0 ? formatCount(streakCount, 'day') : 'New day';
   return (
     <View accessible role="img" aria-label={`Streak: ${label}`}>
       <Badge leading={<Icon name="sun" size={16} color="gold" />} label={label} />

@@ -1,8 +1,7 @@
 import { memo, useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
-
-const STAR_PATH = 'M0 -1Q0 0 1 0Q0 0 0 1Q0 0 -1 0Q0 0 0 -1Z';
+import { Sparkle } from './shapes/Sparkle.js';
 
 // [x, y, radius]
 const STARS = [
@@ -24,7 +23,7 @@ export const NightHills = memo(function NightHills() {
       width="100%"
       height="100%"
       viewBox="0 0 390 844"
-      preserveAspectRatio="xMidYMid slice"
+      preserveAspectRatio="xMidYMax slice"
       style={StyleSheet.absoluteFill}
     >
       <Defs>
@@ -35,12 +34,7 @@ export const NightHills = memo(function NightHills() {
       </Defs>
       <Rect width={390} height={844} fill={`url(#${gradientId})`} />
       {STARS.map(([x, y, radius]) => (
-        <Path
-          key={x}
-          d={STAR_PATH}
-          transform={`translate(${x} ${y}) scale(${radius})`}
-          fill="#F6E7BC"
-        />
+        <Sparkle key={x} x={x} y={y} radius={radius} />
       ))}
       <Path d="M295 194A26 26 0 1 0 316 227A21 21 0 0 1 295 194Z" fill="#F6E7BC" />
       <Path d="M0 640C70 596 150 590 230 630C290 662 350 664 390 620V844H0Z" fill="#1E3552" />

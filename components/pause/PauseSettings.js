@@ -11,7 +11,7 @@ export function PauseSettings() {
           icon="moon"
           tone="purple"
           title="Pause mode"
-          subtitle="Hides everything but SOS, quiets reminders and keeps your streak"
+          subtitle="Only SOS, no reminders. Your streak is kept."
           isOn={pauseMutation.isPending || pauseMutation.isSuccess}
           onChange={() => pauseMutation.mutate()}
         />

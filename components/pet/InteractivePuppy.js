@@ -1,9 +1,8 @@
-import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 import { ParticleBurst } from '../illustrations/effects/ParticleBurst.js';
 import { SleepMarks } from '../illustrations/effects/SleepMarks.js';
 import { Puppy } from '../illustrations/puppy/Puppy.js';
-import { Touchable } from '../ui/index.js';
+import { FadeIn, Touchable } from '../ui/index.js';
 import { SpeechBubble } from './SpeechBubble.js';
 
 const POSES_BY_STATUS = {
@@ -19,29 +18,31 @@ export function InteractivePuppy({ pet, status, reaction, size, isAnimated, onPr
   const isSleeping = status === 'sleeping';
   return (
     <>
+      {reaction?.particles && (
+        <ParticleBurst
+          key={reaction.sequenceNumber}
+          variant={reaction.particles}
+          radius={0.78 * size}
+        />
+      )}
       <Touchable
         label={`${isSleeping ? 'Wake' : 'Pet'} ${pet.name}`}
         onPress={onPress}
         style={styles.button}
       >
-        <Puppy
-          breed={pet.breed}
-          pose={reaction?.pose ?? POSES_BY_STATUS[status]}
-          size={size}
-          isAnimated={isAnimated}
-        />
+        <FadeIn key={isSleeping}>
+          <Puppy
+            breed={pet.breed}
+            pose={reaction?.pose ?? POSES_BY_STATUS[status]}
+            size={size}
+            isAnimated={isAnimated}
+          />
+        </FadeIn>
         {isSleeping && (
           <SleepMarks size={0.24 * size} isAnimated={isAnimated} style={styles.sleepMarks} />
         )}
       </Touchable>
-      {reaction && (
-        <Fragment key={reaction.sequenceNumber}>
-          {reaction.particles && (
-            <ParticleBurst variant={reaction.particles} radius={0.72 * size} />
-          )}
-          <SpeechBubble text={reaction.line} style={styles.bubble} />
-        </Fragment>
-      )}
+      {reaction && <SpeechBubble text={reaction.line} style={styles.bubble} />}
     </>
   );
 }

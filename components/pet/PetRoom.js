@@ -19,11 +19,14 @@ const STATUS_PHRASES = {
 };
 
 /** The top of Home: the puppy in her room, above her status and energy. */
-export function PetRoom({ homeState }) {
+export function PetRoom({ homeState, onCelebrate }) {
   const styles = useStyles(createStyles);
   const { width } = useViewport();
   const isVisible = useIsScreenVisible();
-  const { status, reaction, handlePuppyPress } = usePetBehavior(homeState, isVisible);
+  const { status, reaction, handlePuppyPress } = usePetBehavior(homeState, {
+    isVisible,
+    onCelebrate,
+  });
   const { pet, room, adventure } = homeState;
   const puppyFrame = getPuppyFrame(width);
 

@@ -34,12 +34,14 @@ export const PET_REACTIONS = {
     lines: ['Mm, hello. I’ll keep you company.', 'I was dreaming about you.'],
   },
   goal: {
+    isCelebration: true,
     pose: 'happy',
     particles: 'confetti',
     haptic: 'success',
     lines: ['You did it!', 'I felt that in my tail!', 'One small step. Big wag.'],
   },
   allGoals: {
+    isCelebration: true,
     pose: 'happy',
     particles: 'confetti',
     haptic: 'success',

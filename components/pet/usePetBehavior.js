@@ -26,7 +26,7 @@ function selectReaction({ kind, sequenceNumber }, { status, localDate }) {
 }
 
 /** A change made while Home is covered gets its reaction when isVisible is true again. */
-export function usePetBehavior(homeState, isVisible) {
+export function usePetBehavior(homeState, { isVisible, onCelebrate }) {
   const playHaptic = useHaptics();
   const [observedState, setObservedState] = useState(homeState);
   const [event, setEvent] = useState({ kind: null, sequenceNumber: 0 });
@@ -52,7 +52,10 @@ export function usePetBehavior(homeState, isVisible) {
     startReaction('greeting');
   });
 
-  const playReactionHaptic = useEffectEvent(() => {
+  const handleReactionStart = useEffectEvent(() => {
+    if (reaction?.isCelebration) {
+      onCelebrate();
+    }
     if (reaction?.haptic) {
       playHaptic(reaction.haptic);
     }
@@ -62,7 +65,7 @@ export function usePetBehavior(homeState, isVisible) {
     if (event.kind === null) {
       return undefined;
     }
-    playReactionHaptic();
+    handleReactionStart();
     const timeoutId = setTimeout(() => setEvent({ ...event, kind: null }), REACTION_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [event]);

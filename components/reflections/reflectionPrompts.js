@@ -1,5 +1,5 @@
 export const REFLECTION_PROMPTS = {
-  checkin: 'What was it like to name your mood?',
+  checkin: 'How was it to check in?',
   breathe: 'How does your body feel now?',
   lesson: 'What would you like to remember?',
   journal: 'How was it to write things down?',

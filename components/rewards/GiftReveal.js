@@ -1,11 +1,14 @@
 import { Animated, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from '../../contexts/ReducedMotionContext.js';
+import { useSettings } from '../../contexts/SettingsContext.js';
 import { useViewport } from '../../contexts/ViewportContext.js';
 import { interpolateRange } from '../../utils/animation.js';
 import { Coin } from '../illustrations/Coin.js';
 import { DecorArtwork } from '../illustrations/decor/DecorArtwork.js';
 import { ParticleBurst } from '../illustrations/effects/ParticleBurst.js';
 import { GiftBox } from '../illustrations/GiftBox.js';
+import { PartyGarland } from '../illustrations/PartyGarland.js';
+import { Puppy } from '../illustrations/puppy/Puppy.js';
 import { Card } from '../ui/index.js';
 
 const SHAKE_KEYFRAMES = {
@@ -17,6 +20,7 @@ const OPEN_KEYFRAMES = { inputRange: [0, 0.68, 0.85, 1], outputRange: [0, 0, 0.8
 /** As `progress` goes from 0 to 1, the box shakes, opens, and `gift` rises out of it. */
 export function GiftReveal({ gift, progress, isRevealed }) {
   const isMotionReduced = useReducedMotion();
+  const { breed } = useSettings().settings;
   const { isCompact } = useViewport();
   const boxSize = isCompact ? 130 : 170;
   const openProgress = progress.interpolate(OPEN_KEYFRAMES);
@@ -29,7 +33,13 @@ export function GiftReveal({ gift, progress, isRevealed }) {
       ];
 
   return (
-    <Card tone="red" style={[styles.stage, { height: 1.5 * boxSize }]}>
+    <Card tone="purple" style={[styles.stage, { height: 1.5 * boxSize }]}>
+      {gift === null && (
+        <>
+          <PartyGarland />
+          <Puppy breed={breed} pose="sleeping" size={boxSize} style={styles.puppy} />
+        </>
+      )}
       <View>
         {gift && (
           <Animated.View
@@ -60,6 +70,13 @@ export function GiftReveal({ gift, progress, isRevealed }) {
 }
 
 const styles = StyleSheet.create({
-  stage: { alignItems: 'center', justifyContent: 'flex-end', padding: 8, overflow: 'hidden' },
+  stage: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    padding: 8,
+    overflow: 'hidden',
+  },
+  puppy: { marginLeft: 16, marginRight: -36 },
   prize: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useViewport } from '../../contexts/ViewportContext.js';
-import { DECOR_ITEMS, getDecorStatus, getMissingCoinCount } from '../../domain/decor.js';
+import { getDecorStatus, getMissingCoinCount, getShopItems } from '../../domain/decor.js';
 import { useHomeQuery } from '../../hooks/useHomeQuery.js';
 import { CoinBalance } from '../rewards/CoinBalance.js';
 import {
@@ -26,9 +26,6 @@ const CATEGORY_OPTIONS = CATEGORIES.map((category) => ({ value: category, label:
 export function ShopScreen({ navigation }) {
   const homeQuery = useHomeQuery();
   const [category, setCategory] = useState(ALL_CATEGORIES);
-  const items = DECOR_ITEMS.filter(
-    (item) => category === ALL_CATEGORIES || SLOTS[item.slot].category === category,
-  );
 
   return (
     <Screen
@@ -59,16 +56,19 @@ export function ShopScreen({ navigation }) {
         skeleton={<Skeleton count={3} height={178} style={styles.grid} />}
       >
         {({ room, coinCount }) => (
-          <DecorGrid key={category} items={items} room={room} coinCount={coinCount} />
+          <DecorGrid key={category} category={category} room={room} coinCount={coinCount} />
         )}
       </QueryView>
     </Screen>
   );
 }
 
-function DecorGrid({ items, room, coinCount }) {
+function DecorGrid({ category, room, coinCount }) {
   const navigation = useNavigation();
   const { width, hasLargeText } = useViewport();
+  const items = getShopItems(room).filter(
+    (item) => category === ALL_CATEGORIES || SLOTS[item.slot].category === category,
+  );
   const columnCount = hasLargeText ? 1 : 2;
   const cardWidth = (width - 2 * SPACING.screen - (columnCount - 1) * GRID_GAP) / columnCount;
   return (

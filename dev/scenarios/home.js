@@ -64,7 +64,7 @@ export async function seedHomeDay(context) {
     await seedPurchases(context);
     return;
   }
-  const isAdventureDay = dayIndex % 3 === 1;
+  const isAdventureDay = dayIndex % 3 === 2;
   if (isAdventureDay || dayIndex >= STREAK_START_INDEX) {
     await seedGoals(context);
   }

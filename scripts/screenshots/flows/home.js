@@ -1,4 +1,17 @@
+import { WEEK_PLAN_KINDS } from '../../../domain/weekPlan.js';
+
 const REACTION_DURATION_MS = 3800;
+
+/** Takes effect on screen at the next refresh, which a saved change or a new day causes. */
+function updateRows(app, tableName, changes) {
+  return app.page.evaluate(
+    async (update) => {
+      const database = await globalThis.services.databaseConnection.getDatabase();
+      await database.updateTable(update.tableName).set(update.changes).execute();
+    },
+    { tableName, changes },
+  );
+}
 
 export async function captureFirstDay({ app, captureState }) {
   await app.launchApp({ scenario: 'onboarded' });
@@ -54,20 +67,26 @@ export async function captureAdventure({ app, captureState }) {
   await app.pressButton('Done');
   await app.pressButton('Stories');
   await captureState('stories');
+  await app.page.getByText('Clover Meadow').last().click();
+  await captureState('story');
 }
 
 export async function captureShop({ app, captureState }) {
   await app.launchApp({ scenario: 'day30' });
+  await updateRows(app, 'profile', { coins: 60 });
+  await app.advanceClock({ days: 1 });
   await app.pressButton('Shop');
   await captureState('shop');
   await app.pressRadio('Floor');
-  await captureState('shop-floor');
+
   await app.pressButton(/^Sunflowers/);
   await app.pressButton(/^Buy for/);
+  await app.getControl('button', 'Done').waitFor();
   await captureState('decor-purchased');
   await app.pressButton('Close');
   await app.pressButton(/^Starry tent/);
   await app.pressButton(/^Buy for/);
+  await app.waitForText('more coins');
   await captureState('decor-refused');
   await app.pressButton('Close');
   await app.pressButton('Arrange the room');
@@ -91,6 +110,42 @@ export async function captureGoal({ app, captureState }) {
   await app.pressButton('Save reflection');
   await app.pressButton('Reflections');
   await captureState('reflections');
+}
+
+export async function captureBreeds({ app, captureState }) {
+  await app.launchApp({ scenario: 'onboarded' });
+  const namesByBreed = { corgi: 'Biscuit', beagle: 'Lady Wigglesworth II', husky: 'Juniper' };
+  for (const [breed, name] of Object.entries(namesByBreed)) {
+    await updateRows(app, 'pet', { breed, name });
+    await app.advanceClock({ days: 2, hours: 12 });
+    await app.waitForText(`${name} is fast asleep`);
+    await captureState(`${breed}-sleeping`);
+    await app.advanceClock({ hours: 12 });
+    await captureState(`${breed}-idle`);
+  }
+}
+
+export async function captureMilestones({ app, captureState }) {
+  await app.launchApp({ scenario: 'onboarded' });
+  await app.page.evaluate(async (kinds) => {
+    const { databaseConnection, random } = globalThis.services;
+    const database = await databaseConnection.getDatabase();
+    await database
+      .insertInto('dailyActivities')
+      .values(kinds.map((kind) => ({ day: '2027-03-10', kind })))
+      .execute();
+    random.getFraction = () => 0.05;
+  }, WEEK_PLAN_KINDS);
+  await app.pressButton('Gift');
+  await app.waitForText('A rare find');
+  await captureState('gift-decor');
+  await app.pressButton('See it in the room');
+  await app.pressButton('Place in the room');
+  await app.pressButton('Done');
+  await app.scrollToText('Celebrate');
+  await captureState('week-plan-complete');
+  await app.pressButton('Celebrate');
+  await captureState('week-plan-celebration');
 }
 
 export async function capturePause({ app, captureState }) {

@@ -1,0 +1,94 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { detectPetReaction, getPetStatus } from '../../domain/petBehavior.js';
+import { parseTimestamp } from '../support/timestamps.js';
+
+const getTimestampAt = (time) => parseTimestamp(`2027-03-10T${time}-05:00`);
+const getEpochMsAt = (time) => getTimestampAt(time).epochMs;
+
+function createHomeState({
+  doneGoalCount = 0,
+  decorIdsBySlot = { rug: 'braidedRug' },
+  ...overrides
+} = {}) {
+  return {
+    pet: { energy: 0 },
+    adventure: null,
+    goals: [0, 1, 2].map((index) => ({ isDone: index < doneGoalCount })),
+    room: { decorIdsBySlot },
+    ...overrides,
+  };
+}
+
+function getStatusAt(time, overrides) {
+  return getPetStatus(createHomeState(overrides), {
+    timestamp: getTimestampAt(time),
+    isAwakened: false,
+  });
+}
+
+test('the puppy is ready at 50 energy', () => {
+  assert.equal(getStatusAt('10:00', { pet: { energy: 50 } }), 'ready');
+});
+
+test('the puppy sleeps from 21:00', () => {
+  assert.equal(getStatusAt('21:00'), 'sleeping');
+});
+
+test('the puppy is awake from 06:00', () => {
+  assert.equal(getStatusAt('06:00'), 'idle');
+});
+
+test('the puppy stays away at night until the adventure ends', () => {
+  assert.equal(getStatusAt('22:00', { adventure: { endsAt: getEpochMsAt('23:00') } }), 'away');
+});
+
+test('the puppy is gentle after an SOS session, also at night', () => {
+  assert.equal(
+    getStatusAt('03:20', { latestSosSession: { startedAt: getEpochMsAt('03:00') } }),
+    'gentle',
+  );
+});
+
+test('the puppy is gentle after a low mood', () => {
+  assert.equal(
+    getStatusAt('10:00', { latestMood: { score: 2, createdAt: getEpochMsAt('09:00') } }),
+    'gentle',
+  );
+});
+
+test('a neutral mood does not make the puppy gentle', () => {
+  assert.equal(
+    getStatusAt('10:00', { latestMood: { score: 3, createdAt: getEpochMsAt('09:00') } }),
+    'idle',
+  );
+});
+
+test('the gentle status ends after three hours', () => {
+  assert.equal(
+    getStatusAt('12:00', { latestSosSession: { startedAt: getEpochMsAt('09:00') } }),
+    'idle',
+  );
+});
+
+test('the last goal of the day has its own reaction', () => {
+  assert.equal(
+    detectPetReaction(createHomeState({ doneGoalCount: 2 }), createHomeState({ doneGoalCount: 3 })),
+    'allGoals',
+  );
+});
+
+test('the reset of goals at midnight causes no reaction', () => {
+  assert.equal(detectPetReaction(createHomeState({ doneGoalCount: 2 }), createHomeState()), null);
+});
+
+test('swapped decor causes a reaction', () => {
+  assert.equal(
+    detectPetReaction(createHomeState(), createHomeState({ decorIdsBySlot: { rug: 'daisyRug' } })),
+    'decor',
+  );
+});
+
+test('removed decor causes no reaction', () => {
+  assert.equal(detectPetReaction(createHomeState(), createHomeState({ decorIdsBySlot: {} })), null);
+});

@@ -1,0 +1,137 @@
+import { screen } from '@testing-library/react-native';
+import { WEEK_PLAN_KINDS } from '../../../domain/weekPlan.js';
+import { advanceClock, advanceTimers, pressButton, pressRadio } from '../../support/app.js';
+import { setReadOnly } from '../../support/database.js';
+import { renderHome } from './renderHome.js';
+
+const getCoinBalance = () => screen.getByRole('img', { name: /coins?$/ });
+
+describe('adventure', () => {
+  test('at 40 energy the start is disabled with a reason', async () => {
+    await renderHome({ energy: 40 });
+
+    await pressButton('Adventure');
+
+    expect(screen.getByRole('button', { name: 'Start adventure' })).toBeDisabled();
+    expect(screen.getByText(/Maple needs 10 more energy/)).toBeOnTheScreen();
+  });
+
+  test('starting at 60 energy leaves 10', async () => {
+    await renderHome({ energy: 60 });
+    await pressButton('Adventure');
+
+    await pressButton('Start adventure');
+    await pressButton('See you soon');
+
+    expect(screen.getByRole('progressbar', { name: 'Energy' })).toHaveAccessibilityValue({
+      now: 10,
+    });
+  });
+
+  test('after two hours there is a story and coins to collect', async () => {
+    const { services } = await renderHome({ energy: 60 });
+    await pressButton('Adventure');
+    await pressButton('Start adventure');
+    await advanceClock(services, { hours: 2 });
+
+    await pressButton('Collect 20 coins');
+
+    expect(screen.getByText(/^(?=.*Maple).{200,}$/)).toBeOnTheScreen();
+    await pressButton('Done');
+    expect(getCoinBalance()).toHaveAccessibleName('20 coins');
+  });
+});
+
+describe('gift', () => {
+  test('the opening animation reveals the coins', async () => {
+    await renderHome();
+
+    await pressButton('Gift');
+    await advanceTimers(1500);
+
+    expect(screen.getByRole('heading', { name: '12 coins for you' })).toBeOnTheScreen();
+  });
+
+  test('a second tap says to come back tomorrow and pays nothing', async () => {
+    await renderHome();
+    await pressButton('Gift');
+    await pressButton('Done');
+
+    await pressButton('Gift');
+
+    expect(screen.getByRole('heading', { name: 'Come back tomorrow' })).toBeOnTheScreen();
+    await pressButton('Done');
+    expect(getCoinBalance()).toHaveAccessibleName('12 coins');
+  });
+
+  test('a failed claim can be retried', async () => {
+    const { database } = await renderHome();
+    await setReadOnly(database, true);
+    await pressButton('Gift');
+    await setReadOnly(database, false);
+
+    await pressButton('Try again');
+    await pressButton('Done');
+
+    expect(getCoinBalance()).toHaveAccessibleName('12 coins');
+  });
+});
+
+describe('shop', () => {
+  async function buyHoneyLamp() {
+    await pressButton('Shop');
+    await pressRadio('Ceiling');
+    await pressButton('Honey lamp, 50 coins');
+    await pressButton('Buy for 50 coins');
+  }
+
+  test('a purchase above the balance is refused', async () => {
+    await renderHome({ coins: 30 });
+
+    await buyHoneyLamp();
+
+    expect(screen.getByText(/You need 20 more coins/)).toBeOnTheScreen();
+    await pressButton('Close');
+    expect(getCoinBalance()).toHaveAccessibleName('30 coins');
+  });
+
+  test('the puppy notices a purchased item', async () => {
+    await renderHome({ coins: 50 });
+
+    await buyHoneyLamp();
+    await pressButton('Done');
+    await pressButton('Back');
+
+    expect(screen.getByText('Ooh, is that new?')).toBeOnTheScreen();
+  });
+
+  test('the room editor empties a slot', async () => {
+    await renderHome();
+    await pressButton('Shop');
+    await pressButton('Arrange the room');
+    await pressRadio('Rug');
+
+    await pressRadio('Leave it empty');
+
+    expect(screen.getByRole('radio', { name: 'Leave it empty' })).toBeChecked();
+  });
+});
+
+test('an expired quest that was completed can be claimed', async () => {
+  const { services } = await renderHome({ activityKinds: ['checkin', 'breathe'] });
+  await advanceClock(services, { days: 1 });
+  await pressButton('Quests');
+
+  await pressButton('Claim 8 coins: Earlier quests');
+
+  expect(getCoinBalance()).toHaveAccessibleName('8 coins');
+});
+
+test('the first-week celebration pays its reward', async () => {
+  await renderHome({ activityKinds: WEEK_PLAN_KINDS });
+  await pressButton('Celebrate');
+
+  await pressButton('Collect 50 coins');
+
+  expect(getCoinBalance()).toHaveAccessibleName('50 coins');
+});
