@@ -48,11 +48,6 @@ async function saveSentMessageCount(database, { messageCount, timestamp }) {
     .execute();
 }
 
-/** The server's count can be ahead of the device's, because an account spans devices. */
-export function recordDailyLimit(database, { timestamp }) {
-  return saveSentMessageCount(database, { messageCount: DAILY_MESSAGE_LIMIT, timestamp });
-}
-
 export async function getChatMessagePage(database, cursor) {
   const query = database.selectFrom('chatMessages').selectAll();
   const { rows, nextCursor } = await selectPage(query, { sortColumn: 'sentAt', cursor });
@@ -122,8 +117,19 @@ export function saveReply(database, { id, userMessageId, text, isFlagged, timest
   });
 }
 
-export async function deleteChatMessage(database, { id }) {
-  await database.deleteFrom('chatMessages').where('id', '=', id).execute();
+/**
+ * Records that the server refused the message with userMessageId at the daily limit, which happens
+ * when an account spans devices. Deletes the message unless it has a crisis card.
+ */
+export function saveRefusal(database, { userMessageId, timestamp }) {
+  return database.transaction().execute(async (transaction) => {
+    await saveSentMessageCount(transaction, { messageCount: DAILY_MESSAGE_LIMIT, timestamp });
+    await transaction
+      .deleteFrom('chatMessages')
+      .where('id', '=', userMessageId)
+      .where('hasCrisisCard', '=', 0)
+      .execute();
+  });
 }
 
 export async function deleteChatHistory(database) {

@@ -3,7 +3,7 @@ import concurrently from 'concurrently';
 // `raw` gives Expo the terminal, which it needs for its QR code and key commands.
 const { commands, result } = concurrently(
   [
-    { name: 'backend', command: 'node dev/backend.js' },
+    { name: 'backend', command: 'node dev/backend.js', env: { REPLY_DELAY_MS: '1200' } },
     { name: 'expo', command: 'expo start dev {@}' },
   ],
   { raw: true, successCondition: 'command-expo', additionalArguments: process.argv.slice(2) },

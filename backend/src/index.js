@@ -5,26 +5,9 @@ import { readConfiguration } from './configuration.js';
 import { connectToDatabase, migrateDatabase } from './database.js';
 import { createMailer } from './mailer.js';
 import { createPurchaseVerifier } from './purchaseVerifier.js';
+import { addGracefulShutdown } from './shutdown.js';
 
 const clock = { getTimestamp: () => ({ epochMs: Date.now(), utcOffsetMinutes: 0 }) };
-
-/** On SIGINT or SIGTERM, stops accepting requests and closes after those in progress. */
-function addGracefulShutdown(app) {
-  let isClosing = false;
-  // A connection that becomes idle after app.close() would delay the exit by its keep-alive timeout.
-  app.addHook('onResponse', async () => {
-    if (isClosing) {
-      app.server.closeIdleConnections();
-    }
-  });
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => {
-      isClosing = true;
-      app.log.info({ signal }, 'Server closing');
-      app.close();
-    });
-  }
-}
 
 async function startServer() {
   const configuration = readConfiguration(process.env);
@@ -41,7 +24,7 @@ async function startServer() {
   scheduleCleanup(app, { database, clock });
 
   await migrateDatabase(database);
-  addGracefulShutdown(app);
+  addGracefulShutdown(app, process);
   await app.listen({ host: configuration.host, port: configuration.port });
 }
 

@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { createServer } from 'node:net';
 import path from 'node:path';
 import { test } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
 import { createTemporaryDatabase } from '../../dev/postgres.js';
 import { readConfiguration } from '../src/configuration.js';
 import { connectToDatabase, migrateDatabase } from '../src/database.js';
+import { addGracefulShutdown } from '../src/shutdown.js';
 import { createTestBackend } from './support/backend.js';
 
 function runEntryPoint(relativePath, env) {
@@ -52,6 +54,34 @@ test('without PostgreSQL, the dev backend prints one line that names DATABASE_UR
 
   assert.match(stderr, /^[^\n]*DATABASE_URL[^\n]*\n$/);
 });
+
+test(
+  'on SIGTERM, the server closes after the request in progress',
+  { timeout: 30_000 },
+  async () => {
+    const signalEmitter = new EventEmitter();
+    async function generateReply() {
+      signalEmitter.emit('SIGTERM');
+      await setTimeout(100);
+      return { reply: 'I’m here.', flagged: false };
+    }
+    const { app, createGuestToken } = createTestBackend({ companionModel: { generateReply } });
+    addGracefulShutdown(app, signalEmitter);
+    const baseUrl = await app.listen({ host: '127.0.0.1', port: 0 });
+    const request = new Request(`${baseUrl}/companion/messages`, {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${await createGuestToken()}`,
+        'content-type': 'application/json',
+      },
+      body: JSON.stringify({ messages: [{ role: 'user', text: 'Hello' }] }),
+    });
+
+    const [response] = await Promise.all([fetch(request), once(app.server, 'close')]);
+
+    assert.equal(response.status, 200);
+  },
+);
 
 test('GET /health replies 200 when the database responds', async () => {
   const response = await createTestBackend().sendRequest('GET', '/health');

@@ -12,7 +12,7 @@ export function AccountLayout({ title, message, isSignedIn = false, action, chil
   return (
     <Screen header={<ScreenHeader title="Account" onBack={navigation.goBack} />} action={action}>
       <View style={styles.introduction}>
-        {!isKeyboardVisible && <Envelope width={isCompact ? 110 : 230} isVerified={isSignedIn} />}
+        {!isKeyboardVisible && <Envelope width={isCompact ? 110 : 280} isVerified={isSignedIn} />}
         <Heading variant="section" align="center">
           {title}
         </Heading>

@@ -58,7 +58,7 @@ export function CodeStep({ email, sentAt, onCodeSent, onChangeEmail }) {
   return (
     <AccountLayout
       title="Check your email"
-      message={`We sent a code to ${email}. It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`}
+      message={`We sent a code to ${email}.\nIt works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`}
       action={
         isNewCodeRequired ? (
           <Button

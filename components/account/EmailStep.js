@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import * as v from 'valibot';
 import { emailSchema } from '../../domain/account.js';
-import { Button, Notice, TextField } from '../ui/index.js';
+import { Button, TextField } from '../ui/index.js';
 import { AccountLayout } from './AccountLayout.js';
 import { getSignInErrorMessage } from './signInErrors.js';
 import { useCodeRequestMutation } from './useAccountMutations.js';
@@ -10,6 +10,7 @@ export function EmailStep({ text, notice, onChangeText, onCodeSent }) {
   const requestMutation = useCodeRequestMutation();
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { success: isValid, output: email } = v.safeParse(emailSchema, text);
+  const requestError = requestMutation.error && getSignInErrorMessage(requestMutation.error);
 
   function handleSubmit() {
     setIsSubmitted(true);
@@ -21,7 +22,7 @@ export function EmailStep({ text, notice, onChangeText, onCodeSent }) {
   return (
     <AccountLayout
       title="Take Premium with you"
-      message="An account is optional. It only restores Premium on another phone, and your entries stay on this one."
+      message="An account is optional. It only restores Premium on another phone. Your journal, moods and sessions stay on this one."
       action={
         <Button label="Send code" isLoading={requestMutation.isPending} onPress={handleSubmit} />
       }
@@ -37,13 +38,10 @@ export function EmailStep({ text, notice, onChangeText, onCodeSent }) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
-        error={isSubmitted && !isValid ? 'Enter an address like you@example.com.' : null}
+        error={isSubmitted && !isValid ? 'Enter an address like you@example.com.' : requestError}
         onChangeText={onChangeText}
         onSubmitEditing={handleSubmit}
       />
-      {requestMutation.isError && (
-        <Notice tone="red" message={getSignInErrorMessage(requestMutation.error)} />
-      )}
     </AccountLayout>
   );
 }

@@ -34,14 +34,14 @@ export function CompanionOptionsSheet({ navigation }) {
           icon="shield"
           tone="green"
           title="Privacy policy"
-          subtitle="What is sent, and where it goes"
+          subtitle="What is sent, and where"
           onPress={() => navigation.replace('Privacy')}
         />
         <ListRow
           icon="slash"
           tone="gold"
           title="Withdraw consent"
-          subtitle="Turn the chat off until you agree again"
+          subtitle="Turn the chat off for now"
           onPress={() => consentMutation.mutate({ isGranted: false }, { onSuccess: closeSheet })}
         />
         <ListRow

@@ -27,9 +27,9 @@ function getStatus({ text, isOnline, isAtLimit }) {
 }
 
 /** Says why the draft cannot be sent, and offers help at once if such a draft mentions self-harm. */
-export function ComposerNotices({ text, isOnline, isAtLimit, hasSaveError }) {
+export function ComposerNotices({ text, isOnline, isAtLimit, isSending, hasSaveError }) {
   const status = getStatus({ text, isOnline, isAtLimit });
-  const hasCrisisCard = (!isOnline || isAtLimit) && detectSelfHarm(text);
+  const hasCrisisCard = (!isOnline || isAtLimit || isSending) && detectSelfHarm(text);
   return (
     <View aria-live="polite" style={styles.notices}>
       {hasCrisisCard && <CrisisCard />}

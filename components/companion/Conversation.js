@@ -53,6 +53,7 @@ export function Conversation() {
             text={draft.text}
             isOnline={isOnline}
             isAtLimit={isAtLimit}
+            isSending={isSending}
             hasSaveError={hasSaveError}
           />
           <Composer

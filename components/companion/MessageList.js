@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { getLocalDate } from '../../utils/dates.js';
-import { Notice, PagedList } from '../ui/index.js';
+import { Notice, PagedList, useStyles } from '../ui/index.js';
 import { MessageRow } from './MessageRow.js';
 import { ToolShortcuts } from './ToolShortcuts.js';
 import { TypingIndicator } from './TypingIndicator.js';
@@ -22,6 +22,7 @@ function addSeparatorDates(messages) {
 const renderMessage = ({ item }) => <MessageRow {...item} />;
 
 export function MessageList({ query, isSending, onRetry }) {
+  const styles = useStyles(createStyles);
   const listRef = useRef(null);
   const messages = useMemo(() => addSeparatorDates(query.data), [query.data]);
   const [latestMessage] = messages;
@@ -38,6 +39,7 @@ export function MessageList({ query, isSending, onRetry }) {
       query={query}
       data={messages}
       renderItem={renderMessage}
+      style={styles.list}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <ReplyStatus latestMessage={latestMessage} isSending={isSending} onRetry={onRetry} />
@@ -63,6 +65,9 @@ function ReplyStatus({ latestMessage, isSending, onRetry }) {
   );
 }
 
-const styles = StyleSheet.create({
-  content: { justifyContent: 'flex-end', gap: 0, paddingTop: 4, paddingBottom: 0 },
-});
+const createStyles = (colors) =>
+  StyleSheet.create({
+    // Inversion swaps top and bottom.
+    list: { borderBottomWidth: 1, borderColor: colors.outline },
+    content: { justifyContent: 'flex-end', gap: 0, paddingTop: 4, paddingBottom: 8 },
+  });

@@ -7,7 +7,7 @@ import { useDraft } from '../../hooks/useDraft.js';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
 import { useRemainingMessageCount } from './useCompanion.js';
 import { useOpenScreen } from './useOpenScreen.js';
-import { useReplyMutation } from './useReplyMutation.js';
+import { useReplyRequest } from './useReplyRequest.js';
 
 /** The draft, and the steps that send it: the crisis check, the daily limit, storage, the request. */
 export function useConversation() {
@@ -25,7 +25,10 @@ export function useConversation() {
     text: '',
   }));
   const saveMutation = useDatabaseMutation(saveUserMessage);
-  const replyMutation = useReplyMutation({ onReply: handleReply, onRefusal: handleRefusal });
+  const { isReplyPending, requestReply } = useReplyRequest({
+    onReply: handleReply,
+    onRefusal: handleRefusal,
+  });
 
   function handleReply({ reply, flagged }, message) {
     if (flagged && !message.hasCrisisCard) {
@@ -36,6 +39,9 @@ export function useConversation() {
   }
 
   function handleRefusal(message) {
+    if (message.hasCrisisCard) {
+      return;
+    }
     updateDraft({ text: `${message.text}\n${draft.text}`.trim() });
     if (isScreenVisible) {
       openScreen('Paywall');
@@ -52,11 +58,10 @@ export function useConversation() {
     if (isAtLimit) {
       return;
     }
-    // After a double tap, only the second call's onSuccess runs, so one request is sent.
     saveMutation.mutate(message, {
       onSuccess() {
         resetDraft();
-        replyMutation.mutate(message);
+        requestReply(message);
       },
     });
   }
@@ -65,10 +70,10 @@ export function useConversation() {
     draftQuery,
     draft,
     isAtLimit,
-    isSending: saveMutation.isPending || replyMutation.isPending,
+    isSending: saveMutation.isPending || isReplyPending,
     hasSaveError: saveMutation.isError,
     setDraftText: (text) => updateDraft({ text }),
     sendMessage,
-    retryMessage: replyMutation.mutate,
+    retryMessage: requestReply,
   };
 }

@@ -1,5 +1,8 @@
 import Svg, { Circle, Ellipse, Path, Rect } from 'react-native-svg';
 import { useColors } from '../ui/useTheme.js';
+import { PawPrint } from './shapes/PawPrint.js';
+import { Sparkle } from './shapes/Sparkle.js';
+import { Stroke } from './shapes/Stroke.js';
 
 const VIEW_WIDTH = 240;
 const VIEW_HEIGHT = 180;
@@ -22,14 +25,7 @@ export function Envelope({ width, isVerified = false }) {
       {isVerified ? (
         <>
           <Circle cx={120} cy={70} r={23} fill="#5F9486" />
-          <Path
-            d="M110 70l7 7 14-14"
-            fill="none"
-            stroke="#FFFDF8"
-            strokeWidth={5}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
+          <Stroke d="M110 70l7 7 14-14" color="#FFFDF8" width={5} />
         </>
       ) : (
         <>
@@ -45,15 +41,9 @@ export function Envelope({ width, isVerified = false }) {
         d="M58 163l55-44a11 11 0 0 1 14 0l55 44a12 12 0 0 1-8 3H66a12 12 0 0 1-8-3Z"
         fill="#E8C87F"
       />
-      <Path d="M120 144c5 0 10 6 10 10s-5 4-10 3c-5 1-10 1-10-3s5-10 10-10Z" fill="#B4873A" />
-      <Circle cx={108} cy={144} r={3.2} fill="#B4873A" />
-      <Circle cx={115.5} cy={137.5} r={3.4} fill="#B4873A" />
-      <Circle cx={124.5} cy={137.5} r={3.4} fill="#B4873A" />
-      <Circle cx={132} cy={144} r={3.2} fill="#B4873A" />
-      <Path
-        d="M202 32q1 8 9 9-8 1-9 9-1-8-9-9 8-1 9-9ZM30 100q1 6 7 7-6 1-7 7-1-6-7-7 6-1 7-7Z"
-        fill="#D9AC55"
-      />
+      <PawPrint x={120} y={146} scale={2.4} color="#B4873A" />
+      <Sparkle x={202} y={41} radius={10} color="#D9AC55" />
+      <Sparkle x={30} y={107} radius={8} color="#D9AC55" />
       <Circle cx={44} cy={34} r={2.5} fill="#D9AC55" />
     </Svg>
   );

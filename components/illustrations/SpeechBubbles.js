@@ -1,5 +1,7 @@
 import Svg, { Circle, Ellipse, Path, Rect } from 'react-native-svg';
 import { useColors } from '../ui/useTheme.js';
+import { CrescentMoon } from './shapes/CrescentMoon.js';
+import { Sparkle } from './shapes/Sparkle.js';
 
 const VIEW_WIDTH = 240;
 const VIEW_HEIGHT = 190;
@@ -15,7 +17,7 @@ export function SpeechBubbles({ width }) {
     >
       <Circle cx={120} cy={92} r={82} fill={colors.purpleContainer} />
       <Ellipse cx={122} cy={176} rx={72} ry={6} fill="#1C2B3A" opacity={0.08} />
-      <Path d="M183 17a21 21 0 1 0 22 29 17 17 0 0 1-22-29Z" fill="#E5C37E" />
+      <CrescentMoon x={184} y={38} radius={21} color="#E5C37E" />
       <Path
         d="M46 36h78a22 22 0 0 1 22 22v22a22 22 0 0 1-22 22H66l-20 16a2.5 2.5 0 0 1-4-2v-14.4A22 22 0 0 1 24 80V58a22 22 0 0 1 22-22Z"
         fill="#6F6CA3"
@@ -32,10 +34,8 @@ export function SpeechBubbles({ width }) {
       />
       <Path d="M72 174c-14-3-24-14-24-31 16 3 25 14 24 31Z" fill="#8DB8A6" />
       <Path d="M72 174c-4-18 2-34 18-44 5 19-2 35-18 44Z" fill="#5F9486" />
-      <Path
-        d="M220 58q1 7 8 8-7 1-8 8-1-7-8-8 7-1 8-8ZM24 118q1 6 7 7-6 1-7 7-1-6-7-7 6-1 7-7Z"
-        fill="#D9AC55"
-      />
+      <Sparkle x={220} y={66} radius={9} color="#D9AC55" />
+      <Sparkle x={24} y={125} radius={8} color="#D9AC55" />
       <Circle cx={48} cy={20} r={2.5} fill="#D9AC55" />
       <Circle cx={216} cy={24} r={2} fill="#D9AC55" />
     </Svg>

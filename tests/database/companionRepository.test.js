@@ -5,6 +5,7 @@ import {
   getChatMessagePage,
   getContextMessages,
   getSentMessageCount,
+  saveRefusal,
   saveReply,
   saveUserMessage,
 } from '../../database/companionRepository.js';
@@ -107,6 +108,23 @@ test('a detected message and its flagged reply share one crisis card', async () 
   const database = await createTestDatabase();
 
   await saveExchange(database, { text: 'I want to kill myself', isFlagged: true });
+
+  assert.deepEqual(await getRolesWithCrisisCard(database), ['user']);
+});
+
+test('saveRefusal raises the count to the daily limit', async () => {
+  const database = await createTestDatabase();
+
+  await saveRefusal(database, { userMessageId: 'message', timestamp: TIMESTAMP });
+
+  assert.equal(await getSentMessageCount(database, '2027-03-10'), 10);
+});
+
+test('saveRefusal keeps a message that has a crisis card', async () => {
+  const database = await createTestDatabase();
+  await saveUserMessage(database, { ...USER_MESSAGE, text: 'I want to kill myself' });
+
+  await saveRefusal(database, { userMessageId: 'message', timestamp: TIMESTAMP });
 
   assert.deepEqual(await getRolesWithCrisisCard(database), ['user']);
 });

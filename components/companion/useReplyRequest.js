@@ -1,0 +1,57 @@
+import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useServices } from '../../contexts/ServicesContext.js';
+import { getContextMessages, saveRefusal, saveReply } from '../../database/companionRepository.js';
+import { useDatabaseMutation } from '../../hooks/useDatabase.js';
+import { usePremium } from '../../hooks/usePremium.js';
+
+const MUTATION_KEY = ['companionReply'];
+const DAILY_LIMIT_STATUS = 402;
+
+/**
+ * requestReply(message) fetches and stores the reply to a stored message, one request at a time. It
+ * calls onReply({ reply, flagged }, message), or onRefusal(message) at the server's daily limit.
+ */
+export function useReplyRequest({ onReply, onRefusal }) {
+  const { apiClient, databaseConnection, random } = useServices();
+  const queryClient = useQueryClient();
+  const { hasPremium } = usePremium();
+  const replyMutation = useDatabaseMutation(saveReply);
+  const refusalMutation = useDatabaseMutation(saveRefusal);
+
+  const requestMutation = useMutation({
+    mutationKey: MUTATION_KEY,
+
+    async mutationFn() {
+      const messages = await getContextMessages(await databaseConnection.getDatabase());
+      return apiClient.requestCompanionReply(messages);
+    },
+
+    async onSuccess({ reply, flagged }, message) {
+      // Called first, so that a flag reaches the user even if the write fails.
+      onReply({ reply, flagged }, message);
+      await replyMutation.mutateAsync({
+        id: random.createId(),
+        userMessageId: message.id,
+        text: reply,
+        isFlagged: flagged,
+      });
+    },
+
+    // Any other error leaves the message without a reply, for which the list offers a retry. With
+    // premium, the status means only that the server has yet to learn of the purchase.
+    async onError(error, message) {
+      if (error.response?.status === DAILY_LIMIT_STATUS && !hasPremium) {
+        await refusalMutation.mutateAsync({ userMessageId: message.id });
+        onRefusal(message);
+      }
+    },
+  });
+
+  function requestReply(message) {
+    if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) === 0) {
+      requestMutation.mutate(message);
+    }
+  }
+
+  return { isReplyPending: useIsMutating({ mutationKey: MUTATION_KEY }) > 0, requestReply };
+}

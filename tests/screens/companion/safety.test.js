@@ -1,0 +1,93 @@
+import { screen } from '@testing-library/react-native';
+import {
+  advanceTimers,
+  enterText,
+  pressButton,
+  pressTab,
+  relaunchApp,
+  renderApp,
+  runAction,
+} from '../../support/app.js';
+import { MESSAGES_ROUTE, openChat, sendMessage, setResponse } from './chatActions.js';
+
+const SELF_HARM_TEXT = 'I want to kill myself';
+
+const queryButton = (name) => screen.queryByRole('button', { name });
+
+test('Get help now opens the crisis screen before consent', async () => {
+  await renderApp();
+  await pressTab('Companion chat');
+
+  await pressButton('Get help now');
+
+  expect(queryButton('Call 988')).toBeOnTheScreen();
+});
+
+test('a self-harm phrase shows the 988 options without waiting for the server', async () => {
+  setResponse(await openChat(), new Promise(() => {}));
+
+  await sendMessage(SELF_HARM_TEXT);
+
+  expect(queryButton('Call 988')).toBeOnTheScreen();
+  expect(queryButton('Text 988')).toBeOnTheScreen();
+});
+
+test('at the daily limit, a self-harm phrase shows the crisis screen instead of the paywall', async () => {
+  await openChat({ sentMessageCount: 10 });
+
+  await sendMessage(SELF_HARM_TEXT);
+
+  expect(queryButton('Call 988')).toBeOnTheScreen();
+});
+
+test('the limit of the server does not cover the crisis screen with the paywall', async () => {
+  setResponse(await openChat(), { status: 402 });
+
+  await sendMessage(SELF_HARM_TEXT);
+
+  expect(queryButton('Call 988')).toBeOnTheScreen();
+});
+
+test('a flagged reply shows the crisis screen', async () => {
+  setResponse(await openChat(), { data: { reply: 'I’m here.', flagged: true } });
+
+  await sendMessage('Hello');
+
+  expect(queryButton('Call 988')).toBeOnTheScreen();
+});
+
+test('the crisis card of a failed message stays in the history', async () => {
+  const services = await openChat();
+  setResponse(services, { status: 502 });
+  await sendMessage(SELF_HARM_TEXT);
+
+  await relaunchApp(services);
+  await pressTab('Companion chat');
+
+  expect(queryButton('Talk to a person now')).toBeOnTheScreen();
+});
+
+test('offline, a self-harm draft shows a card that opens the crisis screen', async () => {
+  const { network } = await openChat();
+  await runAction(() => network.setIsOnline(false));
+  await enterText('Message', SELF_HARM_TEXT);
+
+  await pressButton('Talk to a person now');
+
+  expect(queryButton('Call 988')).toBeOnTheScreen();
+});
+
+test('a 401 that signs the user out leaves an SOS session running', async () => {
+  const { apiClient } = await openChat();
+  await runAction(() => apiClient.verifySignInCode({ email: 'sam@example.com', code: '123456' }));
+  apiClient.routeHandlers[MESSAGES_ROUTE] = () =>
+    new Promise((resolve) => setTimeout(resolve, 1000, { status: 401 }));
+  await sendMessage('Hello');
+  await pressButton('SOS');
+  const endButton = screen.getByRole('button', { name: 'It passed' });
+
+  await advanceTimers(3000);
+
+  expect((await apiClient.getAccount()).email).toBeNull();
+  expect(endButton).toBeOnTheScreen();
+});
