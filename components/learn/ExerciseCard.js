@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useSosActions } from '../../contexts/SosContext.js';
+import { Card, Divider, Heading, ListRow, Typography } from '../ui/index.js';
+
+// A tool without a routeName is an SOS skill.
+const TOOL_LINKS = {
+  grounding: { title: 'Practice grounding', icon: 'eye', tone: 'green' },
+  journal: {
+    title: 'Open your journal',
+    icon: 'feather',
+    tone: 'gold',
+    routeName: 'JournalEditor',
+  },
+  moodCheckIn: {
+    title: 'Check in with your mood',
+    icon: 'smile',
+    tone: 'gold',
+    routeName: 'MoodCheckIn',
+  },
+  pacedBreathing: {
+    title: 'Start slow breathing',
+    icon: 'wind',
+    tone: 'green',
+    routeName: 'BreathingExercise',
+    routeParams: { exerciseId: 'paced' },
+  },
+  safetyPlan: {
+    title: 'Open your safety plan',
+    icon: 'shield',
+    tone: 'red',
+    routeName: 'SafetyPlan',
+  },
+  sleepLibrary: {
+    title: 'Open the sleep library',
+    icon: 'moon',
+    tone: 'purple',
+    routeName: 'Tabs',
+    routeParams: { screen: 'BreatheAndSleep' },
+  },
+  stop: { title: 'Practice STOP', icon: 'pause-circle', tone: 'green' },
+  thoughtRecord: {
+    title: 'Start a Thought Record',
+    icon: 'edit-3',
+    tone: 'purple',
+    routeName: 'ThoughtRecord',
+  },
+  tipp: { title: 'Practice TIPP', icon: 'droplet', tone: 'green' },
+  worryTree: {
+    title: 'Open the Worry Tree',
+    icon: 'git-branch',
+    tone: 'green',
+    routeName: 'WorryTree',
+  },
+};
+
+export function ExerciseCard({ exercise }) {
+  return (
+    <Card>
+      <Heading variant="overline" color="green">
+        Try it now
+      </Heading>
+      <Typography variant="reading">{exercise.text}</Typography>
+      {exercise.tool !== null && <ToolLink tool={exercise.tool} />}
+    </Card>
+  );
+}
+
+function ToolLink({ tool }) {
+  const navigation = useNavigation();
+  const { openSkillPractice } = useSosActions();
+  const { routeName, routeParams, ...rowProps } = TOOL_LINKS[tool];
+
+  function openTool() {
+    if (routeName) {
+      // A nested navigator ignores a params object that it has already handled, so it is copied.
+      navigation.navigate(routeName, { ...routeParams }, { pop: true });
+    } else {
+      openSkillPractice(tool);
+    }
+  }
+
+  return (
+    <View style={styles.link}>
+      <Divider />
+      <ListRow {...rowProps} onPress={openTool} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ link: { gap: 3, marginTop: 8, marginBottom: -13 } });

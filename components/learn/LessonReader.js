@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getNextLesson, getReadingMinutes } from '../../domain/lessons.js';
+import { Card, Heading, Icon, ListGroup, Notice, SPACING, Typography } from '../ui/index.js';
+import { ArtworkScreen } from './ArtworkScreen.js';
+import { ExerciseCard } from './ExerciseCard.js';
+import { LessonAction } from './LessonAction.js';
+import { LessonBlock } from './LessonBlock.js';
+import { formatLessonPosition } from './lessonLabels.js';
+import { LessonPreviewRow } from './LessonPreviewRow.js';
+import { NarrationButton } from './NarrationButton.js';
+import { NarrationStatus } from './NarrationStatus.js';
+import { useLessonCompletion } from './useLessonCompletion.js';
+
+export function LessonReader({ lesson, library }) {
+  const completion = useLessonCompletion(lesson.id);
+  const nextLesson = getNextLesson(library.lessons, lesson);
+  const hasNarration = Boolean(lesson.audioUrl);
+  // Fixed at mount, so that saving a first completion does not move the text.
+  const [isRereading] = useState(library.completedIds.includes(lesson.id));
+
+  return (
+    <ArtworkScreen
+      trackId={lesson.trackId}
+      title={lesson.title}
+      trailing={hasNarration && <NarrationButton lesson={lesson} />}
+      footer={
+        <>
+          {hasNarration && <NarrationStatus lesson={lesson} style={styles.footerItem} />}
+          {completion.hasSaveError && (
+            <Notice
+              tone="red"
+              message="Couldn’t save that. Give it another try."
+              style={styles.footerItem}
+            />
+          )}
+        </>
+      }
+      action={
+        <LessonAction
+          completion={completion}
+          isRereading={isRereading}
+          nextLesson={nextLesson}
+          library={library}
+        />
+      }
+    >
+      <View style={styles.titleBlock}>
+        <Typography variant="overline">
+          {`${formatLessonPosition(lesson)} · ${getReadingMinutes(lesson)} min`}
+        </Typography>
+        <Heading>{lesson.title}</Heading>
+        {isRereading && (
+          <View style={styles.rereadNote}>
+            <Icon name="check-circle" size={16} color="green" />
+            <Typography variant="secondary" color="green" style={styles.rereadText}>
+              Done. Reading it again counts, too.
+            </Typography>
+          </View>
+        )}
+      </View>
+      {lesson.body.map((block, index) => (
+        <LessonBlock key={index} block={block} />
+      ))}
+      <Card tone="gold">
+        <Heading variant="overline" color="gold">
+          Key idea
+        </Heading>
+        <Typography variant="section">{lesson.keyIdea}</Typography>
+      </Card>
+      <ExerciseCard exercise={lesson.exercise} />
+      {nextLesson && (
+        <ListGroup title="Up next">
+          <LessonPreviewRow lesson={nextLesson} library={library} />
+        </ListGroup>
+      )}
+    </ArtworkScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleBlock: { gap: 6 },
+  rereadNote: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  rereadText: { flex: 1 },
+  footerItem: { marginHorizontal: SPACING.gap, marginTop: 8 },
+});

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { createSearchIndex, searchLessons } from '../../domain/lessonSearch.js';
+import { detectSelfHarm } from '../../domain/selfHarm.js';
+import { formatCount } from '../../utils/formatting.js';
+import { Card, EmptyState, SCROLL_CONTENT_STYLE, ScrollContent, Typography } from '../ui/index.js';
+import { LessonPreviewRow } from './LessonPreviewRow.js';
+
+export function SearchResults({ library, searchText, onClear }) {
+  const navigation = useNavigation();
+  const searchIndex = useMemo(() => createSearchIndex(library.lessons), [library.lessons]);
+
+  // The matches are omitted, because most of them would lead to the paywall.
+  if (detectSelfHarm(searchText)) {
+    return (
+      <ScrollContent>
+        <EmptyState
+          title="You deserve a person for this"
+          message="If you’re thinking about hurting yourself, someone is there to talk right now."
+          actionLabel="Get help now"
+          onAction={() => navigation.navigate('Crisis')}
+        />
+      </ScrollContent>
+    );
+  }
+
+  const lessons = searchLessons(searchIndex, searchText);
+  return (
+    <FlatList
+      data={lessons}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.list}
+      renderItem={({ item }) => (
+        <Card style={styles.result}>
+          <LessonPreviewRow lesson={item} library={library} />
+        </Card>
+      )}
+      ListHeaderComponent={
+        lessons.length > 0 ? (
+          <Typography variant="overline" aria-live="polite" style={styles.count}>
+            {formatCount(lessons.length, 'lesson')}
+          </Typography>
+        ) : null
+      }
+      ListEmptyComponent={
+        <EmptyState
+          title="No lessons match"
+          message="Try a shorter or different word."
+          actionLabel="Browse topics"
+          onAction={onClear}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { ...SCROLL_CONTENT_STYLE, gap: 8 },
+  count: { marginTop: 4 },
+  result: { paddingVertical: 0, paddingLeft: 11, paddingRight: 16 },
+});
