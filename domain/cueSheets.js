@@ -1,4 +1,5 @@
 import definitions from '../content/breathingCues.json' with { type: 'json' };
+import { MINUTE_MS } from '../utils/dates.js';
 import { BREATHING_PATTERNS, sumPhaseDurations } from './breathing.js';
 
 // A supportive sentence follows the exhale cue, and has the rest of the cycle.
@@ -33,4 +34,9 @@ export function getPhaseCue(cueSheet, { cycleIndex, phaseIndex }) {
 export function getCaption({ supportCues, durationMs }, positionMs) {
   const spokenCues = supportCues.filter(({ startMs }) => startMs <= positionMs % durationMs);
   return (spokenCues.at(-1) ?? supportCues[0]).text;
+}
+
+/** Returns the whole cycles that cover minuteCount, or every cycle when minuteCount is undefined. */
+export function countExerciseCycles({ cycleCount, cycleDurationMs }, minuteCount) {
+  return minuteCount ? Math.ceil((minuteCount * MINUTE_MS) / cycleDurationMs) : cycleCount;
 }

@@ -24,8 +24,7 @@ export function TabBar({ state, descriptors, navigation }) {
   }
   return (
     <View style={styles.container}>
-      {!isKeyboardVisible && <MiniPlayer />}
-      <BottomBar>
+      <BottomBar accessory={!isKeyboardVisible && <MiniPlayer />}>
         <View role="tablist" style={styles.tabList}>
           {state.routes.map((route) => (
             <Tab

@@ -1,3 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import exercises from '../../content/breathingExercises.json' with { type: 'json' };
+import { Card, IconTile, ListGroup, ListRow, Typography } from '../ui/index.js';
+
+const CARDS = [
+  { exerciseId: 'box', icon: 'square', tone: 'green' },
+  { exerciseId: 'fourSevenEight', icon: 'circle', tone: 'purple' },
+];
+
 export function BreathingExerciseCards() {
-  return null;
+  const navigation = useNavigation();
+  const openExercise = (exerciseId) => navigation.navigate('BreathingExercise', { exerciseId });
+
+  return (
+    <View style={styles.section}>
+      <View style={styles.row}>
+        {CARDS.map(({ exerciseId, icon, tone }) => (
+          <Card
+            key={exerciseId}
+            label={exercises[exerciseId].title}
+            onPress={() => openExercise(exerciseId)}
+            style={styles.card}
+          >
+            <IconTile icon={icon} tone={tone} />
+            <View>
+              <Typography variant="cardTitle">{exercises[exerciseId].title}</Typography>
+              <Typography variant="secondary">{exercises[exerciseId].summary}</Typography>
+            </View>
+          </Card>
+        ))}
+      </View>
+      <ListGroup>
+        <ListRow
+          icon="wind"
+          tone="gold"
+          title={exercises.paced.title}
+          subtitle={exercises.paced.summary}
+          onPress={() => openExercise('paced')}
+        />
+      </ListGroup>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  section: { gap: 12 },
+  row: { flexDirection: 'row', gap: 12 },
+  card: { flex: 1, gap: 10, padding: 14 },
+});

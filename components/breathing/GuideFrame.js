@@ -13,7 +13,7 @@ export function GuideFrame({ guide, isSmall = false, children }) {
     >
       {children}
       <Typography
-        variant={isSmall ? 'section' : 'display'}
+        variant={isSmall ? 'title' : 'display'}
         color="ink"
         maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.fixed}
         style={!isSmall && styles.count}

@@ -1,1 +1,3 @@
-export const BREATHING_ROUTES = [];
+import { BreathingExerciseScreen } from './BreathingExerciseScreen.js';
+
+export const BREATHING_ROUTES = [{ name: 'BreathingExercise', component: BreathingExerciseScreen }];

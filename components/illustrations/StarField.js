@@ -4,12 +4,12 @@ import Svg, { Path } from 'react-native-svg';
 
 // [x, y, radius]. The stars stay near the edges, clear of centered text.
 const STARS = [
-  [40, 150, 3],
-  [320, 130, 2],
-  [362, 196, 4],
-  [14, 250, 2],
+  [11, 150, 3],
+  [176, 62, 2],
+  [379, 196, 4],
+  [9, 250, 2],
   [12, 340, 2.5],
-  [378, 360, 2.5],
+  [380, 360, 2.5],
 ];
 
 const STARS_PATH = STARS.map(

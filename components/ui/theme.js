@@ -61,6 +61,14 @@ const night = {
   surfaceSelected: 'rgba(243,239,230,0.18)',
   outline: 'rgba(243,239,230,0.14)',
   textSecondary: '#C3CCD7',
+  gold: '#EED49B',
+  goldContainer: 'rgba(229,195,126,0.14)',
+  green: '#A9DCD1',
+  greenContainer: 'rgba(143,203,190,0.14)',
+  red: '#F8C6B9',
+  redContainer: 'rgba(240,165,146,0.16)',
+  purple: '#D5D2F3',
+  purpleContainer: 'rgba(189,185,230,0.14)',
 };
 
 export const PALETTES = { light, dark, night };

@@ -4,7 +4,7 @@ import { useReducedMotion } from '../../../contexts/ReducedMotionContext.js';
 import { useViewport } from '../../../contexts/ViewportContext.js';
 import { getCaption } from '../../../domain/cueSheets.js';
 import { GuideFrame } from '../../breathing/GuideFrame.js';
-import { BreathingOrb } from '../../illustrations/BreathingOrb.js';
+import { BreathingOrb } from '../../illustrations/breathing/BreathingOrb.js';
 import { Puppy } from '../../illustrations/puppy/Puppy.js';
 import { FadeIn, Heading, ScrollContent, Typography } from '../../ui/index.js';
 import { ResumeVoiceButton } from './ResumeVoiceButton.js';

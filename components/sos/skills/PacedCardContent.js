@@ -1,7 +1,7 @@
 import { useViewport } from '../../../contexts/ViewportContext.js';
 import { getPhaseCue } from '../../../domain/cueSheets.js';
 import { GuideFrame } from '../../breathing/GuideFrame.js';
-import { BreathingOrb } from '../../illustrations/BreathingOrb.js';
+import { BreathingOrb } from '../../illustrations/breathing/BreathingOrb.js';
 import { Heading, Typography } from '../../ui/index.js';
 import { ResumeVoiceButton } from './ResumeVoiceButton.js';
 import { useSosGuide } from './useSosGuide.js';

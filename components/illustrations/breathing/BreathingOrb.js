@@ -1,8 +1,9 @@
 import { memo, useId } from 'react';
 import { Animated, StyleSheet } from 'react-native';
-import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
-import { useReducedMotion } from '../../contexts/ReducedMotionContext.js';
-import { interpolateRange } from '../../utils/animation.js';
+import { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
+import { useReducedMotion } from '../../../contexts/ReducedMotionContext.js';
+import { interpolateRange } from '../../../utils/animation.js';
+import { GuideLayer } from './GuideLayer.js';
 
 /** Fills its parent. `expansion` is an Animated value in [0, 1]. */
 export const BreathingOrb = memo(function BreathingOrb({ expansion, hasOutline = true }) {
@@ -10,7 +11,7 @@ export const BreathingOrb = memo(function BreathingOrb({ expansion, hasOutline =
   return (
     <>
       {hasOutline && (
-        <OrbLayer>
+        <GuideLayer>
           <Circle
             r={156}
             fill="none"
@@ -20,7 +21,7 @@ export const BreathingOrb = memo(function BreathingOrb({ expansion, hasOutline =
             strokeLinecap="round"
             strokeWidth={2}
           />
-        </OrbLayer>
+        </GuideLayer>
       )}
       <ExpandingLayer expansion={expansion} scaleRange={[0.66, 1.08]} minimumOpacity={0}>
         <Circle r={138} fill="#8FCBBE" opacity={0.08} />
@@ -40,20 +41,6 @@ export const BreathingOrb = memo(function BreathingOrb({ expansion, hasOutline =
   );
 });
 
-function OrbLayer({ children }) {
-  return (
-    <Svg
-      aria-hidden
-      width="100%"
-      height="100%"
-      viewBox="-160 -160 320 320"
-      style={StyleSheet.absoluteFill}
-    >
-      {children}
-    </Svg>
-  );
-}
-
 function ExpandingLayer({ expansion, scaleRange, minimumOpacity, children }) {
   const isMotionReduced = useReducedMotion();
   const animatedStyle = isMotionReduced
@@ -61,7 +48,7 @@ function ExpandingLayer({ expansion, scaleRange, minimumOpacity, children }) {
     : { transform: [{ scale: interpolateRange(expansion, ...scaleRange) }] };
   return (
     <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>
-      <OrbLayer>{children}</OrbLayer>
+      <GuideLayer>{children}</GuideLayer>
     </Animated.View>
   );
 }
