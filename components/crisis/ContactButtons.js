@@ -25,7 +25,7 @@ export function ContactButtons({ contacts, variant }) {
       {openMutation.isError && (
         <View aria-live="assertive">
           <Typography role="alert" variant="secondary" color="textPrimary" align="center">
-            This device couldn’t open that. From any phone, use:
+            That didn’t open. From any phone, use:
           </Typography>
           <Typography selectable variant="title" align="center">
             {openMutation.variables.address}

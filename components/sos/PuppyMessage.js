@@ -32,5 +32,5 @@ export function PuppyMessage({ pose = 'idle', overline, title, message, isSpacio
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 10 },
   compactContainer: { gap: 4 },
-  title: { maxWidth: 300 },
+  title: { maxWidth: 326 },
 });

@@ -5,7 +5,7 @@ import { GuardedButton } from './GuardedButton.js';
 import { PuppyMessage } from './PuppyMessage.js';
 import { SosFooter } from './SosFooter.js';
 
-const TITLE = 'That’s okay. I’m still here.';
+const TITLE = 'That’s okay.\nI’m still here.';
 
 const GROUNDING_SUGGESTION = {
   tool: 'grounding',

@@ -23,6 +23,17 @@ export function createAppDriver(page, previewUrl) {
       await getControl('button', 'SOS').waitFor({ timeout: LAUNCH_TIMEOUT_MS });
     },
 
+    /** Appends each media element that starts playing to globalThis.audioElements. */
+    recordAudioElements: () =>
+      page.evaluate(() => {
+        const { play } = HTMLMediaElement.prototype;
+        globalThis.audioElements = [];
+        HTMLMediaElement.prototype.play = function recordAndPlay() {
+          globalThis.audioElements.push(this);
+          return play.call(this);
+        };
+      }),
+
     scrollToText: (text) =>
       page
         .getByText(text)

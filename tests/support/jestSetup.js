@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import { format } from 'node:util';
-import { AppState, DeviceEventEmitter, Dimensions } from 'react-native';
+import { AppState, DeviceEventEmitter, Dimensions, NativeModules } from 'react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -15,6 +15,21 @@ jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
 jest.mock('react-native/Libraries/Utilities/warnOnce');
 
 const PHONE_DIMENSIONS = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+const FRAME_DURATION_MS = 1000 / 60;
+
+// The preset ends each native animation after one frame, which makes every loop render at 60 Hz.
+function mockAnimationDurations() {
+  const timeoutIds = new Map();
+  const { startAnimatingNode, stopAnimation } = NativeModules.NativeAnimatedModule;
+  startAnimatingNode.mockImplementation((animationId, nodeTag, config, onEnd) => {
+    const durationMs = (config.frames?.length ?? 1) * FRAME_DURATION_MS;
+    timeoutIds.set(animationId, setTimeout(onEnd, durationMs, { finished: true }));
+  });
+  stopAnimation.mockImplementation((animationId) => clearTimeout(timeoutIds.get(animationId)));
+}
+
+mockAnimationDurations();
 
 let consoleMessages;
 

@@ -11,7 +11,12 @@ export async function captureBreatheAndGrounding({ app, captureState }) {
   await app.pressControl('checkbox', 'Noticed 1 of 4');
   await app.pressControl('checkbox', 'Noticed 2 of 4');
   await captureState('grounding');
+  await app.recordAudioElements();
   await app.pressRadio('Breathe');
+  await app.page.waitForFunction(() => globalThis.audioElements.at(-1)?.currentTime > 2);
+  await app.page.evaluate(() => globalThis.audioElements.at(-1).pause());
+  await captureState('breathe-voice-paused');
+  await app.pressButton('Resume voice');
   await app.pressButton('Mute voice');
   await app.advanceClock({ minutes: 21 });
   await captureState('breathe-long-session');

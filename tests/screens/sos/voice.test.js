@@ -1,0 +1,198 @@
+import { screen, within } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import {
+  advanceTimers,
+  pressButton,
+  pressControl,
+  pressRadio,
+  readTable,
+  renderApp,
+  runAction,
+} from '../../support/app.js';
+import { createTestServices } from '../../support/createTestServices.js';
+import { setAppState } from '../../support/device.js';
+import { answerSosQuestion, launchSos } from '../../support/sos.js';
+
+function expectPhase(label, remainingSeconds) {
+  const guide = screen.getByLabelText(`Breathing guide: ${label}`);
+  expect(within(guide).getByText(String(remainingSeconds))).toBeOnTheScreen();
+}
+
+function createServicesWithoutAudio() {
+  const services = createTestServices();
+  services.audioDriver.resolveAssetUri = () => Promise.reject(new Error('simulated load failure'));
+  return services;
+}
+
+describe('Breathe', () => {
+  test('one tap loops the bundled voice track, with lock screen playback', async () => {
+    const { audioDriver } = await launchSos();
+
+    expect(audioDriver.getLatestPlayer()).toMatchObject({
+      uri: 'sos.m4a',
+      playing: true,
+      loop: true,
+      muted: false,
+      lockScreenMetadata: { title: 'Breathing' },
+    });
+  });
+
+  test('each phase starts with a haptic', async () => {
+    const { haptics } = await launchSos();
+
+    await advanceTimers(10_100);
+
+    expect(haptics.playedEffects).toEqual(['medium', 'light', 'medium']);
+  });
+
+  test('the guide follows the player after timers were suspended', async () => {
+    const { audioDriver } = await launchSos();
+    await advanceTimers(60_000);
+
+    await runAction(() => audioDriver.getLatestPlayer().seekTo(95));
+
+    expectPhase('Breathe out', 5);
+  });
+
+  test('no cue is replayed after timers were suspended', async () => {
+    const { audioDriver, haptics } = await launchSos();
+
+    await runAction(() => audioDriver.getLatestPlayer().seekTo(95));
+
+    expect(haptics.playedEffects).toEqual(['medium']);
+  });
+
+  test('the caption follows the player', async () => {
+    const { audioDriver } = await launchSos();
+
+    await runAction(() => audioDriver.getLatestPlayer().seekTo(37));
+
+    expect(screen.getByText('Panic rises, and then it passes.')).toBeOnTheScreen();
+  });
+
+  test('the guide continues when the audio fails to load', async () => {
+    await launchSos({ services: createServicesWithoutAudio() });
+
+    await advanceTimers(15_100);
+
+    expectPhase('Breathe out', 5);
+  });
+
+  test('the session is saved when the audio fails to load', async () => {
+    const services = await launchSos({ services: createServicesWithoutAudio() });
+
+    await answerSosQuestion('Yes');
+
+    expect(await readTable(services, 'sosSessions')).toMatchObject([{ outcome: 'yes' }]);
+  });
+
+  test('React renders at most twice a second', async () => {
+    const handleRender = jest.fn();
+    const Wrapper = ({ children }) => (
+      <Profiler id="app" onRender={handleRender}>
+        {children}
+      </Profiler>
+    );
+    const { audioDriver } = await launchSos({ wrapper: Wrapper });
+    await advanceTimers(1000);
+    handleRender.mockClear();
+
+    for (let elapsedMs = 0; elapsedMs < 10_000; elapsedMs += 250) {
+      await advanceTimers(250);
+      await runAction(() => audioDriver.getLatestPlayer().emitStatus());
+    }
+
+    expect(handleRender.mock.calls.length).toBeLessThanOrEqual(20);
+  });
+});
+
+describe('mute', () => {
+  test('muting keeps the track playing', async () => {
+    const { audioDriver } = await launchSos();
+
+    await pressButton('Mute voice');
+
+    expect(audioDriver.getLatestPlayer()).toMatchObject({ muted: true, playing: true });
+  });
+
+  test('muting carries over to another skill', async () => {
+    const { audioDriver } = await launchSos();
+    await pressButton('Mute voice');
+
+    await pressRadio('STOP');
+
+    expect(audioDriver.getLatestPlayer()).toMatchObject({ uri: 'stop-stop.m4a', muted: true });
+  });
+
+  test('the next session starts with the voice on', async () => {
+    const { audioDriver } = await launchSos();
+    await pressButton('Mute voice');
+    await pressButton('Close');
+
+    await pressButton('SOS');
+
+    expect(audioDriver.getLatestPlayer().muted).toBe(false);
+  });
+
+  test('a session starts muted when the voice is off in Settings', async () => {
+    const { audioDriver } = await renderApp();
+    await pressButton('Settings');
+    await pressControl('switch', 'SOS voice');
+
+    await pressButton('SOS');
+
+    expect(audioDriver.getLatestPlayer().muted).toBe(true);
+  });
+
+  test('phases are announced while muted', async () => {
+    await launchSos();
+    await pressButton('Mute voice');
+
+    await advanceTimers(4100);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Breathe out');
+  });
+
+  test('phases are not announced over the voice', async () => {
+    await launchSos();
+
+    await advanceTimers(4100);
+
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith('Breathe out');
+  });
+});
+
+describe('a pause from outside the app', () => {
+  test('"Resume voice" continues at the position of the guide', async () => {
+    const player = (await launchSos()).audioDriver.getLatestPlayer();
+    await runAction(player.pause);
+    await advanceTimers(7000);
+
+    await pressButton('Resume voice');
+
+    expect([player.playing, Math.round(player.currentTime)]).toEqual([true, 7]);
+  });
+
+  test('the voice resumes after a phone call', async () => {
+    const player = (await launchSos()).audioDriver.getLatestPlayer();
+    await runAction(player.pause);
+    await setAppState('background');
+    await advanceTimers(30_000);
+
+    await setAppState('active');
+
+    expect(player.playing).toBe(true);
+  });
+
+  test('the voice stays paused after headphones were unplugged with the screen locked', async () => {
+    const player = (await launchSos()).audioDriver.getLatestPlayer();
+    await setAppState('background');
+    await advanceTimers(30_000);
+    await runAction(player.pause);
+
+    await setAppState('active');
+
+    expect(player.playing).toBe(false);
+  });
+});

@@ -1,0 +1,85 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { setImmediate as flushMicrotasks } from 'node:timers/promises';
+import { createFakeAudioDriver } from '../../dev/fakeAudioDriver.js';
+import { createAudio } from '../../services/audio.js';
+
+function createTestAudio(driverOverrides) {
+  const driver = Object.assign(createFakeAudioDriver(), driverOverrides);
+  const audio = createAudio(driver);
+  async function startPlayback(options) {
+    const playback = audio.startPlayback({ uri: 'track.m4a', ...options });
+    await flushMicrotasks();
+    return playback;
+  }
+  return { driver, startPlayback };
+}
+
+test('nothing plays until the audio mode is set', async () => {
+  const { driver, startPlayback } = createTestAudio({ setAudioMode: () => new Promise(() => {}) });
+
+  await startPlayback();
+
+  assert.equal(driver.players.length, 0);
+});
+
+test('the audio mode plays on silent and in the background', async () => {
+  const { driver, startPlayback } = createTestAudio();
+
+  await startPlayback();
+
+  assert.deepEqual(driver.audioMode, {
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
+    interruptionMode: 'doNotMix',
+  });
+});
+
+test('a new playback releases the previous player', async () => {
+  const { driver, startPlayback } = createTestAudio();
+  await startPlayback();
+
+  await startPlayback();
+
+  assert.deepEqual(
+    driver.players.map(({ isReleased }) => isReleased),
+    [true, false],
+  );
+});
+
+test('a playback without priority cannot replace one with priority', async () => {
+  const { startPlayback } = createTestAudio();
+  const priorityPlayback = await startPlayback({ hasPriority: true });
+
+  const otherPlayback = await startPlayback();
+
+  assert.deepEqual([priorityPlayback.getState(), otherPlayback.getState()], ['playing', 'stopped']);
+});
+
+test('a playback that is stopped while loading creates no player', async () => {
+  const driver = createFakeAudioDriver();
+
+  createAudio(driver).startPlayback({ uri: 'track.m4a' }).stopPlayback();
+  await flushMicrotasks();
+
+  assert.equal(driver.players.length, 0);
+});
+
+test('an asset that cannot be resolved gives the failed state', async () => {
+  const { startPlayback } = createTestAudio({
+    resolveAssetUri: () => Promise.reject(new Error('missing asset')),
+  });
+
+  const playback = await startPlayback({ uri: undefined, asset: 1 });
+
+  assert.equal(playback.getState(), 'failed');
+});
+
+test('buffering is not reported as a pause', async () => {
+  const { driver, startPlayback } = createTestAudio();
+  const playback = await startPlayback();
+
+  driver.getLatestPlayer().emitStatus({ playing: false });
+
+  assert.equal(playback.getState(), 'playing');
+});
