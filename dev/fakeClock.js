@@ -1,12 +1,15 @@
 import { clock as systemClock } from '../services/clock.js';
 import { createEmitter } from './createEmitter.js';
 
+const formattersByZone = {};
+
 function getZoneOffsetMinutes(timeZone, epochMs) {
-  // Formats as, for example, '1/8/2027, GMT-05:00', or '1/8/2027, GMT' at offset 0.
-  const text = new Date(epochMs).toLocaleDateString('en-US', {
+  formattersByZone[timeZone] ??= new Intl.DateTimeFormat('en-US', {
     timeZone,
     timeZoneName: 'longOffset',
   });
+  // Formats as, for example, '1/8/2027, GMT-05:00', or '1/8/2027, GMT' at offset 0.
+  const text = formattersByZone[timeZone].format(epochMs);
   const [, sign, hours = 0, minutes = 0] = text.match(/GMT(?:([+-])(\d\d):(\d\d))?/);
   return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
 }

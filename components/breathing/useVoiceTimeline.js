@@ -43,6 +43,7 @@ export function useVoiceTimeline({
       return undefined;
     }
     let timeoutId;
+    let lastState;
     function runTick() {
       const positionMs = timeline.getPositionMs();
       clearTimeout(timeoutId);
@@ -50,7 +51,11 @@ export function useVoiceTimeline({
       handleTick(positionMs);
     }
     const timeline = startTimeline((state) => {
-      setVoiceState(state);
+      // Setting an unchanged state can still cost a render.
+      if (state !== lastState) {
+        lastState = state;
+        setVoiceState(state);
+      }
       if (state === 'playing' || state === 'finished') {
         runTick();
       }

@@ -31,6 +31,9 @@ function mockAnimationDurations() {
 
 mockAnimationDurations();
 
+// React's development build captures a stack for each element, and Jest's limit of 100 makes that slow.
+Error.stackTraceLimit = 8;
+
 let consoleMessages;
 
 beforeEach(() => {
