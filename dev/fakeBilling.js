@@ -26,7 +26,7 @@ const PRODUCTS = [
   {
     id: PRODUCT_IDS.monthly,
     price: '$8.99',
-    offer: { type: 'discount', price: '$2.99', monthCount: 1 },
+    offer: { type: 'discount', price: '$2.99', monthCount: 1, paymentCount: 1 },
   },
   { id: PRODUCT_IDS.lifetime, price: '$119.99', offer: null },
 ];

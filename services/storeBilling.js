@@ -1,1 +1,4 @@
-export const storeBilling = {};
+import { requireNativeModule } from 'expo';
+import { createBilling } from './billing.js';
+
+export const storeBilling = createBilling(requireNativeModule('StoreBilling'));

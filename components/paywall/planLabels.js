@@ -12,8 +12,9 @@ const PERIOD_NOUNS = { [PRODUCT_IDS.yearly]: 'year', [PRODUCT_IDS.monthly]: 'mon
 
 const formatTrial = ({ dayCount }) => `${formatCount(dayCount, 'day')} free`;
 
-function formatDiscount({ price, monthCount }) {
-  return `${price} for the first ${monthCount === 1 ? 'month' : `${monthCount} months`}`;
+function formatDiscount(productId, { price, monthCount, paymentCount }) {
+  const rate = paymentCount === 1 ? price : `${price} a ${PERIOD_NOUNS[productId]}`;
+  return `${rate} for the first ${monthCount === 1 ? 'month' : `${monthCount} months`}`;
 }
 
 export function formatBilledPrice({ id, price }) {
@@ -28,7 +29,7 @@ export function formatPlanSummary({ id, offer }) {
   if (offer?.type === 'trial') {
     return `${formatTrial(offer)}, then billed ${frequency}`;
   }
-  return offer ? formatDiscount(offer) : `Billed ${frequency}`;
+  return offer ? formatDiscount(id, offer) : `Billed ${frequency}`;
 }
 
 export function formatPurchaseLabel({ id, price, offer }) {
@@ -52,6 +53,6 @@ export function formatRenewalTerms(product, localDate) {
     return `Renews at ${billedPrice} from ${billingDate} ${condition}`;
   }
   return offer
-    ? `${formatDiscount(offer)}, then renews at ${billedPrice} ${condition}`
+    ? `${formatDiscount(id, offer)}, then renews at ${billedPrice} ${condition}`
     : `Renews at ${billedPrice} ${condition}`;
 }
