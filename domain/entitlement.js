@@ -26,14 +26,19 @@ export function isSubscription(productId) {
   return productId !== PRODUCT_IDS.lifetime;
 }
 
+/** Whether the result of a check at checkedAt still applies, when no later check has succeeded. */
+export function isCheckTrusted(checkedAt, epochMs) {
+  // The absolute difference keeps a clock that is set back from extending the lifetime indefinitely.
+  return Math.abs(epochMs - checkedAt) < CACHE_LIFETIME_MS;
+}
+
 /**
  * Returns the cached entitlement that grants premium at epochMs, preferring source 'store', or null.
  * expiresAt is not consulted, because an offline device cannot learn of a renewal.
  */
 export function findTrustedEntitlement(entitlements, epochMs) {
-  // The absolute difference keeps a clock that is set back from extending the lifetime indefinitely.
-  const trustedEntitlements = entitlements.filter(
-    ({ checkedAt }) => Math.abs(epochMs - checkedAt) < CACHE_LIFETIME_MS,
+  const trustedEntitlements = entitlements.filter(({ checkedAt }) =>
+    isCheckTrusted(checkedAt, epochMs),
   );
   const storeEntitlement = trustedEntitlements.find(({ source }) => source === 'store');
   return storeEntitlement ?? trustedEntitlements[0] ?? null;
