@@ -1,3 +1,39 @@
+import { getAdvancedInsights } from '../../database/advancedInsightsRepository.js';
+import { isLocked } from '../../domain/access.js';
+import { ADVANCED_INSIGHTS_FEATURE } from '../../domain/advancedInsights.js';
+import { useDatabaseQuery } from '../../hooks/useDatabase.js';
+import { usePremium } from '../../hooks/usePremium.js';
+import { QueryView, Skeleton } from '../ui/index.js';
+import { InsightsExampleCard } from './InsightsExampleCard.js';
+import { MoodByTagCard } from './MoodByTagCard.js';
+import { SosByHourCard } from './SosByHourCard.js';
+import { SosByToolCard } from './SosByToolCard.js';
+
+const SKELETON_HEIGHT = 280;
+
 export function AdvancedInsights() {
-  return null;
+  const { hasPremium, isLoading } = usePremium();
+  if (isLoading) {
+    return <Skeleton height={SKELETON_HEIGHT} />;
+  }
+  return isLocked(ADVANCED_INSIGHTS_FEATURE, { hasPremium }) ? (
+    <InsightsExampleCard />
+  ) : (
+    <InsightCards />
+  );
+}
+
+function InsightCards() {
+  const query = useDatabaseQuery(['advancedInsights'], getAdvancedInsights);
+  return (
+    <QueryView query={query} skeleton={<Skeleton count={3} height={SKELETON_HEIGHT} />}>
+      {({ moodByTag, sosByHour, sosByTool }) => (
+        <>
+          <MoodByTagCard {...moodByTag} />
+          <SosByHourCard {...sosByHour} />
+          <SosByToolCard {...sosByTool} />
+        </>
+      )}
+    </QueryView>
+  );
 }

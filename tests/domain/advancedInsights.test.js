@@ -1,0 +1,77 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  summarizeMoodByTag,
+  summarizeSosByHour,
+  summarizeSosByTool,
+} from '../../domain/advancedInsights.js';
+
+const WORK_TAG = { tag: 'Work', count: 3, averageScore: 2 };
+
+const summarizeTags = (tags) => summarizeMoodByTag({ checkInCount: 10, tags });
+
+test('a tag with two check-ins has no average and is listed last', () => {
+  const { groups } = summarizeTags([{ tag: 'Friends', count: 2, averageScore: 5 }, WORK_TAG]);
+
+  assert.deepEqual(groups, [
+    { key: 'Work', count: 3, value: 2 },
+    { key: 'Friends', count: 2, value: null },
+  ]);
+});
+
+test('the tag with the highest average is named', () => {
+  const { highestKey } = summarizeTags([WORK_TAG, { tag: 'Friends', count: 3, averageScore: 4 }]);
+
+  assert.equal(highestKey, 'Friends');
+});
+
+test('the only tag with an average is not named the highest', () => {
+  const { highestKey } = summarizeTags([WORK_TAG, { tag: 'News', count: 2, averageScore: 1 }]);
+
+  assert.equal(highestKey, null);
+});
+
+test('no tag is named the highest when the rounded averages are equal', () => {
+  const { highestKey } = summarizeTags([WORK_TAG, { tag: 'News', count: 25, averageScore: 2.04 }]);
+
+  assert.equal(highestKey, null);
+});
+
+test('a rate of zero is distinct from no rate', () => {
+  const { groups } = summarizeSosByTool([
+    { tool: 'breathe', answeredCount: 2, betterCount: 2 },
+    { tool: 'stop', answeredCount: 3, betterCount: 0 },
+  ]);
+
+  assert.deepEqual(groups.slice(0, 2), [
+    { key: 'stop', count: 3, value: 0 },
+    { key: 'breathe', count: 2, value: null },
+  ]);
+});
+
+test('the night includes the hours on both sides of midnight', () => {
+  const { peakDayPart } = summarizeSosByHour([
+    { hour: 23, sessionCount: 2 },
+    { hour: 3, sessionCount: 1 },
+  ]);
+
+  assert.equal(peakDayPart, 'night');
+});
+
+test('a day part with two sessions is not a peak', () => {
+  const { peakDayPart } = summarizeSosByHour([
+    { hour: 8, sessionCount: 2 },
+    { hour: 20, sessionCount: 1 },
+  ]);
+
+  assert.equal(peakDayPart, null);
+});
+
+test('two day parts with equal counts have no peak', () => {
+  const { peakDayPart } = summarizeSosByHour([
+    { hour: 8, sessionCount: 4 },
+    { hour: 20, sessionCount: 4 },
+  ]);
+
+  assert.equal(peakDayPart, null);
+});
