@@ -4,7 +4,7 @@ import { countCodePoints } from '../utils/text.js';
 export const MAXIMUM_PET_NAME_LENGTH = 20;
 
 /** A trimmed name in any script. Its length is counted in code points. Users see the messages. */
-export const petNameSchema = v.pipe(
+const petNameSchema = v.pipe(
   v.string(),
   v.trim(),
   v.nonEmpty('She needs a name first.'),

@@ -1,13 +1,23 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useViewport } from '../../contexts/ViewportContext.js';
-import { FadeIn, Heading, OptionCard, SPACING, Typography } from '../ui/index.js';
+import {
+  FadeIn,
+  Heading,
+  MAXIMUM_FONT_SCALES,
+  OptionCard,
+  SPACING,
+  TEXT_STYLES,
+  Typography,
+} from '../ui/index.js';
 import { GAD7_ANSWER_LABELS, GAD7_ITEM_LABELS, GAD7_QUESTION } from './gad7Labels.js';
 
 export function Gad7Item({ itemIndex, selectedAnswer, onSelect }) {
   const { isCompact, hasLargeText } = useViewport();
   const itemLabel = GAD7_ITEM_LABELS[itemIndex];
-  const reservedLineCount = hasLargeText ? 4 : 3;
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAXIMUM_FONT_SCALES.heading);
+  // Reserves the lines of the longest item, so that the answers stay in one position.
+  const labelHeight = (hasLargeText ? 4 : 3) * TEXT_STYLES.title.lineHeight * fontScale;
 
   // A screen reader's focus stays on "Next" when the item changes.
   useEffect(() => {
@@ -19,12 +29,8 @@ export function Gad7Item({ itemIndex, selectedAnswer, onSelect }) {
       <Typography variant={isCompact ? 'secondary' : 'body'} color="textSecondary">
         {GAD7_QUESTION}
       </Typography>
-      <FadeIn style={styles.labelRow}>
-        <Heading style={styles.label}>{itemLabel}</Heading>
-        {/* Blank lines as tall as the longest item keep the answers in one position. */}
-        <Typography aria-hidden variant="title">
-          {Array(reservedLineCount).fill('\u200B').join('\n')}
-        </Typography>
+      <FadeIn style={{ minHeight: labelHeight }}>
+        <Heading>{itemLabel}</Heading>
       </FadeIn>
       <View
         role="radiogroup"
@@ -47,8 +53,6 @@ export function Gad7Item({ itemIndex, selectedAnswer, onSelect }) {
 const styles = StyleSheet.create({
   item: { gap: 12, marginTop: 22 },
   compactItem: { gap: 6 },
-  labelRow: { flexDirection: 'row' },
-  label: { flex: 1 },
   answers: { gap: SPACING.gap },
   compactAnswers: { gap: 6 },
 });

@@ -76,7 +76,7 @@ export function Gad7ResultView({ result, baselineResult = null, isLate = false, 
       )}
       {change && <Gad7ChangeCard baselineResult={baselineResult} result={result} change={change} />}
       {checkpoint === 'day7' && !isLate && (
-        <Notice message="These 2 weeks overlap with day 1’s, so day 30 will tell you more." />
+        <Notice message="This check covers some of the same days as your first, so day 30 will tell you more." />
       )}
       {children}
     </FadeIn>

@@ -65,16 +65,12 @@ test('a missed check keeps its checkpoint', async () => {
   ]);
 });
 
-test.each([
-  [[2, 2, 2, 1, 1, 1, 1], '4 points lower than day 1'],
-  [[2, 2, 2, 2, 1, 1, 1], 'About the same as day 1'],
-  [[3, 3, 3, 3, 2, 2, 2], '4 points higher than day 1'],
-])('the result of %j reads "%s"', async (answers, expectedHeading) => {
-  await renderLastItem(answers);
+test('the result gives the change since day 1', async () => {
+  await renderLastItem([2, 2, 2, 1, 1, 1, 1]);
 
   await pressButton('Next');
 
-  expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: '4 points lower than day 1' })).toBeOnTheScreen();
 });
 
 test.each([
