@@ -6,6 +6,7 @@ import {
   Heading,
   MAXIMUM_FONT_SCALES,
   OptionCard,
+  SIZES,
   SPACING,
   TEXT_STYLES,
   Typography,
@@ -13,7 +14,7 @@ import {
 import { GAD7_ANSWER_LABELS, GAD7_ITEM_LABELS, GAD7_QUESTION } from './gad7Labels.js';
 
 export function Gad7Item({ itemIndex, selectedAnswer, onSelect }) {
-  const { isCompact, hasLargeText } = useViewport();
+  const { isCompact, isNarrow, hasLargeText } = useViewport();
   const itemLabel = GAD7_ITEM_LABELS[itemIndex];
   const fontScale = Math.min(useWindowDimensions().fontScale, MAXIMUM_FONT_SCALES.heading);
   // Reserves the lines of the longest item, so that the answers stay in one position.
@@ -43,6 +44,7 @@ export function Gad7Item({ itemIndex, selectedAnswer, onSelect }) {
             label={answerLabel}
             isSelected={answer === selectedAnswer}
             onPress={() => onSelect(answer)}
+            style={isCompact && isNarrow && styles.smallAnswer}
           />
         ))}
       </View>
@@ -55,4 +57,5 @@ const styles = StyleSheet.create({
   compactItem: { gap: 6 },
   answers: { gap: SPACING.gap },
   compactAnswers: { gap: 6 },
+  smallAnswer: { minHeight: SIZES.touchTarget },
 });
