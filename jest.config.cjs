@@ -1,3 +1,6 @@
+// Assertions on dates expect this locale. Workers inherit the variable.
+process.env.LC_ALL = 'en_US.UTF-8';
+
 function createProject(platform) {
   return {
     displayName: platform,

@@ -14,6 +14,13 @@ jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
 // The preset mocks React Native's version, so the stack imports the deprecated InteractionManager.
 jest.mock('react-native/Libraries/Utilities/warnOnce');
 
+// On Android, the package requires its native modules at import.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 const PHONE_DIMENSIONS = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 const FRAME_DURATION_MS = 1000 / 60;
