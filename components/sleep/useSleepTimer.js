@@ -1,0 +1,21 @@
+import { usePlaybackState } from '../../contexts/PlaybackContext.js';
+import { useServices } from '../../contexts/ServicesContext.js';
+import { isSleepTimerExpired } from '../../domain/sleepTimer.js';
+import { useClockValue } from '../../hooks/useClockValue.js';
+import { formatLocalTime } from '../../utils/formatting.js';
+
+/** Returns { durationMinutes, label }, or null without a timer or when it expired during a pause. */
+export function useSleepTimer() {
+  const { clock } = useServices();
+  const { sleepTimer } = usePlaybackState();
+  const isExpired = useClockValue(({ epochMs }) => isSleepTimerExpired(sleepTimer, epochMs));
+  if (sleepTimer === null || isExpired) {
+    return null;
+  }
+  const { durationMinutes, endsAt } = sleepTimer;
+  const endTime = formatLocalTime({
+    epochMs: endsAt,
+    utcOffsetMinutes: clock.getUtcOffsetMinutes(endsAt),
+  });
+  return { durationMinutes, label: `Fades out at ${endTime}` };
+}

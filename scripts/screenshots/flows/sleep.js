@@ -1,0 +1,73 @@
+import { runWithBackend } from '../../preview/backend.js';
+
+const BEDTIME = '2027-03-10T23:12:00-05:00';
+
+async function openSleepTab(app, parameters) {
+  await app.launchApp({ now: BEDTIME, ...parameters });
+  await app.pressTab('Breathe & Sleep');
+}
+
+/** Makes each later download stay at 40%. */
+function stallDownloads(app) {
+  return app.page.evaluate(() => {
+    globalThis.services.mediaCache.downloadFile = ({ onProgress }) =>
+      new Promise(() => onProgress(0.4));
+  });
+}
+
+export async function captureLibrary({ app, captureState }) {
+  await openSleepTab(app, { scenario: 'onboarded' });
+  await captureState('tab');
+  await app.scrollToText('Sleep stories');
+  await captureState('tab-scrolled');
+  await app.pressButton('See all sleep stories');
+  await captureState('stories');
+}
+
+export async function capturePlayer({ app, captureState }) {
+  await openSleepTab(app, { scenario: 'onboarded' });
+  await app.pressButton('Soft rain');
+  await captureState('player-soundscape');
+  await app.pressButton('Back');
+  await app.pressButton('The Lighthouse Keeper');
+  await app.pressRadio('30 min');
+  await app.pressControl('slider', 'Playback position');
+  await captureState('player-story');
+  await app.pressButton('Back');
+  await app.pressTab('Tools');
+  await captureState('mini-player');
+}
+
+export async function captureDownloads({ app, captureState }) {
+  await runWithBackend(async ({ apiPort }) => {
+    await openSleepTab(app, { scenario: 'premium', apiPort });
+    await app.pressButton('See all soundscapes');
+    await app.pressButton('Download Slow waves');
+    await app.getControl('button', 'Remove download of Slow waves').waitFor();
+    await stallDownloads(app);
+    await app.pressButton('Night forest');
+    await captureState('player-downloading');
+    await app.pressButton('Back');
+    await captureState('downloads');
+    await app.pressButton('Remove download of Slow waves');
+    await captureState('remove-download');
+  });
+}
+
+export async function captureFailures({ app, captureState }) {
+  await openSleepTab(app, { scenario: 'premium' });
+  await app.page.evaluate(() => {
+    globalThis.services.network.setIsOnline(false);
+    globalThis.services.mediaCache.downloadFile = () =>
+      Promise.reject(new Error('Network unreachable'));
+  });
+  await app.scrollToText('Slow waves');
+  await captureState('tab-offline');
+  await app.pressButton('Slow waves');
+  await captureState('player-offline');
+  await app.page.evaluate(() => {
+    globalThis.services.mediaCache.getFileUri = async () => 'data:audio/mp4,invalid';
+  });
+  await app.pressButton('Try again');
+  await captureState('player-failed');
+}
