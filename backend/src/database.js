@@ -1,10 +1,8 @@
-import fs from 'node:fs/promises';
-import path from 'node:path';
-import { FileMigrationProvider, Kysely, Migrator, PostgresDialect } from 'kysely';
+import { Kysely, Migrator, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { MIGRATIONS } from './migrations/index.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
-const MIGRATION_DIRECTORY = path.join(import.meta.dirname, 'migrations');
 
 // An 'error' event without a listener ends the process. The pool replaces a lost connection, and
 // a query that was using it rejects.
@@ -22,7 +20,7 @@ export function connectToDatabase(databaseUrl) {
 
 /** Migrator holds an advisory lock, so several instances can call this at once. */
 export async function migrateDatabase(database) {
-  const provider = new FileMigrationProvider({ fs, path, migrationFolder: MIGRATION_DIRECTORY });
+  const provider = { getMigrations: async () => MIGRATIONS };
   const { error } = await new Migrator({ db: database, provider }).migrateToLatest();
   if (error) {
     throw error;

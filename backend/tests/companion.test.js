@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createFakeToken } from '../../dev/fakePurchases.js';
 import { countStatusCodes, createTestBackend } from './support/backend.js';
 
 const USER_MESSAGE = { role: 'user', text: 'Hello' };
@@ -133,6 +134,21 @@ test('the counted date does not move backwards with the offset', async () => {
 
   const [{ localDate, messageCount }] = await backend.readTable('messageCounts');
   assert.deepEqual([localDate, messageCount], ['2027-03-11', 2]);
+});
+
+test('a premium user gets 20 replies a minute', async () => {
+  const backend = createTestBackend();
+  const token = await backend.createGuestToken();
+  const purchase = {
+    productId: 'premium_yearly',
+    purchasedAt: backend.clock.getTimestamp().epochMs,
+  };
+  const body = { store: 'apple', productId: purchase.productId, token: createFakeToken(purchase) };
+  await backend.sendRequest('POST', '/entitlement', { token, body });
+
+  const counts = await countStatusCodes(22, () => backend.sendMessage(token));
+
+  assert.deepEqual(counts, { 200: 20, 429: 2 });
 });
 
 test('a failed reply gets 502 and is not counted', async () => {

@@ -12,27 +12,25 @@ import {
 import { useRemainingMessageCount } from './useCompanion.js';
 import { useOpenScreen } from './useOpenScreen.js';
 
+const FULL_LABEL_MINIMUM_WIDTH = 380;
+
 export function CompanionHeader({ hasConsent }) {
   const openScreen = useOpenScreen();
-  const { isNarrow, hasLargeText } = useViewport();
+  const { width, isNarrow, hasLargeText } = useViewport();
   const remainingMessageCount = useRemainingMessageCount();
-  const countSuffix = isNarrow || hasLargeText ? 'left' : 'left today';
+  const countSuffix = width < FULL_LABEL_MINIMUM_WIDTH || hasLargeText ? 'left' : 'left today';
 
   return (
     <View style={styles.header}>
       <View style={styles.row}>
-        <Heading
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.fixed}
-          style={styles.text}
-        >
+        <Heading maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.fixed} style={styles.title}>
           Companion
         </Heading>
         {hasConsent && remainingMessageCount !== null && (
           <Badge
             label={`${remainingMessageCount} ${countSuffix}`}
             tone={remainingMessageCount === 0 ? 'gold' : undefined}
+            style={styles.badge}
           />
         )}
         <IconButton icon="phone" label="Get help now" onPress={() => openScreen('Crisis')} />
@@ -41,7 +39,7 @@ export function CompanionHeader({ hasConsent }) {
         <Typography
           variant={isNarrow ? 'caption' : 'secondary'}
           maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}
-          style={styles.text}
+          style={styles.notice}
         >
           An AI listener, not a person or a therapist.
         </Typography>
@@ -62,5 +60,7 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACING.screen, paddingTop: 10 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   noticeRow: { minHeight: SIZES.touchTarget, gap: 0 },
-  text: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 0 },
+  badge: { flexShrink: 1 },
+  notice: { flex: 1, paddingVertical: 6 },
 });

@@ -16,7 +16,7 @@ function getStatus({ text, isOnline, isAtLimit }) {
   if (isAtLimit) {
     return {
       icon: 'sunrise',
-      message: 'Your free messages return tomorrow. SOS and the tools are always free.',
+      message: 'Free messages return tomorrow. SOS and the tools are always free.',
     };
   }
   if (text.length >= COUNTER_MINIMUM_LENGTH) {

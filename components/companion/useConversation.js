@@ -42,7 +42,9 @@ export function useConversation() {
     if (message.hasCrisisCard) {
       return;
     }
-    updateDraft({ text: `${message.text}\n${draft.text}`.trim() });
+    // Until the render after resetDraft, `draft` is still the message itself.
+    const laterText = draft.id === message.id ? '' : draft.text;
+    updateDraft({ text: `${message.text}\n${laterText}`.trim() });
     if (isScreenVisible) {
       openScreen('Paywall');
     }
