@@ -72,7 +72,7 @@ export const NIGHT_FOREST = {
     createSource: createWhiteNoise,
     filters: [PINK_FILTER, 'highpass=f=90', 'lowpass=f=800'],
     getGain: (timeSec) => 0.8 + 0.4 * calculateLfo(3, timeSec) * calculateLfo(5, timeSec),
-    levelDb: 0,
+    levelDb: -2,
   },
   distantInsects: {
     createSource: createWhiteNoise,
