@@ -25,6 +25,10 @@ export function createFakeNotifier({ storage }) {
       calls.push({ method: 'cancel', id });
       scheduledNotifications.delete(id);
     },
+    async cancelAll() {
+      calls.push({ method: 'cancelAll' });
+      scheduledNotifications.clear();
+    },
 
     calls,
     getScheduledNotifications: () => [...scheduledNotifications.values()],

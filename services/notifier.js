@@ -56,4 +56,10 @@ export const notifier = {
 
   // Needs no permission, so that a canceled notification cannot appear after a later grant.
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+
+  /** Removes every scheduled notification, and every delivered one from the notification center. */
+  async cancelAll() {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+  },
 };
