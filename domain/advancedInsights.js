@@ -17,12 +17,12 @@ export const HOURS_BY_DAY_PART = {
 
 const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
 
-/** Returns the group whose `value` exceeds every other, or null on a tie or with nothing to compare. */
-function findHighestGroup(groups) {
-  const [first, second] = groups
-    .filter(({ value }) => value !== null)
-    .sort((left, right) => right.value - left.value);
-  return second && first.value > second.value ? first : null;
+/** Returns the groups that share the highest `value`, or none if no other group has a lower one. */
+function findHighestGroups(groups) {
+  const valuedGroups = groups.filter(({ value }) => value !== null);
+  const highestValue = Math.max(...valuedGroups.map(({ value }) => value));
+  const highestGroups = valuedGroups.filter(({ value }) => value === highestValue);
+  return highestGroups.length < valuedGroups.length ? highestGroups : [];
 }
 
 /** Withholds the value of each small group, and sorts by value with those groups last. */
@@ -30,7 +30,10 @@ function rankGroups(groups) {
   const rankedGroups = groups
     .map((group) => (group.count >= MINIMUM_GROUP_SIZE ? group : { ...group, value: null }))
     .sort((left, right) => (right.value ?? -1) - (left.value ?? -1));
-  return { groups: rankedGroups, highestKey: findHighestGroup(rankedGroups)?.key ?? null };
+  return {
+    groups: rankedGroups,
+    highestKeys: findHighestGroups(rankedGroups).map(({ key }) => key),
+  };
 }
 
 /** Returns groups of { key: tag, count, value: average score }, rounded as displayed. */
@@ -62,7 +65,7 @@ export function summarizeSosByHour(rows) {
     { length: 24 },
     (_, hour) => rows.find((row) => row.hour === hour)?.sessionCount ?? 0,
   );
-  const peak = findHighestGroup(
+  const peaks = findHighestGroups(
     Object.entries(HOURS_BY_DAY_PART).map(([key, hours]) => ({
       key,
       value: sumValues(hours.map((hour) => countsByHour[hour])),
@@ -71,6 +74,6 @@ export function summarizeSosByHour(rows) {
   return {
     sampleSize: sumValues(countsByHour),
     countsByHour,
-    peakDayPart: peak && peak.value >= MINIMUM_GROUP_SIZE ? peak.key : null,
+    peakDayPart: peaks.length === 1 && peaks[0].value >= MINIMUM_GROUP_SIZE ? peaks[0].key : null,
   };
 }

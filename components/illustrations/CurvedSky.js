@@ -6,13 +6,13 @@ import { Sparkle } from './shapes/Sparkle.js';
 
 const CURVE_HEIGHT_RATIO = 0.11;
 
-// [x, y, radius], with x and y as fractions of the width and the height.
+// [x, y, radius], with x from the center and y from the top, both as fractions of the height.
 const STARS = [
-  [0.255, 0.3, 5],
-  [0.18, 0.58, 3],
-  [0.64, 0.22, 3],
-  [0.745, 0.45, 4],
-  [0.845, 0.64, 2.5],
+  [-0.37, 0.3, 5],
+  [-0.49, 0.58, 3],
+  [0.24, 0.22, 3],
+  [0.39, 0.45, 4],
+  [0.52, 0.68, 2.5],
 ];
 
 /** A backdrop with a convex lower edge. */
@@ -34,7 +34,7 @@ export const CurvedSky = memo(function CurvedSky({ width, height }) {
         fill={`url(#${gradientId})`}
       />
       {STARS.map(([x, y, radius]) => (
-        <Sparkle key={x} x={x * width} y={y * height} radius={radius} />
+        <Sparkle key={x} x={width / 2 + x * height} y={y * height} radius={radius} />
       ))}
     </Svg>
   );

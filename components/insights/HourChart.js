@@ -18,7 +18,7 @@ function describeChart(countsByHour) {
   return `SOS by hour: ${descriptions.join(', ') || 'no sessions'}`;
 }
 
-export function HourChart({ countsByHour, peakDayPart, height = 96 }) {
+export function HourChart({ countsByHour, peakDayPart, height }) {
   const styles = useStyles(createStyles);
   const axisMaximum = Math.max(MINIMUM_GROUP_SIZE, ...countsByHour);
 

@@ -5,16 +5,21 @@ import { MOOD_SCORES } from '../../domain/mood.js';
 import { formatCount } from '../../utils/formatting.js';
 import { MoodFace } from '../illustrations/MoodFace.js';
 import { Button } from '../ui/index.js';
+import { formatNames } from './formatNames.js';
 import { InsightCard } from './InsightCard.js';
 import { TagRow } from './TagRow.js';
 
-export function MoodByTagCard({ sampleSize, groups, highestKey }) {
+export function MoodByTagCard({ sampleSize, groups, highestKeys }) {
   const navigation = useNavigation();
   const hasAverage = groups.some(({ value }) => value !== null);
   return (
     <InsightCard
       topic="Mood by tag"
-      title={highestKey ? `Brightest with ${highestKey}` : 'What goes with your moods'}
+      title={
+        highestKeys.length > 0
+          ? `Brightest with ${formatNames(highestKeys)}`
+          : 'What goes with your moods'
+      }
       description={
         hasAverage
           ? `Average mood out of 5, from your last ${formatCount(sampleSize, 'tagged check-in')}.`

@@ -30,7 +30,11 @@ export function SosByHourCard({ sampleSize, countsByHour, peakDayPart }) {
       title={TITLES_BY_DAY_PART[peakDayPart] ?? 'When you reach for SOS'}
       description={formatDescription({ sampleSize, peakDayPart })}
     >
-      <HourChart countsByHour={countsByHour} peakDayPart={peakDayPart} />
+      <HourChart
+        countsByHour={countsByHour}
+        peakDayPart={peakDayPart}
+        height={sampleSize === 0 ? 40 : 96}
+      />
     </InsightCard>
   );
 }

@@ -1,17 +1,19 @@
 import { MINIMUM_GROUP_SIZE } from '../../domain/advancedInsights.js';
 import { formatCount } from '../../utils/formatting.js';
 import { SOS_TOOL_LABELS } from '../sos/sosLabels.js';
+import { formatNames } from './formatNames.js';
 import { GroupRow } from './GroupRow.js';
 import { InsightCard } from './InsightCard.js';
 
-export function SosByToolCard({ sampleSize, groups, highestKey }) {
+export function SosByToolCard({ sampleSize, groups, highestKeys }) {
   const hasRate = groups.some(({ value }) => value !== null);
+  const highestLabels = highestKeys.map((tool) => SOS_TOOL_LABELS[tool]);
   return (
     <InsightCard
       topic="SOS by skill"
       title={
-        highestKey
-          ? `Better most often after ${SOS_TOOL_LABELS[highestKey]}`
+        highestLabels.length > 0
+          ? `Better most often after ${formatNames(highestLabels)}`
           : 'How each skill has felt'
       }
       description={

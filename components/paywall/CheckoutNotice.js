@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useAccount } from '../../hooks/useAccount.js';
-import { Notice, SPACING } from '../ui/index.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { Notice } from '../ui/index.js';
 
 const NOTICES_BY_STATUS = {
   pending: {
@@ -23,30 +22,24 @@ const NOTICES_BY_STATUS = {
   },
 };
 
+export function hasCheckoutNotice(status) {
+  return status in NOTICES_BY_STATUS;
+}
+
 export function CheckoutNotice({ status }) {
   const navigation = useNavigation();
   const isSignedOut = useAccount().data?.email === null;
   const notice = NOTICES_BY_STATUS[status];
 
   // Notice announces only errors.
-  useEffect(() => {
-    if (notice && notice.tone !== 'red') {
-      AccessibilityInfo.announceForAccessibility(notice.message);
-    }
-  }, [notice]);
+  useAnnouncement(notice.message, notice.tone !== 'red');
 
-  if (!notice) {
-    return null;
-  }
   const canSignIn = status === 'nothingToRestore' && isSignedOut;
   return (
     <Notice
       {...notice}
       actionLabel={canSignIn ? 'Sign in to restore' : undefined}
       onAction={() => navigation.navigate('Account')}
-      style={styles.notice}
     />
   );
 }
-
-const styles = StyleSheet.create({ notice: { marginHorizontal: SPACING.screen, marginTop: 6 } });

@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { OptionCard, SelectionMark, Typography } from '../ui/index.js';
+import { useViewport } from '../../contexts/ViewportContext.js';
+import { MAXIMUM_FONT_SCALES, OptionCard, SelectionMark, Typography } from '../ui/index.js';
 import { PLAN_NAMES, formatBilledPrice, formatPlanSummary } from './planLabels.js';
 
 export function PlanOption({ product, isSelected, ...optionProps }) {
+  const { isNarrow } = useViewport();
   const name = PLAN_NAMES[product.id];
   const summary = formatPlanSummary(product);
   return (
@@ -14,7 +16,13 @@ export function PlanOption({ product, isSelected, ...optionProps }) {
       <SelectionMark isSelected={isSelected} />
       <View style={styles.text}>
         <Typography variant="bodyStrong">{name}</Typography>
-        <Typography variant="secondary">{summary}</Typography>
+        {/* The scale limit equals the price's, so the billed amount stays the most prominent. */}
+        <Typography
+          variant={isNarrow ? 'caption' : 'secondary'}
+          maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.heading}
+        >
+          {summary}
+        </Typography>
       </View>
       <Typography variant="cardTitle">{product.price}</Typography>
     </OptionCard>

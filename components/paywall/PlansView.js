@@ -1,26 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocalDate } from '../../hooks/useClockValue.js';
-import {
-  Button,
-  Card,
-  EmptyState,
-  Heading,
-  IconTile,
-  Screen,
-  ScrollContent,
-  Skeleton,
-} from '../ui/index.js';
-import { BenefitGrid } from './BenefitGrid.js';
-import { CheckoutNotice } from './CheckoutNotice.js';
-import { PaywallFooter } from './PaywallFooter.js';
-import { PaywallHeader } from './PaywallHeader.js';
+import { Button, Card, EmptyState, IconTile, Skeleton } from '../ui/index.js';
+import { CheckoutLayout } from './CheckoutLayout.js';
 import { formatPurchaseLabel, formatRenewalTerms } from './planLabels.js';
 import { PlanOption } from './PlanOption.js';
-import { RestoreButton } from './RestoreButton.js';
 import { useProductsQuery } from './useCheckout.js';
-
-const CONTENT_HEIGHT = 540;
 
 export function PlansView({ checkout }) {
   const localDate = useLocalDate();
@@ -29,15 +14,10 @@ export function PlansView({ checkout }) {
   const selectedProduct = products?.[selectedIndex];
 
   return (
-    <Screen
-      isFullBleed
-      isScrollable={false}
-      header={
-        <PaywallHeader
-          contentHeight={CONTENT_HEIGHT}
-          trailing={<RestoreButton checkout={checkout} />}
-        />
-      }
+    <CheckoutLayout
+      title="Stillpaw Premium"
+      renewalTerms={selectedProduct && formatRenewalTerms(selectedProduct, localDate)}
+      checkout={checkout}
       action={
         isError ? (
           <Button label="Try again" onPress={() => refetch()} />
@@ -46,38 +26,30 @@ export function PlansView({ checkout }) {
         )
       }
     >
-      <ScrollContent contentStyle={styles.content}>
-        <Heading align="center">Stillpaw Premium</Heading>
-        <BenefitGrid />
-        {isPending && <Skeleton count={3} height={68} style={styles.plans} />}
-        {isError && (
-          <Card style={styles.errorCard}>
-            <EmptyState
-              artwork={<IconTile icon="cloud-off" tone="purple" />}
-              title="The store isn’t answering"
-              message="We couldn’t load the plans. Check your connection and try again."
+      {isPending && <Skeleton count={3} height={68} style={styles.plans} />}
+      {isError && (
+        <Card style={styles.errorCard}>
+          <EmptyState
+            artwork={<IconTile icon="cloud-off" tone="purple" />}
+            title="The store isn’t answering"
+            message="We couldn’t load the plans. Check your connection and try again."
+          />
+        </Card>
+      )}
+      {products && (
+        <View role="radiogroup" aria-label="Plan" style={styles.plans}>
+          {products.map((product, index) => (
+            <PlanOption
+              key={product.id}
+              product={product}
+              isSelected={index === selectedIndex}
+              isDisabled={checkout.isBusy}
+              onPress={() => setSelectedIndex(index)}
             />
-          </Card>
-        )}
-        {products && (
-          <View role="radiogroup" aria-label="Plan" style={styles.plans}>
-            {products.map((product, index) => (
-              <PlanOption
-                key={product.id}
-                product={product}
-                isSelected={index === selectedIndex}
-                isDisabled={checkout.isBusy}
-                onPress={() => setSelectedIndex(index)}
-              />
-            ))}
-          </View>
-        )}
-        <PaywallFooter
-          renewalTerms={selectedProduct && formatRenewalTerms(selectedProduct, localDate)}
-        />
-      </ScrollContent>
-      <CheckoutNotice status={checkout.status} />
-    </Screen>
+          ))}
+        </View>
+      )}
+    </CheckoutLayout>
   );
 }
 
@@ -97,7 +69,6 @@ function PurchaseButton({ product, checkout }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 12, paddingTop: 14, paddingBottom: 0 },
   plans: { gap: 10 },
   errorCard: { minHeight: 224 },
 });

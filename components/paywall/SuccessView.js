@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
 import {
@@ -29,10 +30,8 @@ export function SuccessView({ isRestored, hasNextRoute, onContinue }) {
   const handleTimeout = useEffectEvent(onContinue);
   const title = isRestored ? 'Premium is restored' : 'Welcome to Premium';
 
-  useEffect(() => {
-    playHaptic('success');
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [playHaptic, title]);
+  useAnnouncement(title);
+  useEffect(() => playHaptic('success'), [playHaptic]);
 
   useEffect(() => {
     if (!hasNextRoute || !isScreenVisible) {

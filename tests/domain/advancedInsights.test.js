@@ -20,21 +20,21 @@ test('a tag with two check-ins has no average and is listed last', () => {
 });
 
 test('the tag with the highest average is named', () => {
-  const { highestKey } = summarizeTags([WORK_TAG, { tag: 'Friends', count: 3, averageScore: 4 }]);
+  const { highestKeys } = summarizeTags([WORK_TAG, { tag: 'Friends', count: 3, averageScore: 4 }]);
 
-  assert.equal(highestKey, 'Friends');
+  assert.deepEqual(highestKeys, ['Friends']);
 });
 
 test('the only tag with an average is not named the highest', () => {
-  const { highestKey } = summarizeTags([WORK_TAG, { tag: 'News', count: 2, averageScore: 1 }]);
+  const { highestKeys } = summarizeTags([WORK_TAG, { tag: 'News', count: 2, averageScore: 1 }]);
 
-  assert.equal(highestKey, null);
+  assert.deepEqual(highestKeys, []);
 });
 
-test('no tag is named the highest when the rounded averages are equal', () => {
-  const { highestKey } = summarizeTags([WORK_TAG, { tag: 'News', count: 25, averageScore: 2.04 }]);
+test('no tag is named the highest when all rounded averages are equal', () => {
+  const { highestKeys } = summarizeTags([WORK_TAG, { tag: 'News', count: 25, averageScore: 2.04 }]);
 
-  assert.equal(highestKey, null);
+  assert.deepEqual(highestKeys, []);
 });
 
 test('a rate of zero is distinct from no rate', () => {

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { saveMoodCheckIn } from '../../../database/moodRepository.js';
 import {
+  advanceTimers,
   pressButton,
   pressRadio,
   readTable,
@@ -9,6 +11,8 @@ import {
 } from '../../support/app.js';
 import { createTestServices } from '../../support/createTestServices.js';
 import { setReadOnly } from '../../support/database.js';
+import { openChat, sendMessage } from '../companion/chatActions.js';
+import { getLesson, renderLearnTab } from '../learn/support.js';
 import { getHeading, openPaywall, pressStoreButton } from './paywallActions.js';
 
 async function renderPaywall({ result = 'success', ownedProductId } = {}) {
@@ -166,4 +170,47 @@ test('a subscriber can open the subscription page of the store', async () => {
   await pressButton('Manage subscription');
 
   expect(services.links.openedUrls).toEqual(['https://apps.apple.com/account/subscriptions']);
+});
+
+test('the locked lesson opens 5 seconds after a purchase if the server never responds', async () => {
+  const { title } = getLesson('panic-03');
+  const { apiClient } = await renderLearnTab();
+  apiClient.routeHandlers['POST /entitlement'] = () => new Promise(() => {});
+  await pressButton(/^Panic attacks,/);
+  await pressButton(`${title}, locked`);
+  await pressStoreButton('Start 7 days free');
+
+  await advanceTimers(5000);
+
+  expect(getHeading(title)).toBeOnTheScreen();
+});
+
+test('the 11th chat message of a day opens the paywall', async () => {
+  await openChat({ sentMessageCount: 10 });
+
+  await sendMessage('One more thing');
+
+  expect(getHeading('Stillpaw Premium')).toBeOnTheScreen();
+});
+
+test('a purchase replaces the example insights with the user’s own', async () => {
+  const services = await renderApp();
+  const database = await services.databaseConnection.getDatabase();
+  const timestamp = services.clock.getTimestamp();
+  for (const score of [3, 4, 5]) {
+    await saveMoodCheckIn(database, {
+      id: `mood-${score}`,
+      score,
+      tags: ['Piano'],
+      note: '',
+      timestamp,
+    });
+  }
+  await pressButton('Progress');
+  await pressButton('Unlock advanced insights');
+  await pressStoreButton('Start 7 days free');
+
+  await pressButton('Continue');
+
+  expect(screen.getByRole('img', { name: 'Piano, 3 check-ins: 4.0 out of 5' })).toBeOnTheScreen();
 });
