@@ -2,13 +2,15 @@ import { WEEK_PLAN_KINDS, WEEK_PLAN_REWARD_COINS, evaluateWeekPlan } from '../do
 import { adjustCoins, getProfile, updateProfile } from './profileRepository.js';
 
 export async function getWeekPlan(database) {
-  const rows = await database
-    .selectFrom('dailyActivities')
-    .select('kind')
-    .distinct()
-    .where('kind', 'in', WEEK_PLAN_KINDS)
-    .execute();
-  return evaluateWeekPlan(rows.map((row) => row.kind));
+  // EXISTS stops at the first row of a kind, where DISTINCT would scan the whole history.
+  const flagsByKind = await database
+    .selectNoFrom(({ exists, selectFrom }) =>
+      WEEK_PLAN_KINDS.map((kind) =>
+        exists(selectFrom('dailyActivities').select('kind').where('kind', '=', kind)).as(kind),
+      ),
+    )
+    .executeTakeFirst();
+  return evaluateWeekPlan(WEEK_PLAN_KINDS.filter((kind) => flagsByKind[kind] === 1));
 }
 
 /** Does nothing unless the plan is complete and unclaimed. */

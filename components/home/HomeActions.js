@@ -52,7 +52,7 @@ function ActionTile({ label, routeName, icon, tone, hasReward = false }) {
       ]}
     >
       <Icon name={icon} color={tone} />
-      <Typography variant="captionStrong" color={tone} numberOfLines={1} adjustsFontSizeToFit>
+      <Typography variant="captionStrong" color={tone} align="center" style={styles.label}>
         {label}
       </Typography>
       {hasReward && <View style={styles.indicator} />}
@@ -65,7 +65,6 @@ const createStyles = (colors) =>
     row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
     tile: {
       flexGrow: 1,
-      flexBasis: '20%',
       minHeight: 58,
       alignItems: 'center',
       justifyContent: 'center',
@@ -73,6 +72,8 @@ const createStyles = (colors) =>
       paddingVertical: 8,
       borderRadius: RADII.field,
     },
+    // Equal label widths make equal tiles, and a label that outgrows it widens its own tile.
+    label: { minWidth: 60 },
     wideTile: { flexBasis: '40%' },
     indicator: {
       position: 'absolute',

@@ -74,6 +74,20 @@ describe('puppy', () => {
     expect(screen.getByRole('heading', { name: 'Maple is glad you’re here' })).toBeOnTheScreen();
   });
 
+  test('she stays close after an SOS session', async () => {
+    await renderHome();
+    await pressButton('SOS');
+    await advanceTimers(2000);
+    await pressButton('It passed');
+    await advanceTimers(1000);
+
+    await pressButton('Yes');
+    await advanceTimers(1000);
+    await pressButton('Done');
+
+    expect(screen.getByRole('heading', { name: 'Maple is staying close' })).toBeOnTheScreen();
+  });
+
   test('a new name appears on Home', async () => {
     await renderHome();
     await pressButton('Settings');

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { WEEK_PLAN_KINDS } from '../../../domain/weekPlan.js';
 import { advanceClock, advanceTimers, pressButton, pressRadio } from '../../support/app.js';
 import { setReadOnly } from '../../support/database.js';
@@ -103,6 +104,17 @@ describe('shop', () => {
     await pressButton('Back');
 
     expect(screen.getByText('Ooh, is that new?')).toBeOnTheScreen();
+  });
+
+  test('large text gives each item the full width', async () => {
+    Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 2 } });
+    await renderHome();
+
+    await pressButton('Shop');
+
+    expect(screen.getByRole('button', { name: 'Paw pennant, 15 coins' })).toHaveStyle({
+      width: 350,
+    });
   });
 
   test('the room editor empties a slot', async () => {
