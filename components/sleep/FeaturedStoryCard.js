@@ -17,11 +17,12 @@ import { formatItemHint, formatKindAndDuration } from './sleepLabels.js';
 import { useSleepItem } from './useSleepItem.js';
 
 const COVER_ASPECT_RATIO = 350 / 200;
-const SCRIM_COLORS = ['transparent', PALETTES.night.scrim];
+const SCRIM_COLORS = ['transparent', PALETTES.night.scrim, PALETTES.night.scrim];
 
 export function FeaturedStoryCard({ item }) {
   const { availability, openItem } = useSleepItem(item);
-  const coverWidth = useViewport().width - 2 * SPACING.screen;
+  const { width, isNarrow } = useViewport();
+  const coverWidth = width - 2 * SPACING.screen;
 
   return (
     <ColorSchemeProvider scheme="night">
@@ -34,7 +35,10 @@ export function FeaturedStoryCard({ item }) {
           itemId={item.id}
           style={[styles.cover, { minHeight: coverWidth / COVER_ASPECT_RATIO }]}
         >
-          <LinearGradient colors={SCRIM_COLORS} style={styles.caption}>
+          <LinearGradient
+            colors={SCRIM_COLORS}
+            style={[styles.caption, isNarrow && styles.narrowCaption]}
+          >
             <View style={styles.text}>
               <Typography
                 variant="overline"
@@ -43,7 +47,7 @@ export function FeaturedStoryCard({ item }) {
               >
                 {formatKindAndDuration(item)}
               </Typography>
-              <Typography variant="section">{item.title}</Typography>
+              <Typography variant={isNarrow ? 'cardTitle' : 'section'}>{item.title}</Typography>
             </View>
             <View style={styles.playMark}>
               <Icon name="play" color="onPrimary" style={styles.playIcon} />
@@ -64,6 +68,7 @@ const styles = StyleSheet.create({
     padding: 16,
     paddingTop: 28,
   },
+  narrowCaption: { paddingHorizontal: 12, paddingBottom: 10 },
   text: { flex: 1, gap: 1 },
   playMark: {
     width: SIZES.touchTarget,

@@ -25,8 +25,8 @@ import { useSleepTimer } from './useSleepTimer.js';
 
 const STATUS_LABELS = { paused: 'Paused', failed: 'That didn’t play' };
 
-/** Takes a row of its own above the tab bar, so it covers no content. */
-export function MiniPlayer() {
+/** Takes its own row above the tabs or, with isInBottomBar, the narrower space beside SOS. */
+export function MiniPlayer({ isInBottomBar = false }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { margin } = useBottomBarLayout();
@@ -41,7 +41,7 @@ export function MiniPlayer() {
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAXIMUM_FONT_SCALES.fixed };
 
   return (
-    <FadeIn style={[styles.bar, { marginHorizontal: margin }]}>
+    <FadeIn style={[styles.bar, !isInBottomBar && { marginTop: 8, marginHorizontal: margin }]}>
       <Touchable
         label={`Open ${item.title}`}
         accessibilityHint={subtitle}
@@ -75,7 +75,9 @@ export function MiniPlayer() {
           />
         </PositionRing>
       </Touchable>
-      <IconButton variant="plain" icon="x" label={`Stop ${item.title}`} onPress={stopPlayback} />
+      {!isInBottomBar && (
+        <IconButton variant="plain" icon="x" label={`Stop ${item.title}`} onPress={stopPlayback} />
+      )}
     </FadeIn>
   );
 }
@@ -95,7 +97,6 @@ const createStyles = (colors) =>
     bar: {
       flexDirection: 'row',
       alignItems: 'center',
-      marginTop: 8,
       padding: 7,
       borderRadius: RADII.card,
       borderWidth: 1,

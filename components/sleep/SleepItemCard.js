@@ -10,7 +10,8 @@ import { useSleepItem } from './useSleepItem.js';
 export function SleepItemCard({ item }) {
   const { availability, mediaFile, openItem } = useSleepItem(item);
   const { isNarrow, hasLargeText } = useViewport();
-  const coverSize = hasLargeText ? { height: 140 } : { width: isNarrow ? 84 : 108 };
+  const squareSize = isNarrow ? 76 : 108;
+  const coverSize = hasLargeText ? { height: 150 } : { width: squareSize, height: squareSize };
 
   return (
     <>
@@ -45,7 +46,7 @@ export function SleepItemCard({ item }) {
 const styles = StyleSheet.create({
   card: { gap: 14, padding: 10 },
   horizontalCard: { flexDirection: 'row' },
-  cover: { minHeight: 108, borderRadius: RADII.tile },
+  cover: { borderRadius: RADII.tile },
   text: { flexGrow: 1, flexShrink: 1, gap: 2, paddingTop: 3, paddingRight: 4 },
   footer: { marginTop: 'auto', paddingVertical: 5, paddingRight: SIZES.touchTarget - 14 },
   download: { position: 'absolute', right: 4, bottom: 4 },

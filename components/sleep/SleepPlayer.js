@@ -35,14 +35,16 @@ export function SleepPlayer({ item, shouldAutoplay }) {
       item={item}
       detail={
         <View style={styles.detail}>
-          <PlayerDetail item={item} mediaFile={mediaFile} isCurrent={isCurrent} />
+          <PlayerDetail
+            item={item}
+            mediaFile={mediaFile}
+            isCurrent={isCurrent}
+            hasFailed={hasFailed}
+          />
         </View>
       }
       action={<SleepTimerStatus isLooping={isLooping(item)} />}
     >
-      {hasFailed && !isDownloading && (
-        <Notice tone="red" message="That didn’t play. Tap play to try again." />
-      )}
       <PlaybackControls
         isPlaying={isPlaying}
         isDownloading={isDownloading}
@@ -54,7 +56,7 @@ export function SleepPlayer({ item, shouldAutoplay }) {
   );
 }
 
-function PlayerDetail({ item, mediaFile, isCurrent }) {
+function PlayerDetail({ item, mediaFile, isCurrent, hasFailed }) {
   if (mediaFile.status === 'downloading') {
     const percentage = Math.round(100 * mediaFile.progress);
     return (
@@ -62,6 +64,11 @@ function PlayerDetail({ item, mediaFile, isCurrent }) {
         <ProgressBar label="Download progress" value={percentage} maximum={100} height={4} />
         <Typography variant="caption">Downloading · {percentage}%</Typography>
       </View>
+    );
+  }
+  if (hasFailed) {
+    return (
+      <Notice tone="red" message="That didn’t play. Tap play to try again." style={styles.notice} />
     );
   }
   if (isCurrent && !isLooping(item)) {
@@ -75,8 +82,9 @@ function PlayerDetail({ item, mediaFile, isCurrent }) {
 }
 
 const styles = StyleSheet.create({
-  // All three details have this height, so the cover does not resize when a download completes.
+  // The height of the seek bar, so the cover does not resize when a download completes.
   detail: { minHeight: 52 },
   download: { gap: 12, paddingTop: 20 },
+  notice: { marginTop: 10 },
   description: { paddingTop: 6 },
 });

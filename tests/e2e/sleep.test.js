@@ -18,9 +18,11 @@ test('a bundled story plays without a server', async ({ app }) => {
   await expectPositionToAdvance(app);
 });
 
-test('a premium body scan downloads from the server and plays', async ({ app }) => {
+test('a premium body scan downloads from the server and plays', async ({ app, page }) => {
   await runWithBackend(async ({ apiPort }) => {
+    const purchaseRegistration = page.waitForResponse('**/entitlement');
     await app.launchApp({ scenario: 'premium', apiPort });
+    await purchaseRegistration;
     await app.pressTab('Breathe & Sleep');
 
     await app.pressButton('Back to Sleep');

@@ -40,10 +40,13 @@ export async function capturePlayer({ app, captureState }) {
 
 export async function captureDownloads({ app, captureState }) {
   await runWithBackend(async ({ apiPort }) => {
+    const purchaseRegistration = app.page.waitForResponse('**/entitlement', { timeout: 120_000 });
     await openSleepTab(app, { scenario: 'premium', apiPort });
+    await purchaseRegistration;
     await app.pressButton('See all soundscapes');
-    await app.pressButton('Download Slow waves');
-    await app.getControl('button', 'Remove download of Slow waves').waitFor();
+    await app.pressButton('Slow waves');
+    await app.getControl('button', 'Pause').waitFor();
+    await app.pressButton('Back');
     await stallDownloads(app);
     await app.pressButton('Night forest');
     await captureState('player-downloading');
@@ -65,9 +68,12 @@ export async function captureFailures({ app, captureState }) {
   await captureState('tab-offline');
   await app.pressButton('Slow waves');
   await captureState('player-offline');
-  await app.page.evaluate(() => {
-    globalThis.services.mediaCache.getFileUri = async () => 'data:audio/mp4,invalid';
-  });
-  await app.pressButton('Try again');
+  // The cached entitlement expires after a week offline.
+  await app.advanceClock({ days: 8 });
+  await captureState('player-locked');
+  await app.recordAudioElements();
+  await app.pressButton('Play Soft rain');
+  await app.page.waitForFunction(() => globalThis.audioElements[0]?.currentTime > 0);
+  await app.page.evaluate(() => globalThis.audioElements[0].dispatchEvent(new Event('error')));
   await captureState('player-failed');
 }
