@@ -31,6 +31,6 @@ export function PlayerLayout({ item, detail, action, children }) {
 
 const styles = StyleSheet.create({
   content: { gap: 18 },
-  compactContent: { gap: 10, paddingBottom: 0 },
+  compactContent: { gap: 10 },
   cover: { flexGrow: 1, minHeight: 96, borderRadius: RADII.sheet },
 });

@@ -25,7 +25,7 @@ export function SleepPlayer({ item, shouldAutoplay }) {
         item={item}
         icon="cloud-off"
         title={AVAILABILITY_LABELS.unavailable}
-        message="It needs a connection to download, just the first time."
+        message="It needs a connection to download. After that, it plays anywhere."
         action={<Button label="Try again" isLoading={isDownloading} onPress={startPlayback} />}
       />
     );
