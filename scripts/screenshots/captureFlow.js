@@ -55,9 +55,9 @@ export async function captureFlow({ browser, previewUrl, runFlow, outputDirector
     if (isAudit) {
       await page.waitForTimeout(TRANSITION_DURATION_MS);
       problems.push(...(await auditScreen(page)).map((violation) => `${stateName}: ${violation}`));
-      await page.evaluate(setLargeText, true);
+      await setLargeText(page, true);
       imagePaths.push(await saveScreenshot(`${stateName}.large-text`));
-      await page.evaluate(setLargeText, false);
+      await setLargeText(page, false);
     }
     captures.push({ stateName, imagePaths });
   }

@@ -1,9 +1,8 @@
 /**
  * Runs in the page. A browser has no system font scale, so this approximates 200% by scaling each
- * text element up to the limit that MAXIMUM_FONT_SCALES gives it on a phone. useViewport's
- * hasLargeText stays false, so layouts that adapt to it look worse here than on a phone.
+ * text element up to the limit that MAXIMUM_FONT_SCALES gives it on a phone.
  */
-export function setLargeText(isEnabled) {
+function scaleTextElements(isEnabled) {
   const STYLE_ID = 'large-text';
   document.getElementById(STYLE_ID)?.remove();
   if (!isEnabled) {
@@ -33,4 +32,12 @@ export function setLargeText(isEnabled) {
   document.head.append(
     Object.assign(document.createElement('style'), { id: STYLE_ID, textContent: rules.join('\n') }),
   );
+}
+
+export async function setLargeText(page, isEnabled) {
+  await page.evaluate((fontScale) => window.setFontScale(fontScale), isEnabled ? 2 : 1);
+  await page.evaluate(
+    () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1500 })),
+  );
+  await page.evaluate(scaleTextElements, isEnabled);
 }
