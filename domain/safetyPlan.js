@@ -17,7 +17,7 @@ export const SAFETY_PLAN_SECTIONS = [
 const PHONE_SEPARATOR_PATTERN = /[\s()./\u200e-\u2015\u202a-\u202e-]/g;
 const DIALABLE_NUMBER_PATTERN = /^\+?\d{3,17}$/;
 
-export function getDialableNumber(phoneNumber) {
+function getDialableNumber(phoneNumber) {
   return phoneNumber.replace(PHONE_SEPARATOR_PATTERN, '');
 }
 

@@ -25,6 +25,6 @@ export function MoodHistoryLink() {
 }
 
 const styles = StyleSheet.create({
-  icon: { marginLeft: -8, marginRight: -12 },
+  icon: { marginLeft: -18, marginRight: -12 },
   link: { minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, justifyContent: 'center' },
 });

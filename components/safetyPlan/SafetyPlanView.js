@@ -1,4 +1,5 @@
 import CONTENT from '../../content/safetyPlan.json' with { type: 'json' };
+import { useViewport } from '../../contexts/ViewportContext.js';
 import { createCallUrl } from '../../utils/phoneUrls.js';
 import { ContactButtons } from '../crisis/ContactButtons.js';
 import { CrisisContacts } from '../crisis/CrisisContacts.js';
@@ -30,9 +31,12 @@ const createCallContact = ({ text, phoneNumber }) => ({
  */
 export function SafetyPlanView({ onClose, onEdit, ...screenProps }) {
   const country = useCrisisCountry();
+  const { isCompact } = useViewport();
   const query = useSafetyPlan();
   const sections = query.data?.filter((section) => section.items.length > 0) ?? [];
   const hasPlan = sections.length > 0;
+  // Without a plan, a small screen shows the call buttons first, so that they need no scrolling.
+  const areCrisisLinesFirst = isCompact && !query.isPending && !hasPlan;
 
   return (
     <Screen
@@ -65,6 +69,7 @@ export function SafetyPlanView({ onClose, onEdit, ...screenProps }) {
       }
       {...screenProps}
     >
+      {areCrisisLinesFirst && <CrisisContacts country={country} />}
       {query.isPending && <Skeleton height={160} />}
       {!query.isPending && !hasPlan && <ImmediateSteps hasLoadError={query.isError} />}
       {sections.map((section) => (
@@ -78,7 +83,7 @@ export function SafetyPlanView({ onClose, onEdit, ...screenProps }) {
           )}
         </SectionCard>
       ))}
-      <CrisisContacts country={country} />
+      {!areCrisisLinesFirst && <CrisisContacts country={country} />}
     </Screen>
   );
 }

@@ -24,7 +24,7 @@ export function EmotionStep({ form }) {
       <TextField
         label="Your own word"
         isLabelHidden
-        placeholder="Or your own word"
+        placeholder="Your own word"
         value={isPresetSelected ? '' : emotion}
         error={form.errors.emotion}
         characterLimit={EMOTION_LIMIT}

@@ -1,14 +1,14 @@
 import { StyleSheet } from 'react-native';
 import { Card, Typography } from '../ui/index.js';
 
-export function ToolCard({ title, subtitle, tone, artwork, onPress }) {
+export function ToolCard({ title, subtitle, tone, artwork, onPress, style }) {
   return (
     <Card
       tone={tone}
       label={title}
       accessibilityHint={subtitle}
       onPress={onPress}
-      style={styles.card}
+      style={[styles.card, style]}
     >
       {artwork}
       <Typography variant="cardTitle">{title}</Typography>
@@ -18,5 +18,5 @@ export function ToolCard({ title, subtitle, tone, artwork, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: 0, paddingTop: 14, paddingBottom: 16, paddingLeft: 16, paddingRight: 10 },
+  card: { gap: 0, paddingTop: 14, paddingBottom: 16, paddingLeft: 16, paddingRight: 10 },
 });

@@ -8,19 +8,21 @@ import { ListGroup, ListRow, Screen, ScreenHeader } from '../ui/index.js';
 import { ToolCard } from './ToolCard.js';
 
 export function ToolsScreen({ navigation }) {
-  const { isCompact } = useViewport();
+  const { isCompact, hasLargeText } = useViewport();
   const artworkSize = isCompact ? 76 : 96;
+  const cardStyle = !hasLargeText && styles.cardInRow;
   return (
     <Screen
       hasBottomBar={false}
       header={<ScreenHeader title="Tools" subtitle="Small ways to work with what you feel." />}
     >
       <MoodPromptCard />
-      <View style={styles.cards}>
+      <View style={[styles.cards, !hasLargeText && styles.cardRow]}>
         <ToolCard
           title="Thought Record"
           subtitle="Weigh a thought and rewrite it"
           tone="purple"
+          style={cardStyle}
           artwork={<BalanceScale size={artworkSize} />}
           onPress={() => navigation.navigate('ThoughtRecordList')}
         />
@@ -28,6 +30,7 @@ export function ToolsScreen({ navigation }) {
           title="Worry Tree"
           subtitle="Act on it, or let it go"
           tone="green"
+          style={cardStyle}
           artwork={<SmallTree size={artworkSize} />}
           onPress={() => navigation.navigate('WorryList')}
         />
@@ -52,4 +55,8 @@ export function ToolsScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ cards: { flexDirection: 'row', gap: 12 } });
+const styles = StyleSheet.create({
+  cards: { gap: 12 },
+  cardInRow: { flex: 1 },
+  cardRow: { flexDirection: 'row' },
+});

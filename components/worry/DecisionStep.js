@@ -5,7 +5,7 @@ import { ForkedTree } from '../illustrations/tools/ForkedTree.js';
 import { OptionCard, Typography } from '../ui/index.js';
 
 const OPTIONS = [
-  { isActionable: true, branch: 'yes', label: 'Yes', hint: 'There’s something I can do' },
+  { isActionable: true, branch: 'yes', label: 'Yes', hint: 'There’s a step that I can take' },
   { isActionable: false, branch: 'no', label: 'No', hint: 'It’s out of my hands for now' },
 ];
 

@@ -118,6 +118,7 @@ export async function captureWorryTree({ app, captureState }) {
   await app.waitForText('Breathe out');
   await captureState('worry-let-go');
   await app.pressButton('Let it go');
+  await app.getControl('button', 'Sort a worry').waitFor();
   await captureState('worry-let-go-list');
 }
 
