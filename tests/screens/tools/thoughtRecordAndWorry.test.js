@@ -195,14 +195,12 @@ describe('worry tree', () => {
   }
 
   async function pickDate(label, date) {
-    const event = { nativeEvent: { timestamp: date.getTime() } };
-    jest
-      .spyOn(DateTimePickerAndroid, 'open')
-      .mockImplementation(({ onValueChange }) => onValueChange(event, date));
     await pressButton(new RegExp(`^${label},`));
-    if (Platform.OS === 'ios') {
-      await runAction(() => fireEvent(screen.getByLabelText(label), 'change', event));
-    }
+    const { onValueChange } =
+      Platform.OS === 'ios'
+        ? screen.getByLabelText(label).props
+        : DateTimePickerAndroid.open.mock.lastCall[0];
+    await runAction(() => onValueChange({ nativeEvent: { timestamp: date.getTime() } }, date));
   }
 
   test('the platform pickers set the day and time of a plan', async () => {
