@@ -2,10 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSosState } from '../../contexts/SosContext.js';
 import { FloatingSosLauncher } from './SosLauncher.js';
 import { SosOverlay } from './SosOverlay.js';
+import { useSosShortcuts } from './useSosShortcuts.js';
 
 /** Layers the SOS button and session over `children`, which stay mounted and keep their state. */
 export function SosHost({ children }) {
   const { isSosOpen, request, isLauncherVisible } = useSosState();
+  useSosShortcuts();
   return (
     <>
       {/* collapsable={false} keeps the native hierarchy unchanged when aria-hidden changes. */}
