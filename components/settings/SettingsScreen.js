@@ -1,4 +1,3 @@
-import { useSettings } from '../../contexts/SettingsContext.js';
 import { AccountSettingsRow } from '../account/AccountSettingsRow.js';
 import { DataSettings } from '../data/DataSettings.js';
 import { AboutSettings } from '../legal/AboutSettings.js';
@@ -7,23 +6,21 @@ import { PauseSettings } from '../pause/PauseSettings.js';
 import { PlanSettingsRow } from '../paywall/PlanSettingsRow.js';
 import { PetSettings } from '../pet/PetSettings.js';
 import { SosSettings } from '../sos/SosSettings.js';
-import { ListGroup, Notice, Screen, ScreenHeader } from '../ui/index.js';
+import { ListGroup, Screen } from '../ui/index.js';
+import { Footnote } from './Footnote.js';
+import { SettingsFooter } from './SettingsFooter.js';
+import { SettingsHeader } from './SettingsHeader.js';
 import { ThemeSettings } from './ThemeSettings.js';
 
 export function SettingsScreen({ navigation }) {
-  const { hasWriteError, updateSettings } = useSettings();
   return (
-    <Screen header={<ScreenHeader title="Settings" onBack={navigation.goBack} />}>
-      {hasWriteError && (
-        <Notice
-          tone="red"
-          message="Your change works for now, but it couldn’t be saved for next time."
-          actionLabel="Try again"
-          onAction={() => updateSettings({})}
-        />
-      )}
+    <Screen header={<SettingsHeader title="Settings" onBack={navigation.goBack} />}>
       <PauseSettings />
       <SosSettings />
+      <Footnote
+        icon="smartphone"
+        text="For SOS straight from your home screen, touch and hold the Stillpaw icon."
+      />
       <NotificationSettings />
       <ThemeSettings />
       <PetSettings />
@@ -33,6 +30,7 @@ export function SettingsScreen({ navigation }) {
       </ListGroup>
       <DataSettings />
       <AboutSettings />
+      <SettingsFooter />
     </Screen>
   );
 }
