@@ -24,7 +24,23 @@ async function ensureChannel() {
   }
 }
 
+// A force stop on Android removes the alarms but not the stored requests that list them, so only a
+// notification scheduled by this process is known to have an alarm.
+const idsScheduledByProcess = new Set();
+
+function parseRequest({ identifier, content }) {
+  const hasAlarm = Platform.OS !== 'android' || idsScheduledByProcess.has(identifier);
+  return { id: identifier, at: hasAlarm ? content.data.at : null, text: content.body };
+}
+
 export const notifier = {
+  /** Resolves to 'granted', 'denied' or, while a request can show the dialog, 'undetermined'. */
+  async getPermissionStatus() {
+    const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    // Android 13 and later report the status 'denied' also before the first request.
+    return !granted && canAskAgain ? 'undetermined' : status;
+  },
+
   /** Resolves to whether the permission is granted. */
   async requestPermission() {
     // Android 13 and later show the permission dialog only once a channel exists.
@@ -45,13 +61,20 @@ export const notifier = {
     await ensureChannel();
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { body: text },
+      // iOS reports a date trigger as an interval with no start, so `data` keeps the time.
+      content: { body: text, data: { at } },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date: at,
         channelId: CHANNEL_ID,
       },
     });
+    idsScheduledByProcess.add(id);
+  },
+
+  /** Resolves to [{ id, at, text }]. `at` is null for a notification that may have no alarm. */
+  async getScheduledNotifications() {
+    return (await Notifications.getAllScheduledNotificationsAsync()).map(parseRequest);
   },
 
   // Needs no permission, so that a canceled notification cannot appear after a later grant.
@@ -61,5 +84,20 @@ export const notifier = {
   async cancelAll() {
     await Notifications.cancelAllScheduledNotificationsAsync();
     await Notifications.dismissAllNotificationsAsync();
+  },
+
+  /** Calls listener(id) once for each tap, including the tap that launched the app. */
+  subscribeToTaps(listener) {
+    // The native module stores a response before it emits the event, and keeps it until cleared.
+    function consumeLastResponse() {
+      const response = Notifications.getLastNotificationResponse();
+      if (response) {
+        Notifications.clearLastNotificationResponse();
+        listener(response.notification.request.identifier);
+      }
+    }
+    const subscription = Notifications.addNotificationResponseReceivedListener(consumeLastResponse);
+    consumeLastResponse();
+    return () => subscription.remove();
   },
 };

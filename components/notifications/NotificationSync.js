@@ -1,3 +1,8 @@
+import { useNotificationReconciliation } from './useNotificationReconciliation.js';
+import { useNotificationTaps } from './useNotificationTaps.js';
+
 export function NotificationSync() {
+  useNotificationReconciliation();
+  useNotificationTaps();
   return null;
 }

@@ -1,1 +1,3 @@
-export const NOTIFICATIONS_ROUTES = [];
+import { NotificationsScreen } from './NotificationsScreen.js';
+
+export const NOTIFICATIONS_ROUTES = [{ name: 'Notifications', component: NotificationsScreen }];

@@ -1,0 +1,40 @@
+import { diffNotifications, planNotifications } from '../domain/notifications.js';
+
+let lastReconciliation = Promise.resolve();
+
+async function applyPlan({ notifier, clock }, state) {
+  const scheduledNotifications = await notifier.getScheduledNotifications();
+  const permissionStatus = await notifier.getPermissionStatus();
+  const timestamp = clock.getTimestamp();
+  const { getUtcOffsetMinutes } = clock;
+  const { obsoleteNotifications, missingNotifications } = diffNotifications({
+    plannedNotifications: planNotifications({ ...state, timestamp, getUtcOffsetMinutes }),
+    scheduledNotifications,
+    epochMs: timestamp.epochMs,
+  });
+
+  // Canceling first keeps the pending count under the iOS limit throughout.
+  for (const { id } of obsoleteNotifications) {
+    await notifier.cancel(id);
+  }
+  if (permissionStatus === 'granted') {
+    for (const { id, at, text } of missingNotifications) {
+      await notifier.schedule(id, at, text);
+    }
+  }
+}
+
+/**
+ * Makes the pending notifications match `state`: the settings and the result of
+ * getNotificationSources. Calls run one at a time, whether the previous one succeeded or failed.
+ * A call whose `signal` aborts while it waits is skipped.
+ */
+export function reconcileNotifications(services, state, signal) {
+  async function runReconciliation() {
+    if (!signal?.aborted) {
+      await applyPlan(services, state);
+    }
+  }
+  lastReconciliation = lastReconciliation.then(runReconciliation, runReconciliation);
+  return lastReconciliation;
+}
