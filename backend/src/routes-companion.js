@@ -55,14 +55,25 @@ export async function registerCompanionRoutes(app, dependencies) {
     };
   }
 
-  async function createCountedReply(messages, { userId, localDate }) {
+  async function requirePremium({ user, log }, epochMs) {
+    if (!(await hasPremium(database, { userId: user.id, purchaseVerifier, epochMs, log }))) {
+      throw new HttpError(402, 'daily_limit', `messageCount exceeds ${DAILY_MESSAGE_LIMIT}`);
+    }
+  }
+
+  async function handleMessages(request, reply) {
+    const userId = request.user.id;
+    const { messages } = request.body;
+    const { epochMs } = clock.getTimestamp();
+    const utcOffsetMinutes = request.headers[UTC_OFFSET_HEADER];
+    const localDate = getLocalDate({ epochMs, utcOffsetMinutes });
+
+    // The entitlement matters only above the limit, so most requests skip its query.
     const countedDate = await reserveMessage(database, { userId, localDate });
     if (!countedDate) {
-      throw new HttpError(
-        402,
-        'daily_limit',
-        `Daily limit of ${DAILY_MESSAGE_LIMIT} messages reached`,
-      );
+      await requirePremium(request, epochMs);
+      await limitPremiumMessages(request, reply);
+      return createReply(messages);
     }
     try {
       return await createReply(messages);
@@ -72,21 +83,5 @@ export async function registerCompanionRoutes(app, dependencies) {
     }
   }
 
-  app.post(
-    '/companion/messages',
-    { schema, onRequest: app.requireUser },
-    async (request, reply) => {
-      const userId = request.user.id;
-      const { messages } = request.body;
-      const { epochMs } = clock.getTimestamp();
-
-      if (await hasPremium(database, { userId, purchaseVerifier, epochMs, log: request.log })) {
-        await limitPremiumMessages(request, reply);
-        return createReply(messages);
-      }
-      const utcOffsetMinutes = request.headers[UTC_OFFSET_HEADER];
-      const localDate = getLocalDate({ epochMs, utcOffsetMinutes });
-      return createCountedReply(messages, { userId, localDate });
-    },
-  );
+  app.post('/companion/messages', { schema, onRequest: app.requireUser }, handleMessages);
 }

@@ -136,9 +136,9 @@ test('the counted date does not move backwards with the offset', async () => {
   assert.deepEqual([localDate, messageCount], ['2027-03-11', 2]);
 });
 
-test('a premium user gets 20 replies a minute', async () => {
+test('above the daily limit, a premium user gets 20 replies a minute', async () => {
   const backend = createTestBackend();
-  const token = await backend.createGuestToken();
+  const token = await createGuestAtLimit(backend);
   const purchase = {
     productId: 'premium_yearly',
     purchasedAt: backend.clock.getTimestamp().epochMs,
