@@ -7,6 +7,7 @@ import { useViewport } from '../../contexts/ViewportContext.js';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
 import { TrackArtwork, hasDarkArtwork } from '../illustrations/tracks/TrackArtwork.js';
 import {
+  BottomBar,
   FadeIn,
   MAXIMUM_FONT_SCALES,
   SPACING,
@@ -37,7 +38,7 @@ export function ArtworkScreen({ trackId, title, trailing, footer, action, childr
   }
 
   return (
-    <Screen isFullBleed isScrollable={false} action={action}>
+    <Screen isFullBleed isScrollable={false} hasBottomBar={false}>
       {isVisible && !isHeaderOpaque && (
         <StatusBar style={hasDarkArtwork(trackId) ? 'light' : 'dark'} />
       )}
@@ -64,7 +65,7 @@ export function ArtworkScreen({ trackId, title, trailing, footer, action, childr
         <TrackArtwork trackId={trackId} style={{ height: artworkHeight }} />
         <FadeIn style={styles.content}>{children}</FadeIn>
       </ScrollView>
-      {footer}
+      <BottomBar accessory={footer}>{action}</BottomBar>
     </Screen>
   );
 }

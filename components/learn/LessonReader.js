@@ -1,16 +1,32 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getNextLesson, getReadingMinutes } from '../../domain/lessons.js';
+import { usePlaybackActions, usePlaybackState } from '../../contexts/PlaybackContext.js';
+import { getNextLesson } from '../../domain/lessons.js';
 import { Card, Heading, Icon, ListGroup, Notice, SPACING, Typography } from '../ui/index.js';
 import { ArtworkScreen } from './ArtworkScreen.js';
 import { ExerciseCard } from './ExerciseCard.js';
 import { LessonAction } from './LessonAction.js';
 import { LessonBlock } from './LessonBlock.js';
-import { formatLessonPosition } from './lessonLabels.js';
+import { formatLessonOverline } from './lessonLabels.js';
 import { LessonPreviewRow } from './LessonPreviewRow.js';
 import { NarrationButton } from './NarrationButton.js';
 import { NarrationStatus } from './NarrationStatus.js';
 import { useLessonCompletion } from './useLessonCompletion.js';
+
+/** Stops the narration of any other lesson, for which this screen has no controls. */
+function useExclusiveNarration(lessonId) {
+  const { item } = usePlaybackState();
+  const { stopPlayback } = usePlaybackActions();
+  const isOtherLessonLoaded = item?.route.name === 'Lesson' && item.id !== lessonId;
+  useFocusEffect(
+    useCallback(() => {
+      if (isOtherLessonLoaded) {
+        stopPlayback();
+      }
+    }, [isOtherLessonLoaded, stopPlayback]),
+  );
+}
 
 export function LessonReader({ lesson, library }) {
   const completion = useLessonCompletion(lesson.id);
@@ -18,6 +34,7 @@ export function LessonReader({ lesson, library }) {
   const hasNarration = Boolean(lesson.audioUrl);
   // Fixed at mount, so that saving a first completion does not move the text.
   const [isRereading] = useState(library.completedIds.includes(lesson.id));
+  useExclusiveNarration(lesson.id);
 
   return (
     <ArtworkScreen
@@ -46,9 +63,7 @@ export function LessonReader({ lesson, library }) {
       }
     >
       <View style={styles.titleBlock}>
-        <Typography variant="overline">
-          {`${formatLessonPosition(lesson)} · ${getReadingMinutes(lesson)} min`}
-        </Typography>
+        <Typography variant="overline">{formatLessonOverline(lesson)}</Typography>
         <Heading>{lesson.title}</Heading>
         {isRereading && (
           <View style={styles.rereadNote}>
