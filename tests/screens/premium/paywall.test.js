@@ -3,6 +3,7 @@ import { saveMoodCheckIn } from '../../../database/moodRepository.js';
 import {
   advanceTimers,
   pressButton,
+  pressControl,
   pressRadio,
   readTable,
   relaunchApp,
@@ -42,6 +43,14 @@ test('the renewal terms give the date on which the trial ends', async () => {
   await renderPaywall();
 
   expect(screen.getByText(/^Renews at \$49.99 a year from Mar 17 unless/)).toBeOnTheScreen();
+});
+
+test.each(['Terms', 'Privacy'])('the %s link opens its page', async (name) => {
+  await renderPaywall();
+
+  await pressControl('link', name);
+
+  expect(getHeading(new RegExp(`^${name}`))).toBeOnTheScreen();
 });
 
 test('a former subscriber is not offered the trial', async () => {
