@@ -1,3 +1,10 @@
 export function createFakeBackupExclusion() {
-  return {};
+  let isDatabaseExcluded = false;
+  return {
+    async excludeDatabase() {
+      isDatabaseExcluded = true;
+    },
+
+    getIsDatabaseExcluded: () => isDatabaseExcluded,
+  };
 }

@@ -1,3 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../ui/index.js';
+
 export function ImportLink() {
-  return null;
+  const navigation = useNavigation();
+  return (
+    <Button
+      isSmall
+      variant="text"
+      icon="download"
+      label="Import my data"
+      accessibilityHint="For a file exported from Stillpaw"
+      onPress={() => navigation.navigate('Import')}
+    />
+  );
 }

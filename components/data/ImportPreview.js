@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { getPet } from '../../database/petRepository.js';
+import { useDatabaseQuery } from '../../hooks/useDatabase.js';
+import { useProfileQuery } from '../../hooks/useProfile.js';
+import { Button, Card, Notice, QueryView, Screen, ScreenHeader, Typography } from '../ui/index.js';
+import { EntryCountsCard } from './EntryCountsCard.js';
+import { PetChoice } from './PetChoice.js';
+import { PetOverview } from './PetOverview.js';
+
+export function ImportPreview({ exportData, dataImport, onBack }) {
+  const profile = useProfileQuery().data;
+  const petQuery = useDatabaseQuery(['pet'], getPet);
+  const [shouldReplacePet, setShouldReplacePet] = useState(profile === null);
+  const importedState = { pet: exportData.tables.pet[0], profile: exportData.tables.profile[0] };
+
+  return (
+    <Screen
+      // A new key scrolls back to the top, where the error is.
+      key={dataImport.isError ? 'error' : 'preview'}
+      header={<ScreenHeader title="Import" onBack={onBack} />}
+      action={
+        petQuery.isSuccess && (
+          <Button
+            label={dataImport.isError ? 'Try again' : 'Import this file'}
+            isLoading={dataImport.isPending}
+            onPress={() => dataImport.mutate({ exportData, shouldReplacePet })}
+          />
+        )
+      }
+    >
+      {dataImport.isError && (
+        <Notice
+          tone="red"
+          message="The import didn’t finish, and nothing was changed. If your phone’s storage is full, free up a little."
+        />
+      )}
+      <QueryView query={petQuery}>
+        {(pet) =>
+          pet && profile ? (
+            <PetChoice
+              storedState={{ pet, profile }}
+              importedState={importedState}
+              shouldReplacePet={shouldReplacePet}
+              onChange={setShouldReplacePet}
+            />
+          ) : (
+            <Card tone="green">
+              <PetOverview caption="Ready to come home" {...importedState} />
+            </Card>
+          )
+        }
+      </QueryView>
+      <EntryCountsCard exportData={exportData} />
+      <Typography variant="secondary">
+        {profile
+          ? 'These join the entries on this phone. If one is in both places, the newer edit stays.'
+          : 'Your settings come along too. If you have Premium, restore it in Settings afterward.'}
+      </Typography>
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
+import { useServices } from '../../contexts/ServicesContext.js';
+import { deleteAllData } from '../../services/dataDeletion.js';
+
+const MUTATION_KEY = ['dataDeletion'];
+
+/** A mutation retains its variables, which include saved text. */
+function removeOtherMutations(queryClient) {
+  const mutationCache = queryClient.getMutationCache();
+  const runningDeletion = mutationCache.find({ mutationKey: MUTATION_KEY, status: 'pending' });
+  mutationCache
+    .getAll()
+    .filter((mutation) => mutation !== runningDeletion)
+    .forEach((mutation) => mutationCache.remove(mutation));
+}
+
+// Active queries are refetched, not reset: settings without data would unmount a running SOS session.
+async function clearQueryCache(queryClient) {
+  removeOtherMutations(queryClient);
+  queryClient.removeQueries({ type: 'inactive' });
+  await queryClient.invalidateQueries({ refetchType: 'none' });
+  await queryClient.refetchQueries({ queryKey: ['database'] });
+  await queryClient.refetchQueries({ queryKey: ['settings'] });
+}
+
+export function useDataDeletion() {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationKey: MUTATION_KEY,
+    mutationFn: () => deleteAllData(services, () => clearQueryCache(queryClient)),
+  });
+}
+
+/** Returns the DeletionError of the latest deletion, whichever component started it, or null. */
+export function useDeletionError() {
+  const errors = useMutationState({
+    filters: { mutationKey: MUTATION_KEY },
+    select: (mutation) => mutation.state.error,
+  });
+  return errors.at(-1) ?? null;
+}
