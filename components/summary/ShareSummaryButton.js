@@ -1,3 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
+import { IconButton } from '../ui/index.js';
+
 export function ShareSummaryButton() {
-  return null;
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="share"
+      label="Share a summary"
+      onPress={() => navigation.navigate('Summary')}
+    />
+  );
 }

@@ -1,1 +1,3 @@
-export const SUMMARY_ROUTES = [];
+import { SummaryScreen } from './SummaryScreen.js';
+
+export const SUMMARY_ROUTES = [{ name: 'Summary', component: SummaryScreen }];

@@ -1,0 +1,7 @@
+import { html } from '../../../utils/html.js';
+
+export function renderMeter(fraction, color) {
+  return html`<div class="track">
+    <div style="width: ${fraction * 100}%; background: ${color}"></div>
+  </div>`;
+}

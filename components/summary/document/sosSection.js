@@ -1,0 +1,64 @@
+import { formatCount, formatLocalDate } from '../../../utils/formatting.js';
+import { html } from '../../../utils/html.js';
+import { SOS_OUTCOME_LABELS } from '../../sos/sosLabels.js';
+import { GAD7_BAND_COLORS, PALETTES } from '../../ui/theme.js';
+import { renderMeter } from './meter.js';
+
+const colors = PALETTES.light;
+
+const OUTCOME_COLORS = {
+  yes: colors.green,
+  little: GAD7_BAND_COLORS.minimal,
+  no: GAD7_BAND_COLORS.severe,
+  skipped: colors.outlineStrong,
+};
+
+const CHART = { width: 320, height: 100, baselineY: 84, barHeight: 68, barWidthRatio: 0.56 };
+const DATE_LABEL_COUNT = 4;
+
+function renderWeeklyChart(weeklyCounts) {
+  const { width, height, baselineY } = CHART;
+  const columnWidth = width / weeklyCounts.length;
+  const barWidth = columnWidth * CHART.barWidthRatio;
+  const maximumCount = Math.max(...weeklyCounts.map((week) => week.sessionCount));
+  const labelInterval = Math.ceil(weeklyCounts.length / DATE_LABEL_COUNT);
+
+  const columns = weeklyCounts.map(({ startDate, sessionCount }, weekIndex) => {
+    const barHeight = (sessionCount / maximumCount) * CHART.barHeight;
+    const barY = baselineY - barHeight;
+    const dateLabel = weekIndex % labelInterval === 0 ? formatLocalDate(startDate) : '';
+    return html`<g transform="translate(${(weekIndex + 0.5) * columnWidth})" text-anchor="middle">
+      <rect x="${-barWidth / 2}" y="${barY}" width="${barWidth}" height="${barHeight}" rx="4" />
+      <text class="value" y="${barY - 4}">${sessionCount}</text>
+      <text y="${height - 3}">${dateLabel}</text>
+    </g>`;
+  });
+  return html`<svg viewBox="0 0 ${width} ${height}" fill="${colors.primary}" overflow="visible">
+    <path d="M0 ${baselineY}H${width}" stroke="${colors.outline}" />
+    ${columns}
+  </svg>`;
+}
+
+function renderOutcomes({ countsByOutcome, sessionCount }) {
+  return Object.entries(countsByOutcome).map(
+    ([outcome, count]) =>
+      html`<div class="outcome">
+        <span>${SOS_OUTCOME_LABELS[outcome]}</span>
+        ${renderMeter(count / sessionCount, OUTCOME_COLORS[outcome])}
+        <strong>${count}</strong>
+      </div>`,
+  );
+}
+
+export function renderSosSection({ sos, weekCount }) {
+  if (sos.sessionCount === 0) {
+    return html`<p class="empty">No SOS sessions in these ${weekCount} weeks.</p>`;
+  }
+  return html`
+    <h3>${formatCount(sos.sessionCount, 'session')} in ${weekCount} weeks</h3>
+    <p class="note">Sessions per week, by the week’s first day.</p>
+    ${renderWeeklyChart(sos.weeklyCounts)}
+    <p class="note"><strong>Asked afterward: “Do you feel better than before?”</strong></p>
+    ${renderOutcomes(sos)}
+  `;
+}
