@@ -1,4 +1,4 @@
-import { getSummaryWeeks, selectSummaryResults, summarizeSosSessions } from '../domain/summary.js';
+import { getSummaryPeriod, selectSummaryResults, summarizeSosSessions } from '../domain/summary.js';
 import { addCalendarDays } from '../utils/dates.js';
 import { getGad7Schedule, getLatestGad7Result } from './gad7Repository.js';
 import { sql } from './kysely.cjs';
@@ -34,16 +34,14 @@ function getThoughtRecords(database, recordIds) {
 
 /** SOS sessions and moods cover the last weekCount weeks. GAD-7 results are not limited to them. */
 export async function getSummary(database, { today, weekCount, recordIds = [] }) {
-  const weeks = getSummaryWeeks(today, weekCount);
-  const period = { startDate: weeks[0].startDate, endDate: today };
-  const profile = await getProfile(database);
+  const { onboardedDay } = await getProfile(database);
+  const period = getSummaryPeriod({ today, weekCount, onboardedDay });
   const schedule = await getGad7Schedule(database, today);
   return {
     period,
-    weekCount,
-    onboardedDay: profile.onboardedDay,
+    onboardedDay,
     gad7Results: selectSummaryResults(schedule, await getLatestGad7Result(database)),
-    sos: summarizeSosSessions(await getDailySosCounts(database, period), weeks),
+    sos: summarizeSosSessions(await getDailySosCounts(database, period), period),
     dailyMoods: await getDailyMoodAverages(database, period),
     thoughtRecords: await getThoughtRecords(database, recordIds),
   };

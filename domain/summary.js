@@ -1,4 +1,4 @@
-import { addCalendarDays } from '../utils/dates.js';
+import { addCalendarDays, countCalendarDays } from '../utils/dates.js';
 
 export const SUMMARY_WEEK_COUNTS = [4, 12];
 
@@ -19,12 +19,11 @@ export function getPageFormat(regionCode) {
   return LETTER_REGION_CODES.includes(regionCode) ? LETTER_PAGE : A4_PAGE;
 }
 
-/** Returns weekCount inclusive ranges { startDate, endDate }, oldest first. The last ends today. */
-export function getSummaryWeeks(today, weekCount) {
-  return Array.from({ length: weekCount }, (_, weekIndex) => {
-    const endDate = addCalendarDays(today, (weekIndex + 1 - weekCount) * WEEK_DAY_COUNT);
-    return { startDate: addCalendarDays(endDate, 1 - WEEK_DAY_COUNT), endDate };
-  });
+/** Starts no earlier than onboardedDay, so that time before the first use cannot read as calm. */
+export function getSummaryPeriod({ today, weekCount, onboardedDay }) {
+  const usageDayCount = Math.max(1, countCalendarDays(onboardedDay, today) + 1);
+  const dayCount = Math.min(usageDayCount, weekCount * WEEK_DAY_COUNT);
+  return { startDate: addCalendarDays(today, 1 - dayCount), endDate: today, dayCount };
 }
 
 /** Returns the checkpoint results, then latestResult if it is an extra check. */
@@ -33,11 +32,13 @@ export function selectSummaryResults(schedule, latestResult) {
   return latestResult?.checkpoint === 'extra' ? [...results, latestResult] : results;
 }
 
-/** dailyCounts is an array of { localDate, outcome, sessionCount } within `weeks`. */
-export function summarizeSosSessions(dailyCounts, weeks) {
+/** dailyCounts lists { localDate, outcome, sessionCount }. The last week can be partial. */
+export function summarizeSosSessions(dailyCounts, { startDate, dayCount }) {
   const countSessions = (isIncluded) =>
     dailyCounts.filter(isIncluded).reduce((sum, row) => sum + row.sessionCount, 0);
   const countOutcome = (outcome) => countSessions((row) => row.outcome === outcome);
+  const getWeekIndex = (localDate) =>
+    Math.floor(countCalendarDays(startDate, localDate) / WEEK_DAY_COUNT);
   return {
     sessionCount: countSessions(() => true),
     countsByOutcome: {
@@ -46,11 +47,9 @@ export function summarizeSosSessions(dailyCounts, weeks) {
       no: countOutcome('no'),
       skipped: countOutcome('skipped'),
     },
-    weeklyCounts: weeks.map(({ startDate, endDate }) => ({
-      startDate,
-      sessionCount: countSessions(
-        ({ localDate }) => localDate >= startDate && localDate <= endDate,
-      ),
+    weeklyCounts: Array.from({ length: Math.ceil(dayCount / WEEK_DAY_COUNT) }, (_, weekIndex) => ({
+      startDate: addCalendarDays(startDate, weekIndex * WEEK_DAY_COUNT),
+      sessionCount: countSessions((row) => getWeekIndex(row.localDate) === weekIndex),
     })),
   };
 }

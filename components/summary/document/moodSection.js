@@ -1,13 +1,19 @@
-import { MOOD_SCORES, calculateMeanMood, splitAtMissingDays } from '../../../domain/mood.js';
+import {
+  MOOD_SCORES,
+  calculateMeanMood,
+  smoothDailyAverages,
+  splitAtMissingDays,
+} from '../../../domain/mood.js';
 import { countCalendarDays } from '../../../utils/dates.js';
 import { formatCount, formatLocalDate } from '../../../utils/formatting.js';
 import { html } from '../../../utils/html.js';
 import { MOOD_LABELS } from '../../mood/moodLabels.js';
-import { PALETTES } from '../../ui/theme.js';
+import { GAD7_BAND_COLORS, PALETTES } from '../../ui/theme.js';
 
 const colors = PALETTES.light;
 
-const CHART = { width: 320, height: 182, left: 42, right: 316, bottom: 164, scoreHeight: 38 };
+const CHART = { width: 320, height: 200, left: 42, right: 316, bottom: 180, scoreHeight: 42 };
+const SMOOTHING_RADIUS_DAYS = 3;
 
 const getY = (score) => CHART.bottom - (score - MOOD_SCORES[0]) * CHART.scoreHeight;
 
@@ -18,33 +24,31 @@ function renderGridLine(score) {
   `;
 }
 
-function renderSegment(days, { startDate, endDate }) {
-  const dayWidth = (CHART.right - CHART.left) / countCalendarDays(startDate, endDate);
-  const points = days.map(({ localDate, averageScore }) => [
-    CHART.left + countCalendarDays(startDate, localDate) * dayWidth,
+function renderSegment(days, { startDate, dayCount }) {
+  const dayWidth = (CHART.right - CHART.left) / dayCount;
+  const getPoint = ({ localDate, averageScore }) => [
+    CHART.left + (countCalendarDays(startDate, localDate) + 0.5) * dayWidth,
     getY(averageScore),
-  ]);
+  ];
+  const trendPoints = smoothDailyAverages(days, SMOOTHING_RADIUS_DAYS).map(getPoint);
   return html`
-    <polyline
-      points="${points.join(' ')}"
-      fill="none"
-      stroke="${colors.green}"
-      stroke-linejoin="round"
-    />
-    ${points.map(([x, y]) => html`<circle cx="${x}" cy="${y}" r="2" fill="${colors.green}" />`)}
+    <g fill="${GAD7_BAND_COLORS.minimal}"
+      >${days.map(getPoint).map(([x, y]) => html`<circle cx="${x}" cy="${y}" r="2.5" />`)}</g
+    >
+    <polyline points="${trendPoints.join(' ')}" />
   `;
 }
 
-export function renderMoodSection({ dailyMoods, period, weekCount }) {
+export function renderMoodSection({ dailyMoods, period }) {
   if (dailyMoods.length === 0) {
-    return html`<p class="empty">No mood check-ins in these ${weekCount} weeks.</p>`;
+    return html`<p class="empty">No mood check-ins in this period.</p>`;
   }
   const { width, height, left, right } = CHART;
   return html`
     <h3>${calculateMeanMood(dailyMoods).toFixed(1)} of ${MOOD_SCORES.at(-1)} on average</h3>
     <p class="note">
-      Daily averages for ${formatCount(dailyMoods.length, 'day')}. Days without a check-in are
-      blank.
+      ${formatCount(dailyMoods.length, 'day')} recorded. Dots are daily averages; the line is the
+      trend.
     </p>
     <svg viewBox="0 0 ${width} ${height}">
       ${MOOD_SCORES.map(renderGridLine)}

@@ -13,7 +13,7 @@ const OUTCOME_COLORS = {
   skipped: colors.outlineStrong,
 };
 
-const CHART = { width: 320, height: 100, baselineY: 84, barHeight: 68, barWidthRatio: 0.56 };
+const CHART = { width: 320, height: 108, baselineY: 92, barHeight: 76, barWidthRatio: 0.56 };
 const DATE_LABEL_COUNT = 4;
 
 function renderWeeklyChart(weeklyCounts) {
@@ -50,12 +50,12 @@ function renderOutcomes({ countsByOutcome, sessionCount }) {
   );
 }
 
-export function renderSosSection({ sos, weekCount }) {
+export function renderSosSection({ sos, period }) {
   if (sos.sessionCount === 0) {
-    return html`<p class="empty">No SOS sessions in these ${weekCount} weeks.</p>`;
+    return html`<p class="empty">No SOS sessions in this period.</p>`;
   }
   return html`
-    <h3>${formatCount(sos.sessionCount, 'session')} in ${weekCount} weeks</h3>
+    <h3>${formatCount(sos.sessionCount, 'session')} in ${formatCount(period.dayCount, 'day')}</h3>
     <p class="note">Sessions per week, by the week’s first day.</p>
     ${renderWeeklyChart(sos.weeklyCounts)}
     <p class="note"><strong>Asked afterward: “Do you feel better than before?”</strong></p>

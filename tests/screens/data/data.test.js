@@ -1,0 +1,286 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { screen } from '@testing-library/react-native';
+import {
+  advanceTimers,
+  enterText,
+  pressButton,
+  pressRadio,
+  pressTab,
+  readTable,
+  relaunchApp,
+  renderApp,
+  runAction,
+} from '../../support/app.js';
+import { createTestServices } from '../../support/createTestServices.js';
+import { setReadOnly } from '../../support/database.js';
+import {
+  HUSKY_ROW,
+  createAdventureRow,
+  createExportText,
+  createJournalRow,
+} from '../../support/dataExport.js';
+
+const TRANSITION_DURATION_MS = 1000;
+
+const rejectOnce = (service, methodName) =>
+  jest.spyOn(service, methodName).mockRejectedValueOnce(new Error(`${methodName} failed`));
+
+const createHuskyExport = () =>
+  createExportText({ pet: [HUSKY_ROW], journalEntries: [createJournalRow()] }, { theme: 'dark' });
+
+async function openSettings(services = createTestServices()) {
+  await renderApp({ services });
+  await pressButton('Settings');
+  return services;
+}
+
+async function chooseFile(services, text) {
+  services.documents.setPickedFileText(text);
+  await pressButton('Import my data');
+  await pressButton('Choose a file');
+}
+
+async function confirmDeletion() {
+  await pressButton('Delete my data');
+  await pressButton('Delete everything');
+  await advanceTimers(TRANSITION_DURATION_MS);
+}
+
+describe('backup exclusion', () => {
+  test('runs at launch', async () => {
+    const services = await renderApp({ scenario: null });
+
+    expect(services.backupExclusion.getIsDatabaseExcluded()).toBe(true);
+  });
+
+  test('a failure is shown in Settings', async () => {
+    const backupExclusion = { excludeDatabase: () => Promise.reject(new Error('EPERM')) };
+
+    await openSettings(createTestServices({ backupExclusion }));
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/out of this phone’s backups/);
+  });
+});
+
+describe('export', () => {
+  test('shares the settings and the tables', async () => {
+    const services = await openSettings();
+    await pressRadio('Dark');
+
+    await pressButton('Export my data');
+
+    expect(JSON.parse(services.documents.temporaryFiles[0].text)).toMatchObject({
+      formatVersion: 1,
+      settings: { theme: 'dark' },
+      tables: { pet: [{ name: 'Maple' }] },
+    });
+  });
+
+  test('the next launch removes the temporary file', async () => {
+    const services = await openSettings();
+    await pressButton('Export my data');
+
+    await relaunchApp(services);
+
+    expect(services.documents.temporaryFiles).toEqual([]);
+  });
+
+  test('a failure offers a retry', async () => {
+    const services = await openSettings();
+    rejectOnce(services.documents, 'shareJson');
+    await pressButton('Export my data');
+
+    await pressButton('Try again');
+
+    expect(services.documents.temporaryFiles).toMatchObject([
+      { fileName: 'stillpaw-export-2027-03-10.json' },
+    ]);
+  });
+});
+
+describe('import on a fresh install', () => {
+  async function importFile(text) {
+    const services = await renderApp({ scenario: null });
+    await chooseFile(services, text);
+    await pressButton('Import this file');
+    return services;
+  }
+
+  test('opens Home with the imported pet', async () => {
+    await importFile(await createHuskyExport());
+
+    expect(screen.getByRole('button', { name: /^Pet Zoë/ })).toBeOnTheScreen();
+  });
+
+  test('stores the settings, with the breed of the pet for SOS', async () => {
+    const services = await importFile(await createHuskyExport());
+
+    expect(await services.settingsStore.readSettings()).toMatchObject({
+      breed: 'husky',
+      theme: 'dark',
+    });
+  });
+
+  test('Home and Learn render with ids that no catalog has', async () => {
+    await importFile(
+      await createExportText({
+        adventures: [createAdventureRow({ storyId: 'unknown' })],
+        lessonProgress: [
+          { lessonId: 'unknown', completedAt: 1, utcOffsetMinutes: 0, updatedAt: 1 },
+        ],
+        ownedDecor: [{ id: 'unknown', acquiredAt: 1 }],
+        questRewards: [
+          { id: 'reward', questId: 'unknown', coins: 5, claimedAt: null, updatedAt: 1 },
+        ],
+        roomSlots: [{ slot: 'rug', decorId: 'unknown', updatedAt: 1 }],
+      }),
+    );
+
+    await pressTab('Learn');
+
+    expect(screen.getByRole('heading', { name: 'Learn' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['{"app": "stillpaw", "formatVer', /cut short or damaged/],
+    ['{"app": "stillpaw", "formatVersion": 99}', /newer version of Stillpaw/],
+    ['{"app": "stillpaw", "formatVersion": 1}', /unreadable value \(“exportedAt”\)/],
+    ['date,mood', /doesn’t look like a Stillpaw export/],
+  ])('the file %s gets its own message', async (text, expectedMessage) => {
+    const services = await renderApp({ scenario: null });
+
+    await chooseFile(services, text);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+  });
+});
+
+describe('import from Settings', () => {
+  async function openPreview() {
+    const services = await openSettings();
+    await chooseFile(services, await createHuskyExport());
+    return services;
+  }
+
+  test('writes nothing before the confirmation', async () => {
+    const services = await openPreview();
+
+    expect(await readTable(services, 'journalEntries')).toEqual([]);
+  });
+
+  test('keeps the pet by default', async () => {
+    const services = await openPreview();
+
+    await pressButton('Import this file');
+
+    expect(await readTable(services, 'pet')).toMatchObject([{ name: 'Maple' }]);
+  });
+
+  test('replaces the pet on request', async () => {
+    const services = await openPreview();
+    await pressRadio(/^From the file/);
+
+    await pressButton('Import this file');
+
+    expect(await readTable(services, 'pet')).toMatchObject([{ name: 'Zoë' }]);
+  });
+
+  test('a failed write offers a retry', async () => {
+    const database = await (await openPreview()).databaseConnection.getDatabase();
+    await setReadOnly(database, true);
+    await pressButton('Import this file');
+    await setReadOnly(database, false);
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('1 entry added or brought up to date.')).toBeOnTheScreen();
+  });
+});
+
+describe('deletion', () => {
+  test('offline, empties every store', async () => {
+    const services = createTestServices();
+    await services.notifier.requestPermission();
+    await services.apiClient.verifySignInCode({ email: 'sam@example.com', code: '123456' });
+    await services.mediaCache.downloadFile({ mediaId: 'rain', onProgress: jest.fn() });
+    services.network.setIsOnline(false);
+    await openSettings(services);
+    await pressRadio('Dark');
+    await pressButton('Export my data');
+
+    await confirmDeletion();
+
+    expect({
+      results: await readTable(services, 'gad7Results'),
+      theme: (await services.settingsStore.readSettings()).theme,
+      hasIdentity: (await services.apiClient.getAccount()).hasIdentity,
+      files: [...(await services.mediaCache.listFiles()), ...services.documents.temporaryFiles],
+      notifications: await services.notifier.getScheduledNotifications(),
+    }).toEqual({ results: [], theme: 'system', hasIdentity: false, files: [], notifications: [] });
+  });
+
+  test('leaves no entered text in the query client', async () => {
+    await renderApp();
+    await pressTab('Tools');
+    await pressRadio('Low');
+    await enterText('Note (optional)', 'A private note');
+    await pressButton('Save');
+    await pressTab('Home');
+    await pressButton('Settings');
+
+    await confirmDeletion();
+
+    const { client } = screen.UNSAFE_getByType(QueryClientProvider).props;
+    const cacheEntries = [
+      ...client.getQueryCache().getAll(),
+      ...client.getMutationCache().getAll(),
+    ];
+    expect(JSON.stringify(cacheEntries.map((entry) => entry.state))).not.toMatch(
+      /A private note|Maple|takenAt/,
+    );
+  });
+
+  test('does not close an SOS session that opens while it runs', async () => {
+    const services = await openSettings();
+    let resumeDeletion;
+    services.mediaCache.removeAllFiles = () => new Promise((resolve) => (resumeDeletion = resolve));
+    await confirmDeletion();
+    await pressButton('SOS');
+    await pressRadio('Grounding');
+
+    await runAction(resumeDeletion);
+
+    expect(screen.getByRole('radio', { name: 'Grounding' })).toBeChecked();
+  });
+
+  test('declining the confirmation keeps the data', async () => {
+    const services = await openSettings();
+    await pressButton('Delete my data');
+
+    await pressButton('Keep my data');
+
+    expect(await readTable(services, 'pet')).toHaveLength(1);
+  });
+
+  test.each([
+    ['databaseConnection', 'deleteDatabase', 'Your entries and your puppy'],
+    ['apiClient', 'signOut', 'Your sign-in'],
+  ])('a failure of %s.%s names what remains', async (serviceName, methodName, expectedText) => {
+    const services = await openSettings();
+    rejectOnce(services[serviceName], methodName);
+
+    await confirmDeletion();
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('a successful retry returns to onboarding', async () => {
+    const services = await openSettings();
+    rejectOnce(services.mediaCache, 'removeAllFiles');
+    await confirmDeletion();
+
+    await pressButton('Try again');
+
+    expect(screen.getByRole('button', { name: 'I understand' })).toBeOnTheScreen();
+  });
+});
