@@ -53,7 +53,7 @@ export function DataSettings() {
       ) : (
         <Typography variant="secondary" style={styles.message}>
           Your entries live only on this phone and stay out of its backups, so an export is your
-          backup. Anyone with the file can read it. Keep it somewhere private.
+          backup. Anyone with the file can read it. Keep it private.
         </Typography>
       )}
       <TaskRow

@@ -23,7 +23,7 @@ export function ImportIntroduction({ selection, onBack }) {
         <Notice tone="red" message={`${describeFileError(selection.error)} Nothing was changed.`} />
       )}
       <View style={styles.introduction}>
-        <MovingBox width={isCompact || selection.isError ? 130 : 280} />
+        <MovingBox width={isCompact ? 120 : 300} />
         <Heading variant="section" align="center">
           Bring everything with you
         </Heading>
@@ -38,7 +38,7 @@ export function ImportIntroduction({ selection, onBack }) {
           icon="smartphone"
           tone="gold"
           title="Save the file on this one"
-          subtitle="Send it over in any way you trust."
+          subtitle="Send it any way you trust."
         />
         <ListRow
           icon="eye"

@@ -1,4 +1,9 @@
-import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
+import {
+  notifyManager,
+  useMutation,
+  useMutationState,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { deleteAllData } from '../../services/dataDeletion.js';
 
@@ -21,6 +26,9 @@ async function clearQueryCache(queryClient) {
   await queryClient.invalidateQueries({ refetchType: 'none' });
   await queryClient.refetchQueries({ queryKey: ['database'] });
   await queryClient.refetchQueries({ queryKey: ['settings'] });
+  // Observers are notified on a timer. The navigator must switch to onboarding before a failure is
+  // reported, because the switch discards every open route.
+  await new Promise((resolve) => notifyManager.schedule(resolve));
 }
 
 export function useDataDeletion() {

@@ -30,7 +30,7 @@ function SummaryContents({ summary: { gad7Results, sos, dailyMoods } }) {
         icon="bar-chart-2"
         tone="gold"
         title="GAD-7 scores and answers"
-        subtitle={`${formatCount(gad7Results.length, 'check')} since day 1`}
+        subtitle={`${formatCount(gad7Results.length, 'check')}, starting with day 1`}
       />
       <ListRow
         icon="life-buoy"

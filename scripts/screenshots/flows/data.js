@@ -20,6 +20,7 @@ async function openSummary(app, scenario) {
   await app.pressTab('Tools');
   await app.pressButton('Progress');
   await app.pressButton('Share a summary');
+  await app.waitForText('GAD-7 scores and answers');
 }
 
 export async function captureNewPhone({ app, captureState }) {
