@@ -47,6 +47,7 @@ export function summarizeSosSessions(dailyCounts, { startDate, dayCount }) {
       no: countOutcome('no'),
       skipped: countOutcome('skipped'),
     },
+    partialWeekDayCount: dayCount % WEEK_DAY_COUNT,
     weeklyCounts: Array.from({ length: Math.ceil(dayCount / WEEK_DAY_COUNT) }, (_, weekIndex) => ({
       startDate: addCalendarDays(startDate, weekIndex * WEEK_DAY_COUNT),
       sessionCount: countSessions((row) => getWeekIndex(row.localDate) === weekIndex),

@@ -1,6 +1,6 @@
 const ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
 
-/** Text that the `html` tag inserts without escaping. */
+/** Text that the `buildHtml` tag inserts without escaping. */
 export class Markup {
   constructor(text) {
     this.text = text;
@@ -18,7 +18,7 @@ function serializeValue(value) {
 }
 
 /** A template tag that returns Markup. It joins arrays, and escapes every value that is not Markup. */
-export function html([firstLiteral, ...literals], ...values) {
+export function buildHtml([firstLiteral, ...literals], ...values) {
   const parts = values.map((value, index) => serializeValue(value) + literals[index]);
   return new Markup(firstLiteral + parts.join(''));
 }

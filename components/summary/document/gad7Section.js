@@ -6,7 +6,7 @@ import {
   compareGad7Scores,
   getGad7Band,
 } from '../../../domain/gad7.js';
-import { html } from '../../../utils/html.js';
+import { buildHtml } from '../../../utils/html.js';
 import {
   GAD7_ANSWER_LABELS,
   GAD7_BAND_LABELS,
@@ -43,7 +43,7 @@ function formatHeadline(results) {
 
 function renderScore(result) {
   const band = getGad7Band(result.total);
-  return html`<div class="score">
+  return buildHtml`<div class="score">
     <p class="note">
       <strong>${GAD7_CHECKPOINT_LABELS[result.checkpoint]}</strong> ·
       ${formatGad7ResultDate(result, 'medium')}
@@ -54,23 +54,23 @@ function renderScore(result) {
 }
 
 function renderAnswerCell(answer) {
-  return html`<td>
+  return buildHtml`<td>
     <span class="answer" style="background: ${ANSWER_COLORS[answer]}">${answer}</span>
   </td>`;
 }
 
 function renderItemTable(results) {
   const headerCells = results.map(
-    ({ checkpoint }) => html`<th>${GAD7_CHECKPOINT_LABELS[checkpoint]}</th>`,
+    ({ checkpoint }) => buildHtml`<th>${GAD7_CHECKPOINT_LABELS[checkpoint]}</th>`,
   );
   const itemRows = GAD7_ITEM_LABELS.map(
     (label, itemIndex) =>
-      html`<tr>
+      buildHtml`<tr>
         <td>${itemIndex + 1}. ${label}</td>
         ${results.map((result) => renderAnswerCell(result.answers[itemIndex]))}
       </tr>`,
   );
-  return html`<table>
+  return buildHtml`<table>
     <tr>
       <th class="note">${GAD7_QUESTION}</th>
       ${headerCells}
@@ -81,10 +81,10 @@ function renderItemTable(results) {
 
 export function renderGad7Section({ gad7Results }) {
   if (gad7Results.length === 0) {
-    return html`<p class="empty">No GAD-7 check has been taken.</p>`;
+    return buildHtml`<p class="empty">No GAD-7 check has been taken.</p>`;
   }
   const hasDay7Result = gad7Results.some((result) => result.checkpoint === 'day7');
-  return html`
+  return buildHtml`
     <h3>${formatHeadline(gad7Results)}</h3>
     <div class="scores">${gad7Results.map(renderScore)}</div>
     ${renderItemTable(gad7Results)}

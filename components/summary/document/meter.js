@@ -1,7 +1,7 @@
-import { html } from '../../../utils/html.js';
+import { buildHtml } from '../../../utils/html.js';
 
 export function renderMeter(fraction, color) {
-  return html`<div class="track">
+  return buildHtml`<div class="track">
     <div style="width: ${fraction * 100}%; background: ${color}"></div>
   </div>`;
 }

@@ -6,7 +6,7 @@ import {
 } from '../../../domain/mood.js';
 import { countCalendarDays } from '../../../utils/dates.js';
 import { formatCount, formatLocalDate } from '../../../utils/formatting.js';
-import { html } from '../../../utils/html.js';
+import { buildHtml } from '../../../utils/html.js';
 import { MOOD_LABELS } from '../../mood/moodLabels.js';
 import { GAD7_BAND_COLORS, PALETTES } from '../../ui/theme.js';
 
@@ -18,7 +18,7 @@ const SMOOTHING_RADIUS_DAYS = 3;
 const getY = (score) => CHART.bottom - (score - MOOD_SCORES[0]) * CHART.scoreHeight;
 
 function renderGridLine(score) {
-  return html`
+  return buildHtml`
     <text y="${getY(score) + 3}">${score} ${MOOD_LABELS[score]}</text>
     <path d="M${CHART.left} ${getY(score)}H${CHART.right}" stroke="${colors.outline}" />
   `;
@@ -31,9 +31,9 @@ function renderSegment(days, { startDate, dayCount }) {
     getY(averageScore),
   ];
   const trendPoints = smoothDailyAverages(days, SMOOTHING_RADIUS_DAYS).map(getPoint);
-  return html`
+  return buildHtml`
     <g fill="${GAD7_BAND_COLORS.minimal}"
-      >${days.map(getPoint).map(([x, y]) => html`<circle cx="${x}" cy="${y}" r="2.5" />`)}</g
+      >${days.map(getPoint).map(([x, y]) => buildHtml`<circle cx="${x}" cy="${y}" r="2.5" />`)}</g
     >
     <polyline points="${trendPoints.join(' ')}" />
   `;
@@ -41,10 +41,10 @@ function renderSegment(days, { startDate, dayCount }) {
 
 export function renderMoodSection({ dailyMoods, period }) {
   if (dailyMoods.length === 0) {
-    return html`<p class="empty">No mood check-ins in this period.</p>`;
+    return buildHtml`<p class="empty">No mood check-ins in this period.</p>`;
   }
   const { width, height, left, right } = CHART;
-  return html`
+  return buildHtml`
     <h3>${calculateMeanMood(dailyMoods).toFixed(1)} of ${MOOD_SCORES.at(-1)} on average</h3>
     <p class="note">
       ${formatCount(dailyMoods.length, 'day')} recorded. Dots are daily averages; the line is the

@@ -1,5 +1,5 @@
 import { formatCount, formatLocalDate } from '../../../utils/formatting.js';
-import { html } from '../../../utils/html.js';
+import { buildHtml } from '../../../utils/html.js';
 import { SOS_OUTCOME_LABELS } from '../../sos/sosLabels.js';
 import { GAD7_BAND_COLORS, PALETTES } from '../../ui/theme.js';
 import { renderMeter } from './meter.js';
@@ -14,12 +14,13 @@ const OUTCOME_COLORS = {
 };
 
 const CHART = { width: 320, height: 108, baselineY: 92, barHeight: 76, barWidthRatio: 0.56 };
-const DATE_LABEL_COUNT = 4;
+const MAXIMUM_BAR_WIDTH = 46;
+const DATE_LABEL_COUNT = 6;
 
 function renderWeeklyChart(weeklyCounts) {
   const { width, height, baselineY } = CHART;
   const columnWidth = width / weeklyCounts.length;
-  const barWidth = columnWidth * CHART.barWidthRatio;
+  const barWidth = Math.min(columnWidth * CHART.barWidthRatio, MAXIMUM_BAR_WIDTH);
   const maximumCount = Math.max(...weeklyCounts.map((week) => week.sessionCount));
   const labelInterval = Math.ceil(weeklyCounts.length / DATE_LABEL_COUNT);
 
@@ -27,13 +28,13 @@ function renderWeeklyChart(weeklyCounts) {
     const barHeight = (sessionCount / maximumCount) * CHART.barHeight;
     const barY = baselineY - barHeight;
     const dateLabel = weekIndex % labelInterval === 0 ? formatLocalDate(startDate) : '';
-    return html`<g transform="translate(${(weekIndex + 0.5) * columnWidth})" text-anchor="middle">
+    return buildHtml`<g transform="translate(${(weekIndex + 0.5) * columnWidth})" text-anchor="middle">
       <rect x="${-barWidth / 2}" y="${barY}" width="${barWidth}" height="${barHeight}" rx="4" />
       <text class="value" y="${barY - 4}">${sessionCount}</text>
       <text y="${height - 3}">${dateLabel}</text>
     </g>`;
   });
-  return html`<svg viewBox="0 0 ${width} ${height}" fill="${colors.primary}" overflow="visible">
+  return buildHtml`<svg viewBox="0 0 ${width} ${height}" fill="${colors.primary}" overflow="visible">
     <path d="M0 ${baselineY}H${width}" stroke="${colors.outline}" />
     ${columns}
   </svg>`;
@@ -42,7 +43,7 @@ function renderWeeklyChart(weeklyCounts) {
 function renderOutcomes({ countsByOutcome, sessionCount }) {
   return Object.entries(countsByOutcome).map(
     ([outcome, count]) =>
-      html`<div class="outcome">
+      buildHtml`<div class="outcome">
         <span>${SOS_OUTCOME_LABELS[outcome]}</span>
         ${renderMeter(count / sessionCount, OUTCOME_COLORS[outcome])}
         <strong>${count}</strong>
@@ -50,13 +51,19 @@ function renderOutcomes({ countsByOutcome, sessionCount }) {
   );
 }
 
+function formatChartCaption({ partialWeekDayCount }) {
+  return partialWeekDayCount === 0
+    ? 'Sessions per week, by the week’s first day.'
+    : `Sessions per week. The latest week has ${formatCount(partialWeekDayCount, 'day')} so far.`;
+}
+
 export function renderSosSection({ sos, period }) {
   if (sos.sessionCount === 0) {
-    return html`<p class="empty">No SOS sessions in this period.</p>`;
+    return buildHtml`<p class="empty">No SOS sessions in this period.</p>`;
   }
-  return html`
+  return buildHtml`
     <h3>${formatCount(sos.sessionCount, 'session')} in ${formatCount(period.dayCount, 'day')}</h3>
-    <p class="note">Sessions per week, by the week’s first day.</p>
+    <p class="note">${formatChartCaption(sos)}</p>
     ${renderWeeklyChart(sos.weeklyCounts)}
     <p class="note"><strong>Asked afterward: “Do you feel better than before?”</strong></p>
     ${renderOutcomes(sos)}

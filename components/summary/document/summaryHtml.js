@@ -1,5 +1,5 @@
 import { formatLocalDate } from '../../../utils/formatting.js';
-import { html } from '../../../utils/html.js';
+import { buildHtml } from '../../../utils/html.js';
 import { renderGad7Section } from './gad7Section.js';
 import { renderMoodSection } from './moodSection.js';
 import { renderSosSection } from './sosSection.js';
@@ -10,11 +10,17 @@ const TITLE = 'Anxiety and mood summary';
 
 const formatDate = (localDate) => formatLocalDate(localDate, 'medium');
 
+function formatPeriod({ startDate, endDate }) {
+  return startDate === endDate
+    ? formatDate(endDate)
+    : `${formatDate(startDate)} to ${formatDate(endDate)}`;
+}
+
 function renderHeader({ period, onboardedDay }) {
-  return html`<header class="row">
+  return buildHtml`<header class="row">
     <div>
       <h1>${TITLE}</h1>
-      <p>Self-reported · ${formatDate(period.startDate)} to ${formatDate(period.endDate)}</p>
+      <p>Self-reported · ${formatPeriod(period)}</p>
     </div>
     <div class="brand">
       <p class="figure">Stillpaw</p>
@@ -24,7 +30,7 @@ function renderHeader({ period, onboardedDay }) {
 }
 
 function renderSection(title, content) {
-  return html`<section>
+  return buildHtml`<section>
     <h2>${title}</h2>
     ${content}
   </section>`;
@@ -32,7 +38,7 @@ function renderSection(title, content) {
 
 /** Returns a self-contained document for a result of getSummary. It loads no external resource. */
 export function renderSummaryHtml(summary, { page, fontUrls }) {
-  return html`<!doctype html>
+  return buildHtml`<!doctype html>
     <html lang="en">
       <head>
         <meta charset="utf-8" />

@@ -1,7 +1,7 @@
 import { getCreationDate } from '../../../domain/entryFields.js';
 import { MAXIMUM_INTENSITY } from '../../../domain/thoughtRecord.js';
 import { formatLocalDate } from '../../../utils/formatting.js';
-import { html } from '../../../utils/html.js';
+import { buildHtml } from '../../../utils/html.js';
 
 const FIELD_LABELS = {
   situation: 'Situation',
@@ -16,10 +16,10 @@ function renderRecord(record) {
     .filter(([fieldName]) => record[fieldName] !== '')
     .map(
       ([fieldName, label]) =>
-        html`<dt>${label}</dt>
+        buildHtml`<dt>${label}</dt>
           <dd dir="auto">${record[fieldName]}</dd>`,
     );
-  return html`<article>
+  return buildHtml`<article>
     <div class="row">
       <strong>${formatLocalDate(getCreationDate(record), 'medium')}</strong>
       <strong class="emotion" dir="auto">${record.emotion}</strong>
@@ -33,7 +33,7 @@ export function renderThoughtRecordPage({ thoughtRecords }) {
   if (thoughtRecords.length === 0) {
     return '';
   }
-  return html`<section class="records">
+  return buildHtml`<section class="records">
     <h3>Selected thought records</h3>
     <p class="note">
       In the writer’s own words. Feelings are rated from 0 to ${MAXIMUM_INTENSITY}. Long answers are
