@@ -3,6 +3,7 @@ import { advanceTimers, pressButton, readTable } from '../../support/app.js';
 import { createLesson, createManifest } from '../../support/content.js';
 import { createTestServices } from '../../support/createTestServices.js';
 import { setReadOnly } from '../../support/database.js';
+import { pressHardwareBack } from '../../support/device.js';
 import { enterSearch, getLesson, queryButton, queryHeading, renderLearnTab } from './support.js';
 
 const CRISIS_HEADING = 'You don’t have to get through this alone.';
@@ -94,6 +95,15 @@ describe('exercise', () => {
     await pressButton('Open your journal');
 
     expect(screen.getByLabelText('Journal entry')).toBeOnTheScreen();
+  });
+
+  test('closing a tool returns to the lesson', async () => {
+    await renderExercise('pacedBreathing');
+    await pressButton('Start slow breathing');
+
+    await pressHardwareBack();
+
+    expect(queryHeading('Panic on a ferry')).toBeOnTheScreen();
   });
 
   test('a sleep exercise opens the sleep library', async () => {
