@@ -1,4 +1,4 @@
-import { SECOND_MS, getWallClockDate } from './dates.js';
+import { SECOND_MS, countCalendarDays, getWallClockDate } from './dates.js';
 
 const DATE_TIME_OPTIONS = {
   short: { day: 'numeric', month: 'short' },
@@ -9,6 +9,8 @@ const DATE_TIME_OPTIONS = {
   time: { hour: 'numeric', minute: '2-digit' },
   hour: { hour: 'numeric' },
 };
+
+const NAMES_BY_DAY_OFFSET = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 // Constructing an Intl.DateTimeFormat is a slow native call in Hermes, so instances are reused.
 const formatterCache = new Map();
@@ -24,6 +26,15 @@ function getFormatter(style) {
 /** Formats in the device locale. `style` is 'short', 'medium', 'long', 'month' or 'weekday'. */
 export function formatLocalDate(localDate, style = 'short') {
   return getFormatter(style).format(new Date(`${localDate}T00:00:00Z`));
+}
+
+/** Formats localDate relative to `today`. A date in another year includes the year. */
+export function formatDayName(localDate, today) {
+  const isCurrentYear = localDate.slice(0, 4) === today.slice(0, 4);
+  return (
+    NAMES_BY_DAY_OFFSET[countCalendarDays(today, localDate)] ??
+    formatLocalDate(localDate, isCurrentYear ? 'long' : 'medium')
+  );
 }
 
 /** Formats the wall-clock time at the timestamp's own offset. `style` is 'time' or 'hour'. */

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useLocalDate } from '../../hooks/useClockValue.js';
-import { formatDayName } from '../tools/formatDayName.js';
+import { formatDayName } from '../../utils/formatting.js';
 import { Heading } from '../ui/index.js';
 
 export function DaySeparator({ localDate }) {

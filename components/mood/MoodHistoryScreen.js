@@ -3,9 +3,8 @@ import { getMoodCheckInPage } from '../../database/moodRepository.js';
 import { getCreationTimestamp } from '../../domain/entryFields.js';
 import { useLocalDate } from '../../hooks/useClockValue.js';
 import { usePagedDatabaseQuery } from '../../hooks/useDatabase.js';
-import { formatLocalTime } from '../../utils/formatting.js';
+import { formatDayName, formatLocalTime } from '../../utils/formatting.js';
 import { MoodFace } from '../illustrations/MoodFace.js';
-import { formatDayName } from '../tools/formatDayName.js';
 import { GroupedEntryList } from '../tools/GroupedEntryList.js';
 import {
   Button,
