@@ -1,7 +1,7 @@
 import { createEmitter } from './createEmitter.js';
 
 /** The part of expo-audio's AudioPlayer that the audio service uses. Its position follows real time. */
-function createFakePlayer(uri) {
+function createFakePlayer(uri, driver) {
   const statusUpdates = createEmitter();
   let anchor = { positionMs: 0, monotonicMs: 0 };
 
@@ -25,12 +25,17 @@ function createFakePlayer(uri) {
       const elapsedMs = player.playing ? performance.now() - anchor.monotonicMs : 0;
       return (anchor.positionMs + elapsedMs) / 1000;
     },
-    play: () => setPlaybackState(true),
+    play() {
+      if (driver.isSessionBusy) {
+        throw new Error('audio session activation failed: isSessionBusy is true');
+      }
+      setPlaybackState(true);
+    },
     pause: () => setPlaybackState(false),
     seekTo: async (seconds) => setPlaybackState(player.playing, seconds * 1000),
     addListener: (eventName, listener) => ({ remove: statusUpdates.addListener(listener) }),
-    setActiveForLockScreen: (isActive, metadata) =>
-      Object.assign(player, { lockScreenMetadata: metadata }),
+    setActiveForLockScreen: (isActive, metadata, controls) =>
+      Object.assign(player, { lockScreenMetadata: metadata, lockScreenControls: controls }),
     clearLockScreenControls: () => Object.assign(player, { lockScreenMetadata: null }),
     remove: () => {},
     release: () => Object.assign(player, { isReleased: true }),
@@ -48,13 +53,15 @@ function createFakePlayer(uri) {
 export function createFakeAudioDriver() {
   const driver = {
     audioMode: null,
+    // While true, play throws, as on iOS during a phone call.
+    isSessionBusy: false,
     players: [],
     resolveAssetUri: async (assetModule) => String(assetModule),
     async setAudioMode(audioMode) {
       driver.audioMode = audioMode;
     },
     createPlayer(uri) {
-      driver.players.push(createFakePlayer(uri));
+      driver.players.push(createFakePlayer(uri, driver));
       return driver.getLatestPlayer();
     },
     getLatestPlayer: () => driver.players.at(-1),

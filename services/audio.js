@@ -5,11 +5,18 @@ const AUDIO_MODE = {
   interruptionMode: 'doNotMix',
 };
 
+const END_TOLERANCE_SECONDS = 0.05;
+
+// At the end of a track, iOS also emits a status without didJustFinish, which looks like a pause.
+function isAtEnd({ loop, duration, currentTime }) {
+  return !loop && duration > 0 && duration - currentTime < END_TOLERANCE_SECONDS;
+}
+
 function getNextState(state, playerStatus, player) {
   if (playerStatus.error) {
     return 'failed';
   }
-  if (playerStatus.didJustFinish) {
+  if (playerStatus.didJustFinish || (!playerStatus.playing && isAtEnd(playerStatus))) {
     return 'finished';
   }
   if (playerStatus.playing) {
@@ -19,24 +26,43 @@ function getNextState(state, playerStatus, player) {
   return state === 'playing' && player.paused ? 'paused' : state;
 }
 
+// Android stops background playback after about 3 minutes without lock screen controls.
+function showLockScreenControls(player, { title, canSeek = false }) {
+  // isLiveStream is the only option that removes the scrub bar.
+  const controls = { showSeekBackward: canSeek, showSeekForward: canSeek, isLiveStream: !canSeek };
+  player.setActiveForLockScreen(true, { title, artist: 'Stillpaw' }, controls);
+}
+
 function createPlayback(driver, options) {
   const { asset, uri, isLooping = false, startPositionMs = 0, lockScreen, onStatus } = options;
   const playerProperties = { loop: isLooping, muted: options.isMuted ?? false };
   let player = null;
   let statusSubscription = null;
   let state = 'loading';
+  let isSessionBusy = false;
 
   const getPositionMs = () => (player ? player.currentTime * 1000 : startPositionMs);
 
   function reportStatus(nextState, positionMs = getPositionMs()) {
     if (state !== 'stopped') {
       state = nextState;
-      onStatus?.({ state, positionMs });
+      isSessionBusy &&= state === 'paused';
+      onStatus?.({ state, positionMs, isSessionBusy });
     }
   }
 
   function updatePlayerProperties(changes) {
     Object.assign(player ?? playerProperties, changes);
+  }
+
+  function startPlayer() {
+    try {
+      player?.play();
+    } catch {
+      // iOS throws when it cannot activate the audio session, as during a phone call.
+      isSessionBusy = true;
+      reportStatus('paused');
+    }
   }
 
   async function loadAndPlay() {
@@ -52,22 +78,13 @@ function createPlayback(driver, options) {
       reportStatus(getNextState(state, playerStatus, player), playerStatus.currentTime * 1000),
     );
     if (lockScreen) {
-      // Android stops background playback after about 3 minutes without lock screen controls.
-      const controls = {
-        showSeekBackward: Boolean(lockScreen.canSeek),
-        showSeekForward: Boolean(lockScreen.canSeek),
-      };
-      player.setActiveForLockScreen(
-        true,
-        { title: lockScreen.title, artist: 'Stillpaw' },
-        controls,
-      );
+      showLockScreenControls(player, lockScreen);
     }
     if (startPositionMs > 0) {
       seekTo(startPositionMs);
     }
     if (state === 'loading') {
-      player.play();
+      startPlayer();
     }
   }
 
@@ -90,12 +107,7 @@ function createPlayback(driver, options) {
 
     resumePlayback() {
       reportStatus('loading');
-      try {
-        player?.play();
-      } catch {
-        // iOS throws when it cannot activate the audio session, as during a phone call.
-        reportStatus('paused');
-      }
+      startPlayer();
     },
 
     stopPlayback() {
@@ -120,9 +132,10 @@ export function createAudio(driver) {
     /**
      * Stops the current playback and starts a bundled `asset` or a `uri`. The other options are
      * isLooping, isMuted, startPositionMs, lockScreen: { title, canSeek }, hasPriority and
-     * onStatus({ state, positionMs }). `state` is 'loading', 'playing', 'paused', 'finished',
-     * 'failed' or 'stopped', which is final. While playing, onStatus is called twice a second, in
-     * the background too. Until a playback with hasPriority is stopped, one without stops at once.
+     * onStatus({ state, positionMs, isSessionBusy }). `state` is 'loading', 'playing', 'paused',
+     * 'finished', 'failed' or 'stopped', which is final. isSessionBusy marks a pause in which the
+     * system refused to play. While playing, onStatus is called twice a second, in the background
+     * too. Until a playback with hasPriority is stopped, one without stops at once.
      */
     startPlayback(options) {
       const playback = createPlayback(driver, options);
@@ -134,6 +147,12 @@ export function createAudio(driver) {
         current = { playback, hasPriority: options.hasPriority };
       }
       return playback;
+    },
+
+    pauseCurrentPlayback() {
+      if (['loading', 'playing'].includes(current?.playback.getState())) {
+        current.playback.pausePlayback();
+      }
     },
   };
 }

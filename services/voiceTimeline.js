@@ -2,41 +2,82 @@
 // headphones only pauses the player, and the voice must not then continue from the speaker.
 const CALL_DETECTION_WINDOW_MS = 3000;
 
+// No event reports that a busy audio session has become available.
+const BUSY_SESSION_RETRY_MS = 2000;
+
 /**
- * Plays a voice track and reports a position that never stops: it follows the player while that
- * plays, and the monotonic clock while the track is loading, paused from outside or failed.
- * onUpdate(state) receives each playback status. The other options go to audio.startPlayback.
+ * Plays a voice track and reports a position that never stops and never wraps: it follows the
+ * player while that plays, and otherwise the monotonic clock. A track with pacedDurationMs resumes
+ * at that position, and any other where it paused. onUpdate(state) receives each playback state, or
+ * 'waiting' while the audio session is busy. The other options go to audio.startPlayback.
  */
-export function startVoiceTimeline({ audio, clock, loopDurationMs, onUpdate, ...playbackOptions }) {
-  let anchor = {
-    positionMs: playbackOptions.startPositionMs ?? 0,
-    monotonicMs: clock.getMonotonicMs(),
-  };
+export function startVoiceTimeline({
+  audio,
+  clock,
+  pacedDurationMs,
+  onUpdate,
+  ...playbackOptions
+}) {
+  const { startPositionMs = 0, isLooping } = playbackOptions;
+  let { isMuted } = playbackOptions;
+  let anchor = createAnchor(startPositionMs);
   let pausedAtMs = null;
   let deactivatedAtMs = null;
+  let retryTimeoutId;
+  let playback = openPlayback(startPositionMs);
 
-  const getPositionMs = () => anchor.positionMs + clock.getMonotonicMs() - anchor.monotonicMs;
-
-  function handleStatus({ state }) {
-    if (state === 'playing') {
-      // Events queue up while JavaScript is suspended, so the position in an event can be stale.
-      anchor = { positionMs: playback.getPositionMs(), monotonicMs: clock.getMonotonicMs() };
-    }
-    pausedAtMs = state === 'paused' ? (pausedAtMs ?? clock.getMonotonicMs()) : null;
-    onUpdate(state);
+  function createAnchor(positionMs) {
+    return { positionMs, monotonicMs: clock.getMonotonicMs() };
   }
 
-  const playback = audio.startPlayback({
-    ...playbackOptions,
-    isLooping: Boolean(loopDurationMs),
-    onStatus: handleStatus,
-  });
+  function getPositionMs() {
+    return anchor.positionMs + clock.getMonotonicMs() - anchor.monotonicMs;
+  }
+
+  /** The player's position returns to 0 on each loop. This adds the loops that are complete. */
+  function getUnwrappedPlayerPositionMs() {
+    const playerPositionMs = playback.getPositionMs();
+    if (!isLooping) {
+      return playerPositionMs;
+    }
+    const loopCount = Math.round((getPositionMs() - playerPositionMs) / pacedDurationMs);
+    return playerPositionMs + Math.max(0, loopCount) * pacedDurationMs;
+  }
+
+  function openPlayback(positionMs) {
+    return audio.startPlayback({
+      ...playbackOptions,
+      isMuted,
+      startPositionMs: positionMs,
+      onStatus: handleStatus,
+    });
+  }
+
+  function handleStatus({ state, positionMs, isSessionBusy }) {
+    if (state === 'playing') {
+      // Events queue up while JavaScript is suspended, so positionMs can be stale.
+      anchor = createAnchor(getUnwrappedPlayerPositionMs());
+    } else if (state === 'finished') {
+      anchor = createAnchor(Math.max(positionMs, getPositionMs()));
+    }
+    pausedAtMs = state === 'paused' ? (pausedAtMs ?? clock.getMonotonicMs()) : null;
+    clearTimeout(retryTimeoutId);
+    if (isSessionBusy) {
+      retryTimeoutId = setTimeout(resumeVoice, BUSY_SESSION_RETRY_MS);
+    }
+    onUpdate(isSessionBusy ? 'waiting' : state);
+  }
 
   function resumeVoice() {
-    if (loopDurationMs) {
-      playback.seekTo(getPositionMs() % loopDurationMs);
+    const positionMs = pacedDurationMs
+      ? getPositionMs() % pacedDurationMs
+      : playback.getPositionMs();
+    if (playback.getState() === 'failed') {
+      playback = openPlayback(positionMs);
+    } else {
+      playback.seekTo(positionMs);
+      playback.resumePlayback();
     }
-    playback.resumePlayback();
   }
 
   function handleAppStateChange(appState) {
@@ -49,17 +90,22 @@ export function startVoiceTimeline({ audio, clock, loopDurationMs, onUpdate, ...
       deactivatedAtMs !== null &&
       Math.abs(pausedAtMs - deactivatedAtMs) <= CALL_DETECTION_WINDOW_MS;
     deactivatedAtMs = null;
-    // Android always resumes after a call by itself; iOS does not.
+    // iOS does not always report the end of a call to the native player.
     if (wasPausedByCall) {
       resumeVoice();
     }
+  }
+
+  function setMuted(nextIsMuted) {
+    isMuted = nextIsMuted;
+    playback.setMuted(isMuted);
   }
 
   return {
     getPositionMs,
     resumeVoice,
     handleAppStateChange,
-    setMuted: playback.setMuted,
-    stopVoice: playback.stopPlayback,
+    setMuted,
+    stopVoice: () => playback.stopPlayback(),
   };
 }

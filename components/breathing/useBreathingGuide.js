@@ -2,6 +2,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { AccessibilityInfo, Animated, Easing } from 'react-native';
 import { getBreathingPhase } from '../../domain/breathing.js';
 import { useAnimatedValue } from '../../hooks/useAnimatedValue.js';
+import { useIsInForeground } from '../../hooks/useAppState.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
 import { SECOND_MS } from '../../utils/dates.js';
 import { interpolateExpansion } from './interpolateExpansion.js';
@@ -24,6 +25,7 @@ export function useBreathingGuide({
   ...voiceOptions
 }) {
   const playHaptic = useHaptics();
+  const isInForeground = useIsInForeground();
   const phaseProgress = useAnimatedValue(0);
   const expansion = useMemo(
     () => interpolateExpansion(phaseProgress, cueSheet.pattern),
@@ -33,6 +35,7 @@ export function useBreathingGuide({
   const lastSecondIndexRef = useRef(null);
   const voice = useVoiceTimeline({
     trackId: cueSheet.id,
+    pacedDurationMs: cueSheet.durationMs,
     isRunning,
     onTick: handleTick,
     ...voiceOptions,
@@ -50,7 +53,7 @@ export function useBreathingGuide({
 
   function signalPhaseStart(phase) {
     playHaptic(PHASE_HAPTICS[phase.name]);
-    if (voice.isSilent) {
+    if (voice.isSilent && isInForeground) {
       AccessibilityInfo.announceForAccessibility(getPhaseLabel(cueSheet, phase));
     }
   }
@@ -70,17 +73,19 @@ export function useBreathingGuide({
     if (isPhaseStart) {
       signalPhaseStart(phase);
     }
-    if (isPhaseStart || nextSecondIndex - 1 !== lastSecondIndex) {
+    const hasJumped = nextSecondIndex - 1 !== lastSecondIndex;
+    if (isInForeground && (isPhaseStart || hasJumped)) {
       animatePhase(phase);
     }
   }
 
+  // Animations do not advance in the background, so the next tick restarts from the position.
   useEffect(
     () => () => {
       phaseProgress.stopAnimation();
       lastSecondIndexRef.current = null;
     },
-    [isRunning, phaseProgress],
+    [isRunning, isInForeground, phaseProgress],
   );
 
   const positionMs = secondIndex * SECOND_MS;

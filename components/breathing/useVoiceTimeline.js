@@ -1,9 +1,12 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { subscribeToAppState } from '../../hooks/useAppState.js';
 import { startVoiceTimeline } from '../../services/voiceTimeline.js';
 import { SECOND_MS } from '../../utils/dates.js';
 import { VOICE_ASSETS } from './voiceAssets.js';
+
+const SILENT_VOICE_STATES = ['paused', 'waiting', 'failed'];
 
 /**
  * Plays the bundled track trackId while isRunning, and continues from the same position after a
@@ -60,7 +63,12 @@ export function useVoiceTimeline({
         runTick();
       }
     });
-    const unsubscribeFromAppState = subscribeToAppState(timeline.handleAppStateChange);
+    const unsubscribeFromAppState = subscribeToAppState((appState) => {
+      // Android resumes when the call ends, and would accept a resume during the call.
+      if (Platform.OS === 'ios') {
+        timeline.handleAppStateChange(appState);
+      }
+    });
     timelineRef.current = timeline;
     runTick();
 
@@ -78,7 +86,7 @@ export function useVoiceTimeline({
 
   return {
     voiceState,
-    isSilent: isMuted || voiceState === 'paused' || voiceState === 'failed',
+    isSilent: isMuted || SILENT_VOICE_STATES.includes(voiceState),
     resumeVoice: () => timelineRef.current.resumeVoice(),
   };
 }

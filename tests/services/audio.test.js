@@ -12,7 +12,7 @@ function createTestAudio(driverOverrides) {
     await flushMicrotasks();
     return playback;
   }
-  return { driver, startPlayback };
+  return { audio, driver, startPlayback };
 }
 
 test('nothing plays until the audio mode is set', async () => {
@@ -82,4 +82,49 @@ test('buffering is not reported as a pause', async () => {
   driver.getLatestPlayer().emitStatus({ playing: false });
 
   assert.equal(playback.getState(), 'playing');
+});
+
+test('a status at the end of the track without didJustFinish is not a pause', async () => {
+  const { driver, startPlayback } = createTestAudio();
+  const playback = await startPlayback();
+  const player = Object.assign(driver.getLatestPlayer(), { playing: false });
+
+  player.emitStatus({ currentTime: 76, duration: 76 });
+
+  assert.equal(playback.getState(), 'finished');
+});
+
+test('a playback that starts during a phone call is paused, not failed', async () => {
+  const { startPlayback } = createTestAudio({ isSessionBusy: true });
+
+  const playback = await startPlayback();
+
+  assert.equal(playback.getState(), 'paused');
+});
+
+test('the lock screen has no scrub bar without canSeek', async () => {
+  const { driver, startPlayback } = createTestAudio();
+
+  await startPlayback({ lockScreen: { title: 'Breathing' } });
+
+  assert.equal(driver.getLatestPlayer().lockScreenControls.isLiveStream, true);
+});
+
+test('pauseCurrentPlayback pauses the player', async () => {
+  const { audio, driver, startPlayback } = createTestAudio();
+  await startPlayback();
+
+  audio.pauseCurrentPlayback();
+
+  assert.equal(driver.getLatestPlayer().playing, false);
+});
+
+test('pauseCurrentPlayback leaves a finished playback unchanged', async () => {
+  const { audio, driver, startPlayback } = createTestAudio();
+  const playback = await startPlayback();
+  driver.getLatestPlayer().emitStatus({ didJustFinish: true });
+
+  audio.pauseCurrentPlayback();
+
+  assert.equal(playback.getState(), 'finished');
 });

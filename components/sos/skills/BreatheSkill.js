@@ -7,7 +7,7 @@ import { GuideFrame } from '../../breathing/GuideFrame.js';
 import { BreathingOrb } from '../../illustrations/breathing/BreathingOrb.js';
 import { Puppy } from '../../illustrations/puppy/Puppy.js';
 import { FadeIn, Heading, ScrollContent, Typography } from '../../ui/index.js';
-import { ResumeVoiceButton } from './ResumeVoiceButton.js';
+import { VoiceStatus } from './VoiceStatus.js';
 import { useSosGuide } from './useSosGuide.js';
 
 export function BreatheSkill({ isMuted }) {
@@ -33,8 +33,8 @@ export function BreatheSkill({ isMuted }) {
           </Typography>
         </FadeIn>
       </View>
-      <ResumeVoiceButton voice={guide} />
-      <GuideFrame guide={guide} isSmall={isCompact}>
+      <VoiceStatus voice={guide} />
+      <GuideFrame guide={guide}>
         <BreathingOrb expansion={guide.expansion} />
       </GuideFrame>
       <Puppy
@@ -49,5 +49,5 @@ export function BreatheSkill({ isMuted }) {
 
 const styles = StyleSheet.create({
   scrollView: { flex: 1 },
-  content: { alignItems: 'center', justifyContent: 'space-evenly', gap: 6, paddingBottom: 0 },
+  content: { alignItems: 'center', justifyContent: 'space-evenly', gap: 6, paddingBottom: 6 },
 });

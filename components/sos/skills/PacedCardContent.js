@@ -3,7 +3,7 @@ import { getPhaseCue } from '../../../domain/cueSheets.js';
 import { GuideFrame } from '../../breathing/GuideFrame.js';
 import { BreathingOrb } from '../../illustrations/breathing/BreathingOrb.js';
 import { Heading, Typography } from '../../ui/index.js';
-import { ResumeVoiceButton } from './ResumeVoiceButton.js';
+import { VoiceStatus } from './VoiceStatus.js';
 import { useSosGuide } from './useSosGuide.js';
 
 export function PacedCardContent({ step, isMuted }) {
@@ -16,7 +16,7 @@ export function PacedCardContent({ step, isMuted }) {
 
   return (
     <>
-      <ResumeVoiceButton voice={guide} />
+      <VoiceStatus voice={guide} />
       <GuideFrame isSmall guide={guide}>
         <BreathingOrb expansion={guide.expansion} />
       </GuideFrame>

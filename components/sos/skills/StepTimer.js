@@ -42,9 +42,12 @@ function Countdown({ secondCount, onComplete, onCancel }) {
   const handleComplete = useEffectEvent(onComplete);
 
   useEffect(() => {
-    const deadlineMs = clock.getMonotonicMs() + secondCount * SECOND_MS;
+    // The monotonic clock stops while a locked phone is suspended.
+    const deadlineMs = clock.getTimestamp().epochMs + secondCount * SECOND_MS;
     const intervalId = setInterval(() => {
-      const nextRemainingSeconds = Math.round((deadlineMs - clock.getMonotonicMs()) / SECOND_MS);
+      const nextRemainingSeconds = Math.round(
+        (deadlineMs - clock.getTimestamp().epochMs) / SECOND_MS,
+      );
       if (nextRemainingSeconds > 0) {
         setRemainingSeconds(nextRemainingSeconds);
       } else {

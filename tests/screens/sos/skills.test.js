@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import {
+  advanceClock,
   advanceTimers,
   pressButton,
   pressControl,
@@ -81,6 +82,16 @@ describe('TIPP', () => {
     await advanceTimers(30_000);
 
     expect(audioDriver.getLatestPlayer().uri).toBe('timer-end.m4a');
+  });
+
+  test('the timer counts the time in which the phone was suspended', async () => {
+    const services = await launchSkill('TIPP');
+    await pressButton('Time 30 seconds with me');
+    await advanceClock(services, { minutes: 1 });
+
+    await advanceTimers(1000);
+
+    expect(screen.getByRole('button', { name: 'Time 30 seconds with me' })).toBeOnTheScreen();
   });
 
   test('muscle relaxation moves to another muscle group with each breath', async () => {

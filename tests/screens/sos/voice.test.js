@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Animated, Platform } from 'react-native';
 import {
   advanceTimers,
   pressButton,
@@ -63,6 +63,32 @@ describe('Breathe', () => {
     expect(haptics.playedEffects).toEqual(['medium']);
   });
 
+  test('the loop point has one haptic', async () => {
+    const { audioDriver, haptics } = await launchSos();
+    const player = audioDriver.getLatestPlayer();
+    await runAction(() => player.seekTo(599.5));
+    await advanceTimers(700);
+
+    await runAction(() => player.seekTo(0.2));
+
+    expect(haptics.playedEffects).toEqual(['medium', 'medium']);
+  });
+
+  test('unlocking the screen restarts the animation within the phase', async () => {
+    await launchSos();
+    await setAppState('background');
+    await advanceTimers(25_500);
+    await setAppState('active');
+    const timingSpy = jest.spyOn(Animated, 'timing');
+
+    await advanceTimers(600);
+
+    expect(timingSpy).toHaveBeenCalledWith(
+      expect.anything(),
+      expect.objectContaining({ toValue: 2, duration: expect.closeTo(4000, -2) }),
+    );
+  });
+
   test('the caption follows the player', async () => {
     const { audioDriver } = await launchSos();
 
@@ -77,6 +103,15 @@ describe('Breathe', () => {
     await advanceTimers(15_100);
 
     expectPhase('Breathe out', 5);
+  });
+
+  test('a voice that failed can be started again', async () => {
+    const { audioDriver } = await launchSos({ services: createServicesWithoutAudio() });
+    audioDriver.resolveAssetUri = async () => 'sos.m4a';
+
+    await pressButton('Try the voice again');
+
+    expect(audioDriver.getLatestPlayer().playing).toBe(true);
   });
 
   test('the session is saved when the audio fails to load', async () => {
@@ -174,7 +209,7 @@ describe('a pause from outside the app', () => {
     expect([player.playing, Math.round(player.currentTime)]).toEqual([true, 7]);
   });
 
-  test('the voice resumes after a phone call', async () => {
+  test('a return from a phone call resumes the voice on iOS, and leaves that to the player on Android', async () => {
     const player = (await launchSos()).audioDriver.getLatestPlayer();
     await runAction(player.pause);
     await setAppState('background');
@@ -182,17 +217,26 @@ describe('a pause from outside the app', () => {
 
     await setAppState('active');
 
-    expect(player.playing).toBe(true);
+    expect(player.playing).toBe(Platform.select({ ios: true, android: false }));
   });
 
-  test('the voice stays paused after headphones were unplugged with the screen locked', async () => {
+  test('the guide follows a player that resumes by itself after a phone call', async () => {
     const player = (await launchSos()).audioDriver.getLatestPlayer();
-    await setAppState('background');
-    await advanceTimers(30_000);
+    await advanceTimers(5000);
     await runAction(player.pause);
+    await advanceTimers(26_000);
 
-    await setAppState('active');
+    await runAction(player.play);
 
-    expect(player.playing).toBe(false);
+    expectPhase('Breathe out', 5);
+  });
+
+  test('a session that opens during a phone call explains the silence', async () => {
+    const services = createTestServices();
+    services.audioDriver.isSessionBusy = true;
+
+    await launchSos({ services });
+
+    expect(screen.getByText('Voice returns after your call')).toBeOnTheScreen();
   });
 });
