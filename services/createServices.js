@@ -1,4 +1,5 @@
 import { createApiClient } from './apiClient.js';
+import { pauseOnOutputDisconnect } from './audioOutput.js';
 import { backupExclusion } from './backupExclusion.js';
 import { createDeviceServices } from './createDeviceServices.js';
 import { documents } from './documents.js';
@@ -11,6 +12,7 @@ import { tokenStore } from './tokenStore.js';
 /** An apiUrl that is missing or not HTTPS leaves the server features unreachable. */
 export function createServices({ apiUrl }) {
   const deviceServices = createDeviceServices();
+  pauseOnOutputDisconnect(deviceServices.audio);
   const baseUrl = apiUrl?.startsWith('https://') ? apiUrl : null;
   return {
     ...deviceServices,
