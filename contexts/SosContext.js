@@ -5,6 +5,15 @@ import { Keyboard } from 'react-native';
 const SosStateContext = createContext(null);
 const SosActionsContext = createContext(null);
 
+/** A session in progress continues. A practice or an ended session is replaced by a new session. */
+function getNextRequest(currentRequest, { tool, isPractice }) {
+  if (currentRequest && !currentRequest.isPractice && !currentRequest.hasEnded) {
+    return currentRequest;
+  }
+  const sessionIndex = currentRequest ? currentRequest.sessionIndex + 1 : 0;
+  return { tool, isPractice, sessionIndex, hasEnded: false };
+}
+
 export function SosProvider({ children }) {
   const [request, setRequest] = useState(null);
   const [isLauncherVisible, setIsLauncherVisible] = useState(true);
@@ -14,16 +23,17 @@ export function SosProvider({ children }) {
     [request, isLauncherVisible],
   );
   const actions = useMemo(() => {
-    // A request during a running session leaves that session unchanged.
-    function openOverlay(nextRequest) {
+    function openOverlay(options) {
       Keyboard.dismiss();
-      setRequest((currentRequest) => currentRequest ?? nextRequest);
+      setRequest((currentRequest) => getNextRequest(currentRequest, options));
     }
     return {
       openSos: () => openOverlay({ tool: 'breathe', isPractice: false }),
-      /** Opens 'grounding', 'tipp' or 'stop' with no outcome question and no session record. */
+      /** Opens one of SOS_TOOLS with no outcome question and no session record. */
       openSkillPractice: (tool) => openOverlay({ tool, isPractice: true }),
       closeSos: () => setRequest(null),
+      setHasSessionEnded: (hasEnded) =>
+        setRequest((currentRequest) => currentRequest && { ...currentRequest, hasEnded }),
       setIsLauncherVisible,
     };
   }, []);

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSosState } from '../../contexts/SosContext.js';
@@ -5,9 +6,9 @@ import { useViewport } from '../../contexts/ViewportContext.js';
 import { countExerciseCycles, getCueSheet } from '../../domain/cueSheets.js';
 import { useWakeLock } from '../../hooks/useWakeLock.js';
 import { formatMinutesAndSeconds } from '../../utils/formatting.js';
+import { GuardedButton } from '../sos/GuardedButton.js';
 import {
   BottomBar,
-  Button,
   Heading,
   ProgressBar,
   ScreenHeader,
@@ -22,6 +23,7 @@ import { useBreathingGuide } from './useBreathingGuide.js';
 export function ExerciseSession({ exercise, minuteCount, onComplete, onClose }) {
   const { isCompact } = useViewport();
   const { isSosOpen } = useSosState();
+  const isFocused = useIsFocused();
   const [isPaused, setIsPaused] = useState(false);
   const [isMuted, setIsMuted] = useState(false);
   const cueSheet = useMemo(() => getCueSheet(exercise.cueSheetId), [exercise.cueSheetId]);
@@ -33,7 +35,7 @@ export function ExerciseSession({ exercise, minuteCount, onComplete, onClose }) 
   });
   useWakeLock('breathing', !isPaused);
 
-  const isInterrupted = isSosOpen || guide.voiceState === 'paused';
+  const isInterrupted = isSosOpen || !isFocused || guide.voiceState === 'paused';
   if (isInterrupted && !isPaused) {
     setIsPaused(true);
   }
@@ -88,16 +90,13 @@ export function ExerciseSession({ exercise, minuteCount, onComplete, onClose }) 
         </View>
       </ScrollContent>
       <BottomBar hasFade={false}>
-        {isPaused ? (
-          <Button icon="play" label="Resume" onPress={() => setIsPaused(false)} />
-        ) : (
-          <Button
-            variant="secondary"
-            icon="pause"
-            label="Pause"
-            onPress={() => setIsPaused(true)}
-          />
-        )}
+        <GuardedButton
+          resetKey={isPaused}
+          variant={isPaused ? 'primary' : 'secondary'}
+          icon={isPaused ? 'play' : 'pause'}
+          label={isPaused ? 'Resume' : 'Pause'}
+          onPress={() => setIsPaused(!isPaused)}
+        />
       </BottomBar>
     </>
   );

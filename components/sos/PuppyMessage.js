@@ -7,7 +7,7 @@ import { Heading, Typography } from '../ui/index.js';
 /** The puppy above a centered heading. With isSpacious, she is larger. */
 export function PuppyMessage({ pose = 'idle', overline, title, message, isSpacious = false }) {
   const { breed } = useSettings().settings;
-  const { isCompact } = useViewport();
+  const { isCompact, isNarrow } = useViewport();
   const size = (isCompact ? 92 : 190) + (isSpacious ? 50 : 0);
   return (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
@@ -17,7 +17,7 @@ export function PuppyMessage({ pose = 'idle', overline, title, message, isSpacio
           {overline}
         </Typography>
       )}
-      <Heading align="center" style={styles.title}>
+      <Heading align="center" style={isNarrow ? styles.narrowTitle : styles.title}>
         {title}
       </Heading>
       {message && (
@@ -32,5 +32,7 @@ export function PuppyMessage({ pose = 'idle', overline, title, message, isSpacio
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 10 },
   compactContainer: { gap: 4 },
-  title: { maxWidth: 326 },
+  // These widths break the outcome question into two even lines.
+  title: { maxWidth: 314 },
+  narrowTitle: { maxWidth: 262 },
 });

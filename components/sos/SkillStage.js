@@ -9,10 +9,10 @@ import { SOS_TOOL_LABELS } from './sosLabels.js';
 
 const TOOL_OPTIONS = SOS_TOOLS.map((tool) => ({ value: tool, label: SOS_TOOL_LABELS[tool] }));
 
-// "It passed" appears at the position of the SOS button.
+// "It passed" appears at the position of the SOS button, also that of the crisis view.
 const OPENING_GUARD_MS = 1000;
 
-export function SkillStage({ session, isMuted, onHelpPress }) {
+export function SkillStage({ session, isMuted, isCrisisOpen, onHelpPress }) {
   const { tool, startTimestamp } = session.record;
   return (
     <>
@@ -35,11 +35,16 @@ export function SkillStage({ session, isMuted, onHelpPress }) {
           onChange={session.selectTool}
         />
         {session.isPractice ? (
-          <GuardedButton label="Finish practice" onPress={session.requestClose} />
+          <GuardedButton
+            label="Finish practice"
+            resetKey={isCrisisOpen}
+            onPress={session.requestClose}
+          />
         ) : (
           <GuardedButton
             label="It passed"
             guardMs={OPENING_GUARD_MS}
+            resetKey={isCrisisOpen}
             onPress={session.askOutcome}
           />
         )}

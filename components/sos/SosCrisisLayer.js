@@ -1,12 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useHardwareBack } from '../../hooks/useHardwareBack.js';
 import { CountryListView } from '../crisis/CountryListView.js';
+import { CrisisFallbackView } from '../crisis/CrisisFallbackView.js';
 import { CrisisView } from '../crisis/CrisisView.js';
 import { SafetyPlanView } from '../safetyPlan/SafetyPlanView.js';
 import { CrashBoundary } from '../startup/CrashBoundary.js';
 import { useIsDarkScheme } from '../ui/index.js';
+import { SosBackHandler } from './SosBackHandler.js';
 import { FloatingSosLauncher } from './SosLauncher.js';
 
 /** Covers the session, which keeps running underneath. Its SOS button returns to the session. */
@@ -14,24 +15,26 @@ export function SosCrisisLayer({ onClose }) {
   const isDarkScheme = useIsDarkScheme();
   const [viewName, setViewName] = useState('crisis');
   const goBack = viewName === 'crisis' ? onClose : () => setViewName('crisis');
-  useHardwareBack(goBack);
+  const showCountryList = () => setViewName('country');
 
   return (
     <View style={StyleSheet.absoluteFill} onAccessibilityEscape={goBack}>
       <StatusBar style={isDarkScheme ? 'light' : 'dark'} />
-      {viewName === 'crisis' && (
-        <CrisisView
-          onClose={goBack}
-          onCountryPress={() => setViewName('country')}
-          onSafetyPlanPress={() => setViewName('safetyPlan')}
-        />
-      )}
-      {viewName === 'country' && <CountryListView onClose={goBack} />}
-      {viewName === 'safetyPlan' && (
-        <CrashBoundary>
-          <SafetyPlanView onClose={goBack} />
-        </CrashBoundary>
-      )}
+      <SosBackHandler onBack={goBack} />
+      <CrashBoundary
+        key={viewName}
+        fallback={<CrisisFallbackView onClose={goBack} onCountryPress={showCountryList} />}
+      >
+        {viewName === 'crisis' && (
+          <CrisisView
+            onClose={goBack}
+            onCountryPress={showCountryList}
+            onSafetyPlanPress={() => setViewName('safetyPlan')}
+          />
+        )}
+        {viewName === 'country' && <CountryListView onClose={goBack} />}
+        {viewName === 'safetyPlan' && <SafetyPlanView onClose={goBack} />}
+      </CrashBoundary>
       <FloatingSosLauncher onPress={onClose} accessibilityHint="Returns to your session" />
     </View>
   );

@@ -2,10 +2,16 @@ import { StyleSheet, View } from 'react-native';
 import { MuteButton } from '../breathing/MuteButton.js';
 import { Button, IconButton, SPACING } from '../ui/index.js';
 
-export function SosHeader({ isMuted, onMutedChange, onClose, onHelpPress }) {
+export function SosHeader({
+  isMuted,
+  isCloseGuarded = false,
+  onMutedChange,
+  onClose,
+  onHelpPress,
+}) {
   return (
     <View style={styles.header}>
-      <IconButton icon="x" label="Close" onPress={onClose} />
+      <IconButton icon="x" label="Close" disabled={isCloseGuarded} onPress={onClose} />
       {onMutedChange && <MuteButton isMuted={isMuted} onChange={onMutedChange} />}
       <Button
         isSmall

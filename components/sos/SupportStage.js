@@ -1,5 +1,6 @@
 import { useViewport } from '../../contexts/ViewportContext.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useTapGuard } from '../../hooks/useTapGuard.js';
 import { ListGroup, ListRow, ScrollContent } from '../ui/index.js';
 import { GuardedButton } from './GuardedButton.js';
 import { PuppyMessage } from './PuppyMessage.js';
@@ -17,6 +18,8 @@ const STOP_SUGGESTION = { tool: 'stop', icon: 'octagon', description: 'Slow down
 export function SupportStage({ session, onHelpPress }) {
   const { isCompact } = useViewport();
   const suggestion = session.record.tool === 'grounding' ? STOP_SUGGESTION : GROUNDING_SUGGESTION;
+  // The rows appear at the position of the answer "No".
+  const isGuarded = useTapGuard();
   useAnnouncement(TITLE);
 
   return (
@@ -33,6 +36,7 @@ export function SupportStage({ session, onHelpPress }) {
             icon="wind"
             title="Keep breathing"
             subtitle="For as long as you like"
+            disabled={isGuarded}
             onPress={() => session.selectTool('breathe')}
           />
           <ListRow
@@ -40,6 +44,7 @@ export function SupportStage({ session, onHelpPress }) {
             tone="gold"
             title="Try another skill"
             subtitle={suggestion.description}
+            disabled={isGuarded}
             onPress={() => session.selectTool(suggestion.tool)}
           />
           <ListRow
@@ -47,6 +52,7 @@ export function SupportStage({ session, onHelpPress }) {
             tone="red"
             title="Talk to a person"
             subtitle="A crisis line, day or night"
+            disabled={isGuarded}
             onPress={onHelpPress}
           />
         </ListGroup>

@@ -12,7 +12,7 @@ const ACCIDENTAL_OPENING_MS = 5000;
  */
 export function useSosSession({ tool: initialTool, isPractice }) {
   const { clock, random } = useServices();
-  const { closeSos } = useSosActions();
+  const { closeSos, setHasSessionEnded } = useSosActions();
   const { mutate: saveRecord, status: saveStatus } = useDatabaseMutation((database, values) =>
     isPractice ? null : saveSosSession(database, values),
   );
@@ -34,6 +34,7 @@ export function useSosSession({ tool: initialTool, isPractice }) {
   function enterStage(nextStage, changes) {
     const nextRecord = { ...record, ...changes };
     setStage(nextStage);
+    setHasSessionEnded(nextStage !== 'skill');
     setRecord(nextRecord);
     saveRecord(nextRecord);
   }
@@ -43,9 +44,16 @@ export function useSosSession({ tool: initialTool, isPractice }) {
     enterStage('question', { endedAt });
   }
 
+  function closeSession() {
+    if (saveStatus === 'error') {
+      saveRecord(record);
+    }
+    closeSos();
+  }
+
   function requestClose() {
     if (isPractice || stage !== 'skill') {
-      closeSos();
+      closeSession();
     } else if (clock.getMonotonicMs() - openedAtMs < ACCIDENTAL_OPENING_MS) {
       deleteRecord({ id: record.id });
       closeSos();

@@ -1,6 +1,7 @@
 import { Component } from 'react';
 import { FailureScreen } from './FailureScreen.js';
 
+/** After a child throws, renders `fallback`, which defaults to an error screen with a retry. */
 export class CrashBoundary extends Component {
   state = { hasCrashed: false };
 
@@ -13,11 +14,13 @@ export class CrashBoundary extends Component {
       return this.props.children;
     }
     return (
-      <FailureScreen
-        title="That screen stopped working"
-        message="It’s nothing you did, and what you saved is still on this phone. SOS works as always."
-        onRetry={() => this.setState({ hasCrashed: false })}
-      />
+      this.props.fallback ?? (
+        <FailureScreen
+          title="That screen stopped working"
+          message="It’s nothing you did, and what you saved is still on this phone. SOS works as always."
+          onRetry={() => this.setState({ hasCrashed: false })}
+        />
+      )
     );
   }
 }

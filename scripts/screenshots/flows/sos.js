@@ -1,5 +1,5 @@
-async function openSos(app) {
-  await app.launchApp({ scenario: 'day30' });
+async function openSos(app, scenario = 'onboarded') {
+  await app.launchApp({ scenario });
   await app.pressButton('SOS');
 }
 
@@ -11,8 +11,12 @@ export async function captureBreatheAndGrounding({ app, captureState }) {
   await app.pressControl('checkbox', 'Noticed 1 of 4');
   await app.pressControl('checkbox', 'Noticed 2 of 4');
   await captureState('grounding');
+}
+
+export async function captureVoiceStates({ app, captureState }) {
+  await app.launchApp();
   await app.recordAudioElements();
-  await app.pressRadio('Breathe');
+  await app.pressButton('SOS');
   await app.page.waitForFunction(() => globalThis.audioElements.at(-1)?.currentTime > 2);
   await app.page.evaluate(() => globalThis.audioElements.at(-1).pause());
   await captureState('breathe-voice-paused');
@@ -46,7 +50,7 @@ export async function captureCards({ app, captureState }) {
 }
 
 export async function captureOutcome({ app, captureState }) {
-  await openSos(app);
+  await openSos(app, 'day30');
   await app.advanceClock({ minutes: 4 });
   await app.pressButton('It passed');
   await captureState('question');
@@ -74,4 +78,30 @@ export async function captureCrisis({ app, captureState }) {
   await app.pressButton('Change country');
   await app.pressRadio('Other countries');
   await captureState('crisis-elsewhere');
+}
+
+export async function captureFailureStates({ app, captureState }) {
+  await app.launchApp();
+  await app.page.evaluate(() => {
+    HTMLMediaElement.prototype.play = () => {
+      throw new Error('simulated busy audio session');
+    };
+  });
+  await app.pressButton('SOS');
+  await app.waitForText('Voice returns after your call');
+  await captureState('breathe-during-call');
+  await app.pressButton('It passed');
+  await captureState('question-short-session');
+  await app.pressButton('Skip');
+  await app.page.evaluate(() => {
+    const throwError = () => {
+      throw new Error('simulated render failure');
+    };
+    globalThis.services.random.createId = throwError;
+    globalThis.services.locale.getRegionCode = throwError;
+  });
+  await app.pressButton('SOS');
+  await captureState('session-crashed');
+  await app.pressButton('Get help now');
+  await captureState('crisis-crashed');
 }

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { BUNDLED_CONTENT } from '../../../domain/bundledContent.js';
 import {
   advanceTimers,
+  enterText,
   pressButton,
   pressRadio,
   pressTab,
@@ -8,6 +10,7 @@ import {
   renderApp,
   runAction,
 } from '../../support/app.js';
+import { pressGuardedButton } from '../../support/sos.js';
 
 const CLOSING_TITLE = 'Nicely done.';
 
@@ -24,6 +27,18 @@ async function startExercise(title) {
   return services;
 }
 
+async function openLessonWithTool(tool) {
+  const { title } = BUNDLED_CONTENT.lessons.find(
+    ({ exercise, free }) => free && exercise.tool === tool,
+  );
+  const services = await renderApp();
+  await pressTab('Learn');
+  await pressButton('Search lessons');
+  await enterText('Search all lessons', title);
+  await pressButton(title);
+  return services;
+}
+
 test('one minute of box breathing is still running at 63 s', async () => {
   await startExercise('Box breathing');
 
@@ -35,7 +50,6 @@ test('one minute of box breathing is still running at 63 s', async () => {
 test.each([
   ['Box breathing', 64],
   ['4-7-8', 76],
-  ['Slow breathing', 60],
 ])('%s ends at %d s, after a whole cycle', async (title, secondCount) => {
   await startExercise(title);
 
@@ -73,6 +87,14 @@ test('the voice resumes at the position of the pause', async () => {
   expect(Math.round(audioDriver.getLatestPlayer().currentTime)).toBe(9);
 });
 
+test('a double tap on Start does not pause the exercise', async () => {
+  await startExercise('Box breathing');
+
+  await pressButton('Pause');
+
+  expect(screen.getByRole('heading', { name: 'Breathe in' })).toBeOnTheScreen();
+});
+
 test('SOS pauses the exercise', async () => {
   await startExercise('Box breathing');
 
@@ -96,4 +118,76 @@ test('slow breathing makes no SOS record', async () => {
   await advanceTimers(60_100);
 
   expect(await readTable(services, 'sosSessions')).toEqual([]);
+});
+
+describe('the breathing goal', () => {
+  async function startGoalExercise() {
+    await renderApp();
+    await pressButton('Breathe for one minute');
+    await pressButton('Start');
+  }
+
+  test('opens slow breathing', async () => {
+    await renderApp();
+
+    await pressButton('Breathe for one minute');
+
+    expect(screen.getByRole('heading', { name: 'Slow breathing' })).toBeOnTheScreen();
+  });
+
+  test('is completed by a whole exercise', async () => {
+    await startGoalExercise();
+    await advanceTimers(60_100);
+
+    await pressButton('Done');
+
+    expect(screen.getByText('Done · +20 energy')).toBeOnTheScreen();
+  });
+
+  test('is not completed by an exercise that was closed early', async () => {
+    await startGoalExercise();
+    await advanceTimers(10_000);
+
+    await pressButton('Close');
+
+    expect(screen.queryByText('Done · +20 energy')).toBeNull();
+  });
+});
+
+test('the first-week plan opens slow breathing', async () => {
+  await renderApp();
+  await pressButton('See all seven steps');
+
+  await pressButton('Try slow breathing');
+
+  expect(screen.getByRole('heading', { name: 'Slow breathing' })).toBeOnTheScreen();
+});
+
+describe('a lesson', () => {
+  test('opens slow breathing', async () => {
+    await openLessonWithTool('pacedBreathing');
+
+    await pressButton('Start slow breathing');
+
+    expect(screen.getByRole('heading', { name: 'Slow breathing' })).toBeOnTheScreen();
+  });
+
+  test('opens a practice that makes no SOS record, also after a change of skill', async () => {
+    const services = await openLessonWithTool('grounding');
+    await pressButton('Practice grounding');
+    await pressRadio('Breathe');
+
+    await pressGuardedButton('Finish practice');
+
+    expect(await readTable(services, 'sosSessions')).toEqual([]);
+  });
+
+  test('opens a practice that an SOS shortcut replaces with a session', async () => {
+    const services = await openLessonWithTool('grounding');
+    await pressButton('Practice grounding');
+
+    await runAction(() => services.links.receiveUrl('stillpaw://sos'));
+
+    expect(await readTable(services, 'sosSessions')).toMatchObject([{ tool: 'breathe' }]);
+  });
 });

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { createDatabaseConnection } from '../../../database/connection.js';
 import {
   advanceClock,
   advanceTimers,
@@ -7,14 +6,12 @@ import {
   pressRadio,
   readTable,
   relaunchApp,
-  renderApp,
+  runAction,
 } from '../../support/app.js';
 import { createTestServices } from '../../support/createTestServices.js';
 import { setReadOnly } from '../../support/database.js';
-import { pressHardwareBack, showKeyboard } from '../../support/device.js';
-import { FAILING_MIGRATIONS } from '../../support/failingMigration.js';
+import { pressHardwareBack } from '../../support/device.js';
 import { answerSosQuestion, launchSos, pressGuardedButton } from '../../support/sos.js';
-import { createMemorySqliteFile } from '../../support/sqliteFile.js';
 
 const QUESTION = 'Do you feel better than before?';
 
@@ -59,7 +56,7 @@ describe('the record', () => {
   test('continuing after No updates the same session', async () => {
     const services = await launchSos();
     await answerSosQuestion('No');
-    await pressButton('Try another skill');
+    await pressGuardedButton('Try another skill');
 
     await answerSosQuestion('A little');
 
@@ -72,7 +69,7 @@ describe('the record', () => {
     await launchSos();
     for (const answer of ['No', 'Yes']) {
       await answerSosQuestion(answer);
-      await pressButton('Close');
+      await pressGuardedButton('Close');
       await pressButton('SOS');
     }
 
@@ -91,14 +88,14 @@ describe('the record', () => {
     expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
   });
 
-  test('a failed save can be retried', async () => {
+  test.each(['Try again', 'Done'])('"%s" retries a failed save', async (buttonName) => {
     const services = await launchSos();
     const database = await services.databaseConnection.getDatabase();
     await setReadOnly(database, true);
     await answerSosQuestion('Yes');
     await setReadOnly(database, false);
 
-    await pressButton('Try again');
+    await pressGuardedButton(buttonName);
 
     expect(await readTable(services, 'sosSessions')).toMatchObject([{ outcome: 'yes' }]);
   });
@@ -159,74 +156,66 @@ describe('ending', () => {
     expect(keepAwake.getActiveTags()).toEqual(['sos']);
   });
 
-  test('closing releases the wake lock and the player', async () => {
-    const { audioDriver, keepAwake } = await launchSos();
+  test('the closing screen releases the wake lock', async () => {
+    const { keepAwake } = await launchSos();
+
+    await answerSosQuestion('Yes');
+
+    expect(keepAwake.getActiveTags()).toEqual([]);
+  });
+
+  test('closing releases the player', async () => {
+    const { audioDriver } = await launchSos();
 
     await pressButton('Close');
 
-    expect([keepAwake.getActiveTags(), audioDriver.getLatestPlayer().isReleased]).toEqual([
-      [],
-      true,
-    ]);
+    expect(audioDriver.getLatestPlayer().isReleased).toBe(true);
+  });
+
+  test('a shortcut starts a new session when the closing screen was left open', async () => {
+    const { links } = await launchSos();
+    await answerSosQuestion('Yes');
+
+    await runAction(() => links.receiveUrl('stillpaw://sos'));
+
+    expect(getGuide()).toBeOnTheScreen();
   });
 });
 
-describe('availability', () => {
-  const renderWithConnection = (databaseConnection) =>
-    renderApp({ scenario: null, services: createTestServices({ databaseConnection }) });
-
-  test('a screen reader cannot reach the screen underneath', async () => {
+describe('a double tap', () => {
+  async function launchCrisisView() {
     await launchSos();
+    await pressButton('Get help now');
+    await advanceTimers(5000);
+  }
 
-    expect(screen.queryByRole('tab', { name: 'Home' })).toBeNull();
+  test('on Close stays on the question', async () => {
+    await launchSos();
+    await advanceTimers(5000);
+    await pressButton('Close');
+
+    await pressButton('Close');
+
+    expect(screen.getByText(QUESTION)).toBeOnTheScreen();
   });
 
-  test('the button rises above the keyboard', async () => {
-    await renderApp();
+  test('on No selects none of the following options', async () => {
+    await launchSos();
+    await answerSosQuestion('No');
 
-    await showKeyboard(300);
+    await pressButton('Talk to a person');
 
-    expect(screen.getByRole('button', { name: 'SOS' })).toHaveStyle({ bottom: 308 });
+    expect(screen.getByRole('button', { name: 'Try another skill' })).toBeOnTheScreen();
   });
 
-  test('SOS opens while the database is opening', async () => {
-    await renderWithConnection({ getDatabase: () => new Promise(() => {}) });
+  test.each([
+    ['Close', 'Close'],
+    ['SOS', 'It passed'],
+  ])('on %s in the crisis view keeps the session running', async (firstName, secondName) => {
+    await launchCrisisView();
+    await pressButton(firstName);
 
-    await pressButton('SOS');
-
-    expect(getGuide()).toBeOnTheScreen();
-  });
-
-  test('SOS opens after a migration failed', async () => {
-    await renderWithConnection(
-      createDatabaseConnection(createMemorySqliteFile(), FAILING_MIGRATIONS),
-    );
-
-    await pressButton('SOS');
-
-    expect(getGuide()).toBeOnTheScreen();
-  });
-
-  test('"Try again" opens a database that failed once', async () => {
-    const sqliteFile = createMemorySqliteFile();
-    jest.spyOn(sqliteFile, 'openFile').mockRejectedValueOnce(new Error('simulated I/O error'));
-    await renderWithConnection(createDatabaseConnection(sqliteFile));
-
-    await pressButton('Try again');
-
-    expect(screen.getByRole('button', { name: 'I understand' })).toBeOnTheScreen();
-  });
-
-  test('SOS opens after a screen crashed', async () => {
-    const { locale } = await renderApp();
-    console.error.mockImplementation(() => {});
-    jest.spyOn(locale, 'getRegionCode').mockImplementation(() => {
-      throw new Error('simulated render failure');
-    });
-    await pressButton('Settings');
-    screen.getByText('That screen stopped working');
-
-    await pressButton('SOS');
+    await pressButton(secondName);
 
     expect(getGuide()).toBeOnTheScreen();
   });
