@@ -13,7 +13,7 @@ export const REMINDER_SWITCHES = [
     icon: 'sunrise',
     tone: 'gold',
     title: 'Morning insight',
-    subtitle: `Every day at ${INSIGHT_TIME_LABEL}`,
+    subtitle: `Daily at ${INSIGHT_TIME_LABEL}`,
   },
   {
     settingName: 'isAdventureNotificationEnabled',

@@ -18,7 +18,7 @@ export function SettingsScreen({ navigation }) {
       <PauseSettings />
       <SosSettings />
       <Footnote
-        icon="smartphone"
+        icon="zap"
         text="For SOS straight from your home screen, touch and hold the Stillpaw icon."
       />
       <NotificationSettings />

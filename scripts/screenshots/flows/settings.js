@@ -8,6 +8,8 @@ export async function captureSettings({ app, captureState }) {
   await captureState('settings');
   await app.scrollToText('Show streak');
   await captureState('settings-middle');
+  await app.scrollToText('Export my data');
+  await captureState('settings-data');
   await app.scrollToText('Stillpaw is not a medical device');
   await captureState('settings-end');
 }

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import {
   advanceClock,
+  advanceTimers,
   pressButton,
   pressControl,
   renderApp,
@@ -81,6 +82,35 @@ test('turning off "Morning insight" cancels the insights', async () => {
     { id: 'gad7:day7' },
     { id: 'gad7:day30' },
   ]);
+});
+
+test('turning a switch off and on during a slow reconciliation keeps the insights', async () => {
+  const services = await renderWithPermission('granted');
+  const { getScheduledNotifications } = services.notifier;
+  jest
+    .spyOn(services.notifier, 'getScheduledNotifications')
+    .mockImplementationOnce(
+      () => new Promise((resolve) => setTimeout(resolve, 1000, getScheduledNotifications())),
+    );
+  await openNotificationSettings();
+  await pressControl('switch', 'Morning insight');
+  await pressControl('switch', 'Morning insight');
+
+  await advanceTimers(1000);
+
+  expect(getNotifications(services, 'insight')).toHaveLength(14);
+});
+
+test('nothing is scheduled on a return to the app after data deletion', async () => {
+  const services = await renderWithPermission('granted');
+  await pressButton('Settings');
+  await pressButton('Delete my data');
+  await pressButton('Delete everything');
+  await setAppState('background');
+
+  await setAppState('active');
+
+  expect(services.notifier.getScheduledNotifications()).toEqual([]);
 });
 
 test('the practice reminder follows the selected time', async () => {
