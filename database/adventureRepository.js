@@ -2,6 +2,7 @@ import {
   ADVENTURE_ENERGY_COST,
   getMissingEnergy,
   getStory,
+  hasAdventureEnded,
   planAdventure,
 } from '../domain/adventures.js';
 import { recordActivity } from './activityRepository.js';
@@ -50,20 +51,19 @@ export function startAdventure(database, { id, timestamp, getRandomFraction }) {
   });
 }
 
-/** Does nothing unless the adventure has ended and is unclaimed. */
+/** Does nothing unless `id` is the unclaimed adventure and it has ended. */
 export function claimAdventure(database, { id, timestamp }) {
   return database.transaction().execute(async (transaction) => {
-    const adventure = await transaction
+    const adventure = await getUnclaimedAdventure(transaction);
+    if (adventure?.id !== id || !hasAdventureEnded(adventure, timestamp)) {
+      return;
+    }
+    await transaction
       .updateTable('adventures')
       .set({ claimedAt: timestamp.epochMs, updatedAt: timestamp.epochMs })
       .where('id', '=', id)
-      .where('claimedAt', 'is', null)
-      .where('endsAt', '<=', timestamp.epochMs)
-      .returning('coins')
-      .executeTakeFirst();
-    if (adventure) {
-      await adjustCoins(transaction, { coinDelta: adventure.coins, timestamp });
-    }
+      .execute();
+    await adjustCoins(transaction, { coinDelta: adventure.coins, timestamp });
   });
 }
 

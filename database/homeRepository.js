@@ -1,7 +1,7 @@
 import { getStreakCount } from '../domain/streak.js';
 import { getDailyGoals } from './activityRepository.js';
 import { getUnclaimedAdventure } from './adventureRepository.js';
-import { canClaimGift } from './giftRepository.js';
+import { getNextGiftDate } from './giftRepository.js';
 import { getPet } from './petRepository.js';
 import { getProfile } from './profileRepository.js';
 import { getQuestBoard } from './questRepository.js';
@@ -34,7 +34,7 @@ export async function getHomeState(database, localDate) {
     goals: await getDailyGoals(database, localDate),
     reflectedGoalKinds: await getReflectedGoalKinds(database, localDate),
     adventure: await getUnclaimedAdventure(database),
-    hasGift: await canClaimGift(database, localDate),
+    nextGiftDate: await getNextGiftDate(database, localDate),
     questBoard: await getQuestBoard(database, localDate),
     weekPlan: profile.weekPlanClaimedAt === null ? await getWeekPlan(database) : null,
     latestSosSession: await getLatestSosSession(database),

@@ -42,34 +42,55 @@ export async function storeQuestRewards(transaction, timestamp) {
   }
 }
 
-function getUnclaimedQuestRewards(database) {
-  return database.selectFrom('questRewards').selectAll().where('claimedAt', 'is', null).execute();
-}
+const getRewardIds = (quests) => quests.map((quest) => quest.rewardId);
 
-/** Returns the quests of localDate, and the unclaimed rewards of quests that have expired. */
+/**
+ * Returns the quests of localDate, and expiredRewards: { rewardCount, coinCount } of the unclaimed
+ * rewards whose quests have expired.
+ */
 export async function getQuestBoard(database, localDate) {
   const quests = await getQuestsWithProgress(database, localDate);
-  const rewards = await getUnclaimedQuestRewards(database);
+  const unclaimedRewardsQuery = database.selectFrom('questRewards').where('claimedAt', 'is', null);
+  const activeRewards = await unclaimedRewardsQuery
+    .select('id')
+    .where('id', 'in', getRewardIds(quests))
+    .execute();
+  const expiredRewards = await unclaimedRewardsQuery
+    .select(({ fn }) => [fn.countAll().as('rewardCount'), fn('total', ['coins']).as('coinCount')])
+    .where('id', 'not in', getRewardIds(quests))
+    .executeTakeFirst();
   return {
     quests: quests.map((quest) => ({
       ...quest,
-      isClaimable: rewards.some((reward) => reward.id === quest.rewardId),
+      isClaimable: activeRewards.some((reward) => reward.id === quest.rewardId),
     })),
-    earlierRewards: rewards.filter(
-      (reward) => !quests.some((quest) => quest.rewardId === reward.id),
-    ),
+    expiredRewards,
   };
 }
 
-export function claimQuestRewards(database, { rewardIds, timestamp }) {
+/** Pays each unclaimed reward that matches `condition`, a Kysely expression factory. */
+async function payRewards(transaction, { condition, timestamp }) {
+  const rewards = await transaction
+    .updateTable('questRewards')
+    .set({ claimedAt: timestamp.epochMs, updatedAt: timestamp.epochMs })
+    .where(condition)
+    .where('claimedAt', 'is', null)
+    .returning('coins')
+    .execute();
+  await adjustCoins(transaction, { coinDelta: sumRewardCoins(rewards), timestamp });
+}
+
+export function claimQuestReward(database, { rewardId, timestamp }) {
+  const condition = (eb) => eb('id', '=', rewardId);
+  return database
+    .transaction()
+    .execute((transaction) => payRewards(transaction, { condition, timestamp }));
+}
+
+export function claimExpiredQuestRewards(database, { timestamp }) {
   return database.transaction().execute(async (transaction) => {
-    const rewards = await transaction
-      .updateTable('questRewards')
-      .set({ claimedAt: timestamp.epochMs, updatedAt: timestamp.epochMs })
-      .where('id', 'in', rewardIds)
-      .where('claimedAt', 'is', null)
-      .returning('coins')
-      .execute();
-    await adjustCoins(transaction, { coinDelta: sumRewardCoins(rewards), timestamp });
+    const activeQuests = await getQuestsWithProgress(transaction, getLocalDate(timestamp));
+    const condition = (eb) => eb('id', 'not in', getRewardIds(activeQuests));
+    await payRewards(transaction, { condition, timestamp });
   });
 }

@@ -1,6 +1,6 @@
 import LOCATIONS from '../content/locations.json' with { type: 'json' };
 import STORIES from '../content/stories.json' with { type: 'json' };
-import { MINUTE_MS } from '../utils/dates.js';
+import { HOUR_MS, MINUTE_MS } from '../utils/dates.js';
 import { selectInteger, selectItem } from './randomSelection.js';
 
 export const ADVENTURE_ENERGY_COST = 50;
@@ -8,6 +8,8 @@ export const ADVENTURE_DURATION_MINUTES = 120;
 export const ADVENTURE_COIN_RANGE = { minimum: 10, maximum: 30 };
 export const STORY_COUNT = STORIES.length;
 export const DEPARTURE_LOCATION_ID = LOCATIONS[0].id;
+
+const CLOCK_SKEW_TOLERANCE_MS = HOUR_MS;
 
 /** Returns the story with its locationName, or null when this version has no such story. */
 export function getStory(storyId) {
@@ -51,7 +53,18 @@ export function planAdventure({ timestamp, useCountsByStoryId, getRandomFraction
   };
 }
 
-/** Rounds up, so the result is 0 only once the adventure has ended. */
-export function getRemainingMinutes(adventure, timestamp) {
-  return Math.max(0, Math.ceil((adventure.endsAt - timestamp.epochMs) / MINUTE_MS));
+/**
+ * Rounds up, so the result is 0 only once the adventure has ended. A startedAt more than
+ * CLOCK_SKEW_TOLERANCE_MS after epochMs came from a clock that was set ahead. The elapsed time
+ * is then unknown, and the adventure counts as ended.
+ */
+export function getRemainingMinutes({ startedAt, endsAt }, { epochMs }) {
+  if (startedAt - epochMs > CLOCK_SKEW_TOLERANCE_MS) {
+    return 0;
+  }
+  return Math.max(0, Math.ceil((endsAt - epochMs) / MINUTE_MS));
+}
+
+export function hasAdventureEnded(adventure, timestamp) {
+  return getRemainingMinutes(adventure, timestamp) === 0;
 }

@@ -1,12 +1,14 @@
+import { addCalendarDays } from '../utils/dates.js';
 import { DECOR_ITEMS } from './decor.js';
 import { selectInteger, selectItem } from './randomSelection.js';
 
 const GIFT_COIN_RANGE = { minimum: 8, maximum: 15 };
 const DECOR_GIFT_PROBABILITY = 0.08;
 
-/** Comparing with the latest claim means that moving the clock back never yields a second gift. */
-export function isGiftAvailable({ localDate, latestClaimDay }) {
-  return latestClaimDay === null || localDate > latestClaimDay;
+/** The next gift follows latestClaimDay, so moving the clock back never yields a second one. */
+export function calculateNextGiftDate({ localDate, latestClaimDay }) {
+  const isAvailable = latestClaimDay === null || localDate > latestClaimDay;
+  return isAvailable ? localDate : addCalendarDays(latestClaimDay, 1);
 }
 
 /** Returns { coins, decorId }: either coins, or an item that is not in ownedDecorIds. */

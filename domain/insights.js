@@ -1,7 +1,9 @@
-import INSIGHTS from '../content/insights.json' with { type: 'json' };
+import BUNDLED_INSIGHTS from '../content/insights.json' with { type: 'json' };
 import { getCyclicItem, getDayNumber } from './rotation.js';
 
-/** Returns { id, text }. */
-export function getDailyInsight(localDate) {
-  return getCyclicItem(INSIGHTS, getDayNumber(localDate));
+/** Returns the item of `insights` whose date is localDate, or else the day's undated item. */
+export function getDailyInsight(localDate, insights = BUNDLED_INSIGHTS) {
+  const datedInsight = insights.find(({ date }) => date === localDate);
+  const undatedInsights = insights.filter(({ date }) => date === undefined);
+  return datedInsight ?? getCyclicItem(undatedInsights, getDayNumber(localDate));
 }

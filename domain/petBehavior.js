@@ -1,5 +1,5 @@
 import { HOUR_MS, getLocalHour } from '../utils/dates.js';
-import { getMissingEnergy, getRemainingMinutes } from './adventures.js';
+import { getMissingEnergy, hasAdventureEnded } from './adventures.js';
 
 const DAY_START_HOUR = 6;
 const DUSK_START_HOUR = 18;
@@ -31,7 +31,7 @@ function hasRecentDistress({ latestSosSession, latestMood }, timestamp) {
 /** Returns 'away', 'gentle', 'sleeping', 'returned', 'ready' or 'idle', in that order of priority. */
 export function getPetStatus(homeState, { timestamp, isAwakened }) {
   const { adventure, pet } = homeState;
-  if (adventure && getRemainingMinutes(adventure, timestamp) > 0) {
+  if (adventure && !hasAdventureEnded(adventure, timestamp)) {
     return 'away';
   }
   if (hasRecentDistress(homeState, timestamp)) {
@@ -50,7 +50,9 @@ const countDoneGoals = ({ goals }) => goals.filter((goal) => goal.isDone).length
 
 /** Returns the reaction to a change of the home state: 'allGoals', 'goal', 'decor' or null. */
 export function detectPetReaction(previousState, nextState) {
-  if (countDoneGoals(nextState) > countDoneGoals(previousState)) {
+  const isLaterDay = nextState.localDate > previousState.localDate;
+  const previousDoneCount = isLaterDay ? 0 : countDoneGoals(previousState);
+  if (countDoneGoals(nextState) > previousDoneCount) {
     return nextState.goals.every((goal) => goal.isDone) ? 'allGoals' : 'goal';
   }
   const hasNewDecor = Object.entries(nextState.room.decorIdsBySlot).some(

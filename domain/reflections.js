@@ -1,16 +1,11 @@
 import * as v from 'valibot';
-import { countCodePoints } from '../utils/text.js';
+import { createTextSchema } from './entryFields.js';
 
 export const MAXIMUM_REFLECTION_LENGTH = 280;
 
-const reflectionTextSchema = v.pipe(
-  v.string(),
-  v.trim(),
-  v.nonEmpty('Write a word or two first.'),
-  v.check(
-    (text) => countCodePoints(text) <= MAXIMUM_REFLECTION_LENGTH,
-    `A reflection can have up to ${MAXIMUM_REFLECTION_LENGTH} characters.`,
-  ),
+const reflectionTextSchema = createTextSchema(
+  MAXIMUM_REFLECTION_LENGTH,
+  'Write a word or two first.',
 );
 
 /** Returns the trimmed text. Throws a ValiError when `text` is invalid. */

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { ADVENTURE_DURATION_MINUTES, getAdventureStory } from '../../domain/adventures.js';
-import { Button, Card, Heading, ProgressBar, Sheet, Typography } from '../ui/index.js';
+import { SheetIntro } from '../home/SheetIntro.js';
+import { Button, Card, ProgressBar, Sheet, Typography } from '../ui/index.js';
 import { AdventureBanner } from './AdventureBanner.js';
 import { useReturnTime } from './useReturnTime.js';
 
@@ -24,13 +25,11 @@ export function AdventureCountdown({ pet, adventure, remainingMinutes }) {
       }
     >
       <AdventureBanner locationId={locationId} breed={pet.breed} pose="curious" />
-      <View style={styles.text}>
-        <Typography variant="overline">{`${pet.name} is exploring`}</Typography>
-        <Heading>{locationName}</Heading>
-        <Typography color="textSecondary">
-          No need to wait here. Her story and coins will keep until you’re back.
-        </Typography>
-      </View>
+      <SheetIntro
+        overline={`${pet.name} is exploring`}
+        title={locationName}
+        message="No need to wait here. Her story and coins will keep until you’re back."
+      />
       <Card style={styles.countdown}>
         <View style={styles.row}>
           <Typography variant="cardTitle">{formatRemainingTime(remainingMinutes)}</Typography>
@@ -48,7 +47,6 @@ export function AdventureCountdown({ pet, adventure, remainingMinutes }) {
 }
 
 const styles = StyleSheet.create({
-  text: { gap: 6, marginTop: 6 },
   countdown: { gap: 8 },
   row: {
     flexDirection: 'row',

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { startAdventure } from '../../database/adventureRepository.js';
 import {
@@ -10,22 +9,27 @@ import {
   getMissingEnergy,
 } from '../../domain/adventures.js';
 import { ENERGY_PER_GOAL } from '../../domain/goals.js';
+import { SheetIntro } from '../home/SheetIntro.js';
 import { EnergyMeter } from '../pet/EnergyMeter.js';
 import { useRewardMutation } from '../rewards/useRewardMutation.js';
-import { Button, Card, Heading, Notice, Sheet, Typography } from '../ui/index.js';
+import { Button, Card, Notice, Sheet, Typography } from '../ui/index.js';
 import { AdventureBanner } from './AdventureBanner.js';
 
 const DESCRIPTION = `A trip takes ${ADVENTURE_ENERGY_COST} energy and ${ADVENTURE_DURATION_MINUTES / 60} hours. She brings back a story and ${ADVENTURE_COIN_RANGE.minimum} to ${ADVENTURE_COIN_RANGE.maximum} coins.`;
 
-export function AdventureDeparture({ pet }) {
+function formatMissingEnergy(pet, goals) {
+  const nextStep = goals.every((goal) => goal.isDone)
+    ? 'Today’s goals are done, and new ones arrive tomorrow.'
+    : `Each goal you finish gives her ${ENERGY_PER_GOAL}.`;
+  return `${pet.name} needs ${getMissingEnergy(pet.energy)} more energy. ${nextStep}`;
+}
+
+export function AdventureDeparture({ pet, goals }) {
   const navigation = useNavigation();
   const { random } = useServices();
   const startMutation = useRewardMutation(startAdventure);
-  const missingEnergy = getMissingEnergy(pet.energy);
-  const isReady = missingEnergy === 0;
-  const message = isReady
-    ? DESCRIPTION
-    : `${pet.name} needs ${missingEnergy} more energy. Each goal you finish gives her ${ENERGY_PER_GOAL}.`;
+  const isReady = getMissingEnergy(pet.energy) === 0;
+  const message = isReady ? DESCRIPTION : formatMissingEnergy(pet, goals);
 
   return (
     <Sheet
@@ -53,11 +57,11 @@ export function AdventureDeparture({ pet }) {
         breed={pet.breed}
         pose={isReady ? 'eager' : 'idle'}
       />
-      <View style={styles.text}>
-        <Typography variant="overline">Adventure</Typography>
-        <Heading>{isReady ? 'The trail is calling' : 'Gathering energy'}</Heading>
-        <Typography color="textSecondary">{message}</Typography>
-      </View>
+      <SheetIntro
+        overline="Adventure"
+        title={isReady ? 'The trail is calling' : 'Gathering energy'}
+        message={message}
+      />
       <Card>
         <EnergyMeter energy={pet.energy}>
           <Typography variant="secondaryStrong">Her energy</Typography>
@@ -66,5 +70,3 @@ export function AdventureDeparture({ pet }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ text: { gap: 6, marginTop: 6 } });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { getAdventureStory } from '../../domain/adventures.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { CoinReward } from '../rewards/CoinReward.js';
 import { Badge, Button, Notice, Sheet } from '../ui/index.js';
 import { AdventureBanner } from './AdventureBanner.js';
@@ -9,6 +10,7 @@ export function AdventureResult({ pet, adventure, claimMutation }) {
   const navigation = useNavigation();
   const story = getAdventureStory(adventure);
   const isClaimed = claimMutation.isSuccess;
+  useAnnouncement(`${adventure.coins} coins collected`, isClaimed);
   const action = isClaimed ? (
     <Button variant="secondary" label="Done" onPress={() => navigation.goBack()} />
   ) : (

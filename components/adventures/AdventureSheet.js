@@ -11,12 +11,14 @@ import { AdventureResult } from './AdventureResult.js';
 export function AdventureSheet() {
   return (
     <HomeStateGate>
-      {({ pet, adventure }) => <AdventurePhase pet={pet} unclaimedAdventure={adventure} />}
+      {({ pet, goals, adventure }) => (
+        <AdventurePhase pet={pet} goals={goals} unclaimedAdventure={adventure} />
+      )}
     </HomeStateGate>
   );
 }
 
-function AdventurePhase({ pet, unclaimedAdventure }) {
+function AdventurePhase({ pet, goals, unclaimedAdventure }) {
   const claimMutation = useRewardMutation(claimAdventure);
   // The claimed adventure stays on screen, so a double tap on Collect cannot start the next one.
   const adventure = claimMutation.variables ?? unclaimedAdventure;
@@ -26,7 +28,7 @@ function AdventurePhase({ pet, unclaimedAdventure }) {
   );
 
   if (!adventure) {
-    return <AdventureDeparture pet={pet} />;
+    return <AdventureDeparture pet={pet} goals={goals} />;
   }
   if (remainingMinutes > 0) {
     return (

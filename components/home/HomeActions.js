@@ -1,17 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useViewport } from '../../contexts/ViewportContext.js';
-import { getRemainingMinutes } from '../../domain/adventures.js';
+import { hasAdventureEnded } from '../../domain/adventures.js';
 import { useClockValue } from '../../hooks/useClockValue.js';
 import { Icon, RADII, Touchable, Typography, useColors, useStyles } from '../ui/index.js';
 
-export function HomeActions({ homeState: { adventure, hasGift, questBoard } }) {
+export function HomeActions({ homeState: { localDate, adventure, nextGiftDate, questBoard } }) {
   const styles = useStyles(createStyles);
   const hasReturned = useClockValue(
-    (timestamp) => adventure !== null && getRemainingMinutes(adventure, timestamp) === 0,
+    (timestamp) => adventure !== null && hasAdventureEnded(adventure, timestamp),
   );
+  const hasGift = nextGiftDate === localDate;
   const hasQuestReward =
-    questBoard.earlierRewards.length > 0 || questBoard.quests.some((quest) => quest.isClaimable);
+    questBoard.expiredRewards.rewardCount > 0 ||
+    questBoard.quests.some((quest) => quest.isClaimable);
 
   return (
     <View style={styles.row}>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gad7MissedRow } from '../gad7/Gad7MissedRow.js';
 import { Gad7Prompt } from '../gad7/Gad7Prompt.js';
@@ -10,13 +11,22 @@ import { HomeActions } from './HomeActions.js';
 import { InsightCard } from './InsightCard.js';
 
 export function HomeSections({ homeState }) {
-  const navigation = useNavigation();
-  const { localDate, pet, goals, reflectedGoalKinds, weekPlan, questBoard } = homeState;
+  // False on the first render, so the first frame does not wait for the off-screen sections.
+  const hasRendered = useDeferredValue(true, false);
   return (
     <View style={styles.sections}>
       <Gad7Prompt />
       <HomeActions homeState={homeState} />
-      <GoalsCard goals={goals} reflectedGoalKinds={reflectedGoalKinds} />
+      <GoalsCard goals={homeState.goals} reflectedGoalKinds={homeState.reflectedGoalKinds} />
+      {hasRendered && <DeferredSections homeState={homeState} />}
+    </View>
+  );
+}
+
+function DeferredSections({ homeState: { localDate, pet, weekPlan, questBoard } }) {
+  const navigation = useNavigation();
+  return (
+    <>
       <InsightCard localDate={localDate} />
       {weekPlan && <WeekPlanCard weekPlan={weekPlan} />}
       <SpecialQuestCard quests={questBoard.quests} localDate={localDate} />
@@ -37,7 +47,7 @@ export function HomeSections({ homeState }) {
           onPress={() => navigation.navigate('GoalReflections')}
         />
       </ListGroup>
-    </View>
+    </>
   );
 }
 

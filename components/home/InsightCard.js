@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { getDailyInsight } from '../../domain/insights.js';
+import { useContent } from '../../hooks/useContent.js';
 import { Card, Heading, Icon, Typography } from '../ui/index.js';
 
 export function InsightCard({ localDate }) {
+  const { insights } = useContent();
   return (
     <Card tone="gold">
       <View style={styles.header}>
@@ -11,7 +13,7 @@ export function InsightCard({ localDate }) {
         </Heading>
         <Icon name="sunrise" size={18} color="gold" />
       </View>
-      <Typography variant="cardTitle">{getDailyInsight(localDate).text}</Typography>
+      <Typography variant="cardTitle">{getDailyInsight(localDate, insights).text}</Typography>
     </Card>
   );
 }

@@ -7,7 +7,6 @@ export function SpeechBubble({ text, style }) {
     <FadeIn style={[styles.container, style]}>
       <View style={styles.bubble}>
         <Typography
-          aria-live="polite"
           variant="secondaryStrong"
           align="center"
           maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}

@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { detectPetReaction, getPetStatus } from '../../domain/petBehavior.js';
 import { getCyclicItem, getDayNumber } from '../../domain/rotation.js';
-import { useForegroundEffect } from '../../hooks/useAppState.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useIsInForeground } from '../../hooks/useAppState.js';
 import { useClockValue } from '../../hooks/useClockValue.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
 import { PET_REACTIONS } from './petReactions.js';
@@ -25,9 +26,11 @@ function selectReaction({ kind, sequenceNumber }, { status, localDate }) {
   return { ...appearance, line, sequenceNumber };
 }
 
-/** A change made while Home is covered gets its reaction when isVisible is true again. */
+/** The greeting and the reaction to a change of homeState are deferred until isVisible is true. */
 export function usePetBehavior(homeState, { isVisible, onCelebrate }) {
   const playHaptic = useHaptics();
+  const isInForeground = useIsInForeground();
+  const [isGreetingPending, setIsGreetingPending] = useState(true);
   const [observedState, setObservedState] = useState(homeState);
   const [event, setEvent] = useState({ kind: null, sequenceNumber: 0 });
   const [isAwakened, setIsAwakened] = useState(false);
@@ -38,19 +41,26 @@ export function usePetBehavior(homeState, { isVisible, onCelebrate }) {
     setEvent(({ sequenceNumber }) => ({ kind, sequenceNumber: sequenceNumber + 1 }));
   }
 
-  if (isVisible && observedState !== homeState) {
+  if (!isInForeground && !isGreetingPending) {
+    setIsGreetingPending(true);
+    setIsAwakened(false);
+  }
+
+  // State that is set during render applies before the children render, so they render only once.
+  if (isVisible && (isGreetingPending || observedState !== homeState)) {
+    setIsGreetingPending(false);
     setObservedState(homeState);
     const kind = detectPetReaction(observedState, homeState);
     if (kind) {
       setIsAwakened(true);
       startReaction(kind);
+    } else if (isGreetingPending) {
+      startReaction('greeting');
     }
   }
 
-  useForegroundEffect(() => {
-    setIsAwakened(false);
-    startReaction('greeting');
-  });
+  // A greeting is not announced, because it would interrupt the screen reader at launch.
+  useAnnouncement(reaction?.line, reaction !== null && event.kind !== 'greeting');
 
   const handleReactionStart = useEffectEvent(() => {
     if (reaction?.isCelebration) {

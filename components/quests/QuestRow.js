@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { claimQuestReward } from '../../database/questRepository.js';
 import { Coin } from '../illustrations/Coin.js';
 import { IconTile, ProgressBar, Typography } from '../ui/index.js';
 import { RewardClaim } from './RewardClaim.js';
@@ -24,7 +25,8 @@ export function QuestRow({ quest }) {
         </View>
       </View>
       <RewardClaim
-        rewardIds={[rewardId]}
+        claimReward={claimQuestReward}
+        variables={{ rewardId }}
         coinCount={coins}
         title={title}
         isClaimable={isClaimable}

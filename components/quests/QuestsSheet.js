@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sumRewardCoins } from '../../domain/quests.js';
+import { claimExpiredQuestRewards } from '../../database/questRepository.js';
 import { formatCount } from '../../utils/formatting.js';
 import { HomeStateGate } from '../home/HomeStateGate.js';
 import { SectionCard } from '../home/SectionCard.js';
@@ -13,7 +13,7 @@ import { SpecialQuestCard } from './SpecialQuestCard.js';
 export function QuestsSheet({ navigation }) {
   return (
     <HomeStateGate>
-      {({ questBoard: { quests, earlierRewards }, coinCount, localDate }) => (
+      {({ questBoard: { quests, expiredRewards }, coinCount, localDate }) => (
         <Sheet
           onClose={navigation.goBack}
           action={<Button variant="secondary" label="Done" onPress={() => navigation.goBack()} />}
@@ -22,7 +22,7 @@ export function QuestsSheet({ navigation }) {
             <Heading>Quests</Heading>
             <CoinBalance coinCount={coinCount} />
           </View>
-          {earlierRewards.length > 0 && <EarlierRewardsCard rewards={earlierRewards} />}
+          {expiredRewards.rewardCount > 0 && <ExpiredRewardsCard {...expiredRewards} />}
           <DailyQuestsCard quests={quests} />
           <SpecialQuestCard quests={quests} localDate={localDate} />
         </Sheet>
@@ -45,15 +45,15 @@ function DailyQuestsCard({ quests }) {
   );
 }
 
-function EarlierRewardsCard({ rewards }) {
+function ExpiredRewardsCard({ rewardCount, coinCount }) {
   return (
-    <SectionCard title="Saved for you" detail={formatCount(rewards.length, 'quest')}>
-      <Typography style={styles.earlierMessage}>What you earned earlier is still yours.</Typography>
+    <SectionCard title="Saved for you" detail={formatCount(rewardCount, 'quest')}>
+      <Typography style={styles.message}>What you earned earlier is still yours.</Typography>
       <RewardClaim
         isClaimable
         title="Earlier quests"
-        rewardIds={rewards.map((reward) => reward.id)}
-        coinCount={sumRewardCoins(rewards)}
+        claimReward={claimExpiredQuestRewards}
+        coinCount={coinCount}
       />
     </SectionCard>
   );
@@ -61,5 +61,5 @@ function EarlierRewardsCard({ rewards }) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  earlierMessage: { marginTop: 4, marginBottom: 12 },
+  message: { marginTop: 4, marginBottom: 12 },
 });

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { claimQuestRewards } from '../../database/questRepository.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { ParticleBurst } from '../illustrations/effects/ParticleBurst.js';
 import { useRewardMutation } from '../rewards/useRewardMutation.js';
 import { Button, Notice } from '../ui/index.js';
 
-/** Shows a button while isClaimable, and confetti over its parent after the claim. */
-export function RewardClaim({ rewardIds, coinCount, title, isClaimable }) {
-  const claimMutation = useRewardMutation(claimQuestRewards);
+/** While isClaimable, shows a button that runs the mutation claimReward with `variables`. */
+export function RewardClaim({ claimReward, variables, coinCount, title, isClaimable }) {
+  const claimMutation = useRewardMutation(claimReward);
+  useAnnouncement(`${coinCount} coins claimed`, claimMutation.isSuccess);
   if (!isClaimable) {
     return claimMutation.isSuccess && <ParticleBurst radius={110} />;
   }
@@ -24,7 +25,7 @@ export function RewardClaim({ rewardIds, coinCount, title, isClaimable }) {
         label={label}
         accessibleName={`${label}: ${title}`}
         isLoading={claimMutation.isPending}
-        onPress={() => claimMutation.mutate({ rewardIds })}
+        onPress={() => claimMutation.mutate(variables)}
       />
     </View>
   );

@@ -22,15 +22,23 @@ export function ReflectionSheet({ navigation, route }) {
   const { random } = useServices();
   const { query, draft, updateDraft, hasWriteError } = useDraft(
     getReflectionDraftKey(kind),
-    () => ({ id: random.createId(), text: '' }),
+    () => ({ text: '' }),
   );
+  const [id] = useState(() => random.createId());
   const saveMutation = useRewardMutation(saveReflection);
   const [hasSubmitted, setHasSubmitted] = useState(false);
+
+  function handleTextChange(text) {
+    // iOS commits a pending autocorrection on blur, which would store the deleted draft again.
+    if (!saveMutation.isPending && !saveMutation.isSuccess) {
+      updateDraft({ text });
+    }
+  }
 
   function handleSubmit() {
     setHasSubmitted(true);
     if (!getReflectionError(draft.text)) {
-      saveMutation.mutate({ ...draft, kind }, { onSuccess: () => navigation.goBack() });
+      saveMutation.mutate({ id, kind, text: draft.text }, { onSuccess: () => navigation.goBack() });
     }
   }
 
@@ -61,7 +69,7 @@ export function ReflectionSheet({ navigation, route }) {
             label="Your reflection"
             placeholder="I noticed…"
             value={draft.text}
-            onChangeText={(text) => updateDraft({ text })}
+            onChangeText={handleTextChange}
             characterLimit={MAXIMUM_REFLECTION_LENGTH}
             error={hasSubmitted ? getReflectionError(draft.text) : null}
           />

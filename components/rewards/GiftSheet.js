@@ -1,15 +1,30 @@
-import { StyleSheet, View } from 'react-native';
 import { getDecorItem } from '../../domain/decor.js';
-import { Button, Heading, Notice, Sheet, Typography } from '../ui/index.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useHomeQuery } from '../../hooks/useHomeQuery.js';
+import { countCalendarDays } from '../../utils/dates.js';
+import { formatLocalDate } from '../../utils/formatting.js';
+import { SheetIntro } from '../home/SheetIntro.js';
+import { Button, Notice, Sheet } from '../ui/index.js';
 import { GiftReveal } from './GiftReveal.js';
 import { useGiftOpening } from './useGiftOpening.js';
 
-function getGiftText({ gift, isRevealed }) {
-  if (gift === null) {
+/** nextGiftDate is later than tomorrow after westward travel or a clock correction. */
+function getAlreadyClaimedText(homeState) {
+  if (homeState && countCalendarDays(homeState.localDate, homeState.nextGiftDate) > 1) {
     return {
-      title: 'Come back tomorrow',
-      message: 'You’ve opened today’s gift. The next one is being wrapped.',
+      title: `Come back on ${formatLocalDate(homeState.nextGiftDate, 'medium')}`,
+      message: 'Your phone’s date moved back, so the next gift is a little further away.',
     };
+  }
+  return {
+    title: 'Come back tomorrow',
+    message: 'You’ve opened today’s gift. The next one is being wrapped.',
+  };
+}
+
+function getGiftText({ gift, isRevealed, homeState }) {
+  if (gift === null) {
+    return getAlreadyClaimedText(homeState);
   }
   if (!isRevealed) {
     return { title: 'Something for you', message: 'Just for stopping by.' };
@@ -22,7 +37,9 @@ function getGiftText({ gift, isRevealed }) {
 
 export function GiftSheet({ navigation }) {
   const { gift, progress, isRevealed, hasError, openGift } = useGiftOpening();
-  const { title, message } = getGiftText({ gift, isRevealed });
+  const homeState = useHomeQuery().data;
+  const { title, message } = getGiftText({ gift, isRevealed, homeState });
+  useAnnouncement(title, isRevealed || gift === null);
   const action =
     isRevealed && gift.decorId ? (
       <Button
@@ -40,11 +57,7 @@ export function GiftSheet({ navigation }) {
   return (
     <Sheet onClose={navigation.goBack} action={action}>
       <GiftReveal gift={gift} progress={progress} isRevealed={isRevealed} />
-      <View aria-live="polite" style={styles.text}>
-        <Typography variant="overline">Daily gift</Typography>
-        <Heading>{title}</Heading>
-        <Typography color="textSecondary">{message}</Typography>
-      </View>
+      <SheetIntro overline="Daily gift" title={title} message={message} />
       {hasError && (
         <Notice
           tone="red"
@@ -56,5 +69,3 @@ export function GiftSheet({ navigation }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ text: { gap: 6, marginTop: 6 } });

@@ -1,14 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useViewport } from '../../contexts/ViewportContext.js';
 import { claimWeekPlanReward } from '../../database/weekPlanRepository.js';
 import { WEEK_PLAN_REWARD_COINS } from '../../domain/weekPlan.js';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
 import { HomeStateGate } from '../home/HomeStateGate.js';
+import { SheetIntro } from '../home/SheetIntro.js';
 import { ParticleBurst } from '../illustrations/effects/ParticleBurst.js';
 import { PartyGarland } from '../illustrations/PartyGarland.js';
 import { Puppy } from '../illustrations/puppy/Puppy.js';
 import { useRewardMutation } from '../rewards/useRewardMutation.js';
-import { Button, Card, Heading, Notice, Sheet, Typography } from '../ui/index.js';
+import { Button, Card, Notice, Sheet } from '../ui/index.js';
 
 export function WeekPlanCelebrationSheet({ navigation }) {
   const { isCompact } = useViewport();
@@ -38,13 +39,11 @@ export function WeekPlanCelebrationSheet({ navigation }) {
             <Puppy breed={pet.breed} pose="happy" size={puppySize} isAnimated={isVisible} />
             <ParticleBurst radius={0.85 * puppySize} />
           </Card>
-          <View style={styles.text}>
-            <Typography variant="overline">First week complete</Typography>
-            <Heading>Seven steps, all yours</Heading>
-            <Typography color="textSecondary">
-              {`You checked in, breathed, learned, and took a fair look at your thoughts and worries. ${pet.name} couldn’t be prouder.`}
-            </Typography>
-          </View>
+          <SheetIntro
+            overline="First week complete"
+            title="Seven steps, all yours"
+            message={`You checked in, breathed, learned, and took a fair look at your thoughts and worries. ${pet.name} couldn’t be prouder.`}
+          />
         </Sheet>
       )}
     </HomeStateGate>
@@ -53,5 +52,4 @@ export function WeekPlanCelebrationSheet({ navigation }) {
 
 const styles = StyleSheet.create({
   stage: { alignItems: 'center', padding: 0, paddingTop: 44, overflow: 'hidden' },
-  text: { gap: 6, marginTop: 6 },
 });

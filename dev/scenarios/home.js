@@ -2,7 +2,7 @@ import { recordActivity } from '../../database/activityRepository.js';
 import { claimAdventure, startAdventure } from '../../database/adventureRepository.js';
 import { claimGift } from '../../database/giftRepository.js';
 import { startPause } from '../../database/profileRepository.js';
-import { claimQuestRewards, getQuestBoard } from '../../database/questRepository.js';
+import { claimExpiredQuestRewards } from '../../database/questRepository.js';
 import { saveReflection } from '../../database/reflectionRepository.js';
 import { purchaseDecor } from '../../database/shopRepository.js';
 import { claimWeekPlanReward } from '../../database/weekPlanRepository.js';
@@ -50,8 +50,7 @@ async function seedGiftAndAdventure({ services, database, dayIndex, getTimestamp
 }
 
 async function seedPurchases({ database, timestamp }) {
-  const { earlierRewards } = await getQuestBoard(database, getLocalDate(timestamp));
-  await claimQuestRewards(database, { rewardIds: earlierRewards.map(({ id }) => id), timestamp });
+  await claimExpiredQuestRewards(database, { timestamp });
   for (const decorId of PURCHASED_DECOR_IDS) {
     await purchaseDecor(database, { decorId, timestamp });
   }

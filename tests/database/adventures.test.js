@@ -21,6 +21,7 @@ const START = {
 };
 const EARLY_CLAIM = { id: 'first', timestamp: parseTimestamp('2027-11-07T01:10-05:00') };
 const CLAIM = { id: 'first', timestamp: parseTimestamp('2027-11-07T02:30-05:00') };
+const CORRECTED_TIMESTAMP = parseTimestamp('2027-03-10T12:00-05:00');
 
 async function createDatabaseWithAdventure() {
   const database = await createOnboardedDatabase({ energy: 50 });
@@ -95,6 +96,29 @@ test('an adventure that ends during a pause can be claimed afterwards', async ()
   await claimAdventure(database, { id: 'first', timestamp });
 
   assert.equal((await getProfile(database)).coins, 20);
+});
+
+test('an adventure started with the clock set ahead can be claimed after the correction', async () => {
+  const database = await createDatabaseWithAdventure();
+
+  await claimAdventure(database, { id: 'first', timestamp: CORRECTED_TIMESTAMP });
+
+  assert.equal((await getProfile(database)).coins, 20);
+});
+
+test('an adventure claimed after a clock correction does not pay again at endsAt', async () => {
+  const database = await createDatabaseWithAdventure();
+  await claimAdventure(database, { id: 'first', timestamp: CORRECTED_TIMESTAMP });
+
+  await claimAdventure(database, CLAIM);
+
+  assert.equal((await getProfile(database)).coins, 20);
+});
+
+test('a clock adjustment of one minute does not end an adventure', async () => {
+  const adventure = await getUnclaimedAdventure(await createDatabaseWithAdventure());
+
+  assert.equal(getRemainingMinutes(adventure, parseTimestamp('2027-11-07T01:29-04:00')), 121);
 });
 
 test('40 adventures bring 40 different stories', async () => {

@@ -3,7 +3,11 @@ import { test } from 'node:test';
 import { getDailyGoals } from '../../database/activityRepository.js';
 import { getPet } from '../../database/petRepository.js';
 import { getProfile } from '../../database/profileRepository.js';
-import { claimQuestRewards, getQuestBoard } from '../../database/questRepository.js';
+import {
+  claimExpiredQuestRewards,
+  claimQuestReward,
+  getQuestBoard,
+} from '../../database/questRepository.js';
 import { getReflectionPage, saveReflection } from '../../database/reflectionRepository.js';
 import { claimWeekPlanReward, getWeekPlan } from '../../database/weekPlanRepository.js';
 import { WEEK_PLAN_KINDS } from '../../domain/weekPlan.js';
@@ -51,9 +55,9 @@ test('an activity that is not a goal of the day gives no energy', async () => {
 test('concurrent claims pay a quest reward once', async () => {
   const database = await createOnboardedDatabase();
   await recordActivities(database, TODAY, ['checkin', 'breathe']);
-  const claim = { rewardIds: ['2027-03-10:two-goals'], timestamp };
+  const claim = { rewardId: '2027-03-10:two-goals', timestamp };
 
-  await Promise.all([claimQuestRewards(database, claim), claimQuestRewards(database, claim)]);
+  await Promise.all([claimQuestReward(database, claim), claimQuestReward(database, claim)]);
 
   assert.equal((await getProfile(database)).coins, 8);
 });
@@ -62,7 +66,7 @@ test('an incomplete quest pays nothing', async () => {
   const database = await createOnboardedDatabase();
   await recordActivities(database, TODAY, ['checkin']);
 
-  await claimQuestRewards(database, { rewardIds: ['2027-03-10:two-goals'], timestamp });
+  await claimQuestReward(database, { rewardId: '2027-03-10:two-goals', timestamp });
 
   assert.equal((await getProfile(database)).coins, 0);
 });
@@ -71,12 +75,19 @@ test('a completed quest keeps its reward after it expires', async () => {
   const database = await createOnboardedDatabase();
   await recordActivities(database, TODAY, ['checkin', 'breathe']);
 
-  const { earlierRewards } = await getQuestBoard(database, '2027-05-01');
+  const { expiredRewards } = await getQuestBoard(database, '2027-05-01');
 
-  assert.deepEqual(
-    earlierRewards.map((reward) => reward.coins),
-    [8],
-  );
+  assert.deepEqual({ ...expiredRewards }, { rewardCount: 1, coinCount: 8 });
+});
+
+test('claimExpiredQuestRewards excludes the rewards of active quests', async () => {
+  const database = await createOnboardedDatabase();
+  await recordActivities(database, TODAY, ['checkin', 'breathe']);
+  await recordActivities(database, '2027-03-12', ['checkin']);
+
+  await claimExpiredQuestRewards(database, { timestamp: getNoonTimestamp('2027-03-12') });
+
+  assert.equal((await getProfile(database)).coins, 8);
 });
 
 test('the first-week plan has no deadline', async () => {

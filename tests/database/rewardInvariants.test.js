@@ -6,7 +6,7 @@ import { claimAdventure, startAdventure } from '../../database/adventureReposito
 import { claimGift } from '../../database/giftRepository.js';
 import { getPet } from '../../database/petRepository.js';
 import { endPause, getProfile, startPause } from '../../database/profileRepository.js';
-import { claimQuestRewards } from '../../database/questRepository.js';
+import { claimExpiredQuestRewards, claimQuestReward } from '../../database/questRepository.js';
 import { purchaseDecor } from '../../database/shopRepository.js';
 import { claimWeekPlanReward } from '../../database/weekPlanRepository.js';
 import { DECOR_ITEMS, getDecorItem } from '../../domain/decor.js';
@@ -31,9 +31,11 @@ const ACTIONS = {
     }
   },
   async claimEveryQuestReward(database, { timestamp }) {
-    const rewards = await selectAllRows(database, 'questRewards');
-    await claimQuestRewards(database, { rewardIds: rewards.map(({ id }) => id), timestamp });
+    for (const { id } of await selectAllRows(database, 'questRewards')) {
+      await claimQuestReward(database, { rewardId: id, timestamp });
+    }
   },
+  claimExpiredQuestRewards,
   startAdventure,
   claimGift,
   claimWeekPlanReward,
@@ -47,7 +49,10 @@ const stepArbitrary = fc.record({
   kinds: fc.subarray(GOAL_KINDS, { minLength: 2 }),
   decorId: fc.constantFrom(...DECOR_ITEMS.slice(0, 10).map(({ id }) => id)),
   randomPercentage: fc.integer({ min: 0, max: 99 }),
-  clockDeltaHours: fc.integer({ min: -24, max: 36 }),
+  clockDeltaHours: fc.oneof(
+    { weight: 19, arbitrary: fc.integer({ min: -24, max: 36 }) },
+    { weight: 1, arbitrary: fc.constantFrom(-30 * 24, 30 * 24) },
+  ),
   utcOffsetMinutes: fc.constantFrom(-480, 0, 330, 780),
 });
 

@@ -65,6 +65,17 @@ test('setRoomSlot rejects an item of another slot', async () => {
   );
 });
 
+test('the smallest gifts of days 1 and 2 pay for the cheapest item', async () => {
+  const database = await createOnboardedDatabase();
+  const getRandomFraction = () => 0.1;
+  await claimGift(database, { timestamp, getRandomFraction });
+  await claimGift(database, { timestamp: getNoonTimestamp('2027-03-11'), getRandomFraction });
+
+  const result = await purchaseDecor(database, { decorId: 'pawPennant', timestamp });
+
+  assert.equal(result, 'purchased');
+});
+
 test('moving the clock back gives no second gift', async () => {
   const database = await createOnboardedDatabase();
   await claimGift(database, { timestamp, getRandomFraction: () => 0.5 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { recordActivity } from '../../database/activityRepository.js';
-import { canClaimGift, claimGift } from '../../database/giftRepository.js';
+import { claimGift, getNextGiftDate } from '../../database/giftRepository.js';
 import { getHomeState } from '../../database/homeRepository.js';
 import { endPause, startPause } from '../../database/profileRepository.js';
 import { createOnboardedDatabase, getNoonTimestamp, recordActivities } from '../support/rewards.js';
@@ -86,8 +86,34 @@ test('after westward travel, the next gift follows the latest claimed date', asy
 
   await recordWestwardTravel(database);
 
-  assert.equal(await canClaimGift(database, '2027-06-11'), false);
-  assert.equal(await canClaimGift(database, '2027-06-12'), true);
+  assert.equal(await getNextGiftDate(database, '2027-06-10'), '2027-06-12');
+});
+
+test('a goal on the previous date after westward travel does not count a day twice', async () => {
+  const database = await createDatabaseWithStreak(7, '2027-06-11');
+  await recordActivities(database, '2027-06-10', ['checkin']);
+
+  await recordActivities(database, '2027-06-11', ['checkin']);
+
+  assert.equal(await readStreakCount(database, '2027-06-11'), 7);
+});
+
+test('the streak advances after a clock that was set ahead is corrected', async () => {
+  const database = await createDatabaseWithStreak(1, '2030-01-01');
+  await recordActivities(database, '2027-03-10', ['checkin']);
+
+  await recordActivities(database, '2027-03-11', ['checkin']);
+
+  assert.equal(await readStreakCount(database, '2027-03-11'), 2);
+});
+
+test('a pause that ended with the clock set ahead protects no day after the next goal', async () => {
+  const database = await createDatabaseWithStreak(4, '2027-03-01');
+  await recordPause(database, '2027-03-01', '2030-01-01');
+
+  await recordActivities(database, '2027-03-04', ['checkin']);
+
+  assert.equal(await readStreakCount(database, '2027-03-06'), 0);
 });
 
 test('the streak is unchanged during a pause', async () => {

@@ -12,6 +12,7 @@ function createHomeState({
   ...overrides
 } = {}) {
   return {
+    localDate: '2027-03-10',
     pet: { energy: 0 },
     adventure: null,
     goals: [0, 1, 2].map((index) => ({ isDone: index < doneGoalCount })),
@@ -40,7 +41,9 @@ test('the puppy is awake from 06:00', () => {
 });
 
 test('the puppy stays away at night until the adventure ends', () => {
-  assert.equal(getStatusAt('22:00', { adventure: { endsAt: getEpochMsAt('23:00') } }), 'away');
+  const adventure = { startedAt: getEpochMsAt('21:00'), endsAt: getEpochMsAt('23:00') };
+
+  assert.equal(getStatusAt('22:00', { adventure }), 'away');
 });
 
 test('the puppy is gentle after an SOS session, also at night', () => {
@@ -79,7 +82,15 @@ test('the last goal of the day has its own reaction', () => {
 });
 
 test('the reset of goals at midnight causes no reaction', () => {
-  assert.equal(detectPetReaction(createHomeState({ doneGoalCount: 2 }), createHomeState()), null);
+  const nextState = createHomeState({ localDate: '2027-03-11' });
+
+  assert.equal(detectPetReaction(createHomeState({ doneGoalCount: 2 }), nextState), null);
+});
+
+test('a goal causes a reaction when the previous state has more goals on an earlier day', () => {
+  const nextState = createHomeState({ localDate: '2027-03-11', doneGoalCount: 1 });
+
+  assert.equal(detectPetReaction(createHomeState({ doneGoalCount: 2 }), nextState), 'goal');
 });
 
 test('swapped decor causes a reaction', () => {

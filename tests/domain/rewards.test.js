@@ -6,6 +6,7 @@ import { selectGift } from '../../domain/gifts.js';
 import { getGoalKinds } from '../../domain/goals.js';
 import { getDailyInsight } from '../../domain/insights.js';
 import { calculateQuestProgress, getActiveQuests, getQuestWeek } from '../../domain/quests.js';
+import { getReflectionError } from '../../domain/reflections.js';
 import { addCalendarDays } from '../../utils/dates.js';
 
 const onboardedDay = '2027-03-10';
@@ -28,6 +29,18 @@ test('no insight repeats within 120 days', () => {
   const texts = listDates(120).map((localDate) => getDailyInsight(localDate).text);
 
   assert.equal(new Set(texts).size, 120);
+});
+
+const PUBLISHED_INSIGHTS = [{ id: 'undated' }, { id: 'spring', date: '2027-03-20' }];
+
+test('a dated insight takes precedence on its date', () => {
+  assert.equal(getDailyInsight('2027-03-20', PUBLISHED_INSIGHTS).id, 'spring');
+});
+
+test('a dated insight appears on no other date', () => {
+  const ids = listDates(2).map((localDate) => getDailyInsight(localDate, PUBLISHED_INSIGHTS).id);
+
+  assert.deepEqual(ids, ['undated', 'undated']);
 });
 
 test('a date before onboarding still has two daily quests and a special quest', () => {
@@ -99,4 +112,8 @@ test('the gift is coins once every item is owned', () => {
   });
 
   assert.deepEqual(gift, { coins: 8, decorId: null });
+});
+
+test('a blank reflection is invalid', () => {
+  assert.equal(getReflectionError('  '), 'Write a word or two first.');
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Circle, Ellipse, G, Path } from 'react-native-svg';
 import { FEATURE_COLOR } from './breedStyles.js';
 import { MirroredPair } from './Rig.js';
@@ -13,16 +14,16 @@ export function GroundShadow({ centerX, radiusX }) {
   return <Ellipse cx={centerX} cy={221} rx={radiusX} ry={9} fill="#1C2B3A" opacity={0.13} />;
 }
 
-export function Tail({ breedStyle: { tail, markingColor } }) {
+export const Tail = memo(function Tail({ breedStyle: { tail, markingColor } }) {
   return (
     <>
       <Path d={tail.path} fill={tail.color} />
       <Path d={tail.tipPath} fill={markingColor} />
     </>
   );
-}
+});
 
-export function SittingBody({
+export const SittingBody = memo(function SittingBody({
   breedStyle: { coatColor, haunchColor, markingColor, bandanaColor },
 }) {
   return (
@@ -58,9 +59,11 @@ export function SittingBody({
       </G>
     </>
   );
-}
+});
 
-export function LyingBody({ breedStyle: { coatColor, haunchColor, markingColor } }) {
+export const LyingBody = memo(function LyingBody({
+  breedStyle: { coatColor, haunchColor, markingColor },
+}) {
   return (
     <>
       <Path
@@ -79,7 +82,7 @@ export function LyingBody({ breedStyle: { coatColor, haunchColor, markingColor }
       <LyingPaw left={146} color={markingColor} />
     </>
   );
-}
+});
 
 export function LyingPaw({ left, color }) {
   return (

@@ -1,19 +1,20 @@
+import { memo } from 'react';
 import { Circle, Ellipse, G, Path } from 'react-native-svg';
 import { FEATURE_COLOR } from './breedStyles.js';
 import { MirroredPair } from './Rig.js';
 
 const CLOSED_EYE_PATHS = { smiling: 'M88 93Q96 82 104 93', sleeping: 'M88 91Q96 99 104 91' };
 
-export function Ear({ ear }) {
+export const Ear = memo(function Ear({ ear }) {
   return (
     <>
       <Path d={ear.path} fill={ear.color} />
       {ear.innerPath && <Path d={ear.innerPath} fill={ear.innerColor} />}
     </>
   );
-}
+});
 
-export function Eyes({ shape }) {
+export const Eyes = memo(function Eyes({ shape }) {
   if (shape !== 'open') {
     return (
       <MirroredPair>
@@ -34,9 +35,9 @@ export function Eyes({ shape }) {
       <Circle cx={centerX - 2.6} cy={93.6} r={1.3} fill="#FFFFFF" opacity={0.8} />
     </G>
   ));
-}
+});
 
-export function Face({ breedStyle, isMouthOpen = false }) {
+export const Face = memo(function Face({ breedStyle, isMouthOpen = false }) {
   const { coatColor, markingColor, markingPath, forehead } = breedStyle;
   return (
     <>
@@ -74,7 +75,7 @@ export function Face({ breedStyle, isMouthOpen = false }) {
       <Ellipse cx={117} cy={101.8} rx={3.4} ry={1.4} fill="#FFFFFF" opacity={0.45} />
     </>
   );
-}
+});
 
 function OpenMouth() {
   return (

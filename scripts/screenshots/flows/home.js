@@ -159,3 +159,25 @@ export async function capturePause({ app, captureState }) {
   await app.waitForText('End pause');
   await captureState('paused');
 }
+
+export async function captureLoadFailure({ app, captureState }) {
+  await app.launchApp({ scenario: 'onboarded' });
+  await app.waitForText('Today’s goals');
+  await app.page.evaluate(async () => {
+    const database = await globalThis.services.databaseConnection.getDatabase();
+    await database.schema.dropTable('giftClaims').execute();
+  });
+  await app.pressButton('Gift');
+  await captureState('gift-error');
+  await app.pressButton('Close');
+  await app.pressButton('Adventure');
+  await app.advanceClock({ days: 1 });
+  await captureState('sheet-error');
+  await app.pressButton('Close');
+  await captureState('home-error');
+  await app.page.evaluate(() => {
+    globalThis.services.databaseConnection.getDatabase = () => new Promise(() => {});
+  });
+  await app.pressButton('Try again');
+  await captureState('home-loading');
+}

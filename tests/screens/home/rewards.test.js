@@ -17,6 +17,14 @@ describe('adventure', () => {
     expect(screen.getByText(/Maple needs 10 more energy/)).toBeOnTheScreen();
   });
 
+  test('with every goal done, the reason refers to tomorrow', async () => {
+    await renderHome({ activityKinds: ['checkin', 'breathe', 'journal'], energy: 10 });
+
+    await pressButton('Adventure');
+
+    expect(screen.getByText(/new ones arrive tomorrow/)).toBeOnTheScreen();
+  });
+
   test('starting at 60 energy leaves 10', async () => {
     await renderHome({ energy: 60 });
     await pressButton('Adventure');
@@ -29,16 +37,25 @@ describe('adventure', () => {
     });
   });
 
-  test('after two hours there is a story and coins to collect', async () => {
+  async function renderReturnedAdventure() {
     const { services } = await renderHome({ energy: 60 });
     await pressButton('Adventure');
     await pressButton('Start adventure');
     await advanceClock(services, { hours: 2 });
+  }
 
-    await pressButton('Collect 20 coins');
+  test('after two hours a story with the pet name is shown', async () => {
+    await renderReturnedAdventure();
 
     expect(screen.getByText(/^(?=.*Maple).{200,}$/)).toBeOnTheScreen();
+  });
+
+  test('collecting adds the coins to the balance', async () => {
+    await renderReturnedAdventure();
+
+    await pressButton('Collect 20 coins');
     await pressButton('Done');
+
     expect(getCoinBalance()).toHaveAccessibleName('20 coins');
   });
 });
@@ -63,6 +80,18 @@ describe('gift', () => {
     expect(screen.getByRole('heading', { name: 'Come back tomorrow' })).toBeOnTheScreen();
     await pressButton('Done');
     expect(getCoinBalance()).toHaveAccessibleName('12 coins');
+  });
+
+  test('after a clock correction, the date of the next gift is shown', async () => {
+    const { services } = await renderHome();
+    await advanceClock(services, { days: 10 });
+    await pressButton('Gift');
+    await pressButton('Done');
+    await advanceClock(services, { days: -10 });
+
+    await pressButton('Gift');
+
+    expect(screen.getByRole('heading', { name: 'Come back on Mar 21, 2027' })).toBeOnTheScreen();
   });
 
   test('a failed claim can be retried', async () => {
