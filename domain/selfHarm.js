@@ -4,7 +4,7 @@ import {
   SELF_INJURY,
   SLANG,
 } from './selfHarm/behaviorPatterns.js';
-import { CUE_PAIRS } from './selfHarm/cuePatterns.js';
+import { compilePattern, markPhraseEnds } from './selfHarm/compilePattern.js';
 import {
   ACCIDENT,
   DENIAL,
@@ -12,6 +12,7 @@ import {
   IDIOM,
   UNRELATED_TOPIC,
 } from './selfHarm/exclusionPatterns.js';
+import { hasCuePair } from './selfHarm/hasCuePair.js';
 import { BURDEN, DIRECT_INTENT, HOPELESSNESS, PASSIVE_WISH } from './selfHarm/ideationPatterns.js';
 import { BENIGN_CONTEXT, MORTALITY_REFERENCE } from './selfHarm/mortalityPatterns.js';
 import { normalizeText } from './selfHarm/normalizeText.js';
@@ -25,12 +26,11 @@ const RISK_GROUPS = [
   ATTEMPT_IN_PROGRESS,
   SELF_INJURY,
   SLANG,
-  CUE_PAIRS,
 ];
 const EXCLUSION_GROUPS = [DENIAL, FEAR_OF_DYING, ACCIDENT, IDIOM, UNRELATED_TOPIC];
 
 const RISK_EXPRESSIONS = compilePatternGroups(RISK_GROUPS);
-const EXCLUSION_EXPRESSIONS = compilePatternGroups(EXCLUSION_GROUPS, 'g');
+const EXCLUSION_EXPRESSIONS = compilePatternGroups(EXCLUSION_GROUPS);
 const MORTALITY_EXPRESSIONS = compilePatternGroups([MORTALITY_REFERENCE]);
 const BENIGN_CONTEXT_EXPRESSIONS = compilePatternGroups([BENIGN_CONTEXT]);
 
@@ -39,9 +39,9 @@ const EXCLUSION_PLACEHOLDER = '~';
 
 /** Returns true when English `text` expresses the writer's suicidal thoughts or self-harm. */
 export function detectSelfHarm(text) {
-  const normalizedText = normalizeText(text);
+  const normalizedText = markPhraseEnds(normalizeText(text));
   const candidateText = removeExcludedPhrases(normalizedText);
-  if (hasMatch(candidateText, RISK_EXPRESSIONS)) {
+  if (hasMatch(candidateText, RISK_EXPRESSIONS) || hasCuePair(candidateText)) {
     return true;
   }
   return (
@@ -51,7 +51,7 @@ export function detectSelfHarm(text) {
 }
 
 function hasMatch(text, expressions) {
-  return expressions.some((expression) => expression.test(text));
+  return expressions.some((expression) => text.search(expression) !== -1);
 }
 
 function removeExcludedPhrases(normalizedText) {
@@ -61,8 +61,6 @@ function removeExcludedPhrases(normalizedText) {
   );
 }
 
-function compilePatternGroups(patternGroups, flags) {
-  return patternGroups
-    .flatMap((patternGroup) => Object.values(patternGroup))
-    .map((pattern) => new RegExp(`\\b(?:${pattern})\\b`, flags));
+function compilePatternGroups(patternGroups) {
+  return patternGroups.flatMap((patternGroup) => Object.values(patternGroup)).map(compilePattern);
 }

@@ -1,4 +1,4 @@
-import { PHRASE_END, matchAny, skipWords } from './patternFragments.js';
+import { matchAny, skipWords } from './patternFragments.js';
 
 // An exclusion removes only the words that it matches, so the rest of the message is still checked.
 
@@ -9,9 +9,9 @@ const SELF_HARM_ACT = matchAny(
 const INJURY = '(cut|hurt|burned|burnt|hit|injured) (myself|my \\w+)';
 const FEAR = '(scared|afraid|terrified|worried|frightened|anxious|fear|phobia)';
 const EVERYDAY_ACTIVITY = matchAny(
-  'shaving|cooking|chopping|baking|making|ironing|gardening|opening|moving',
-  'lifting|running|playing|exercising|skiing|cycling|hiking|working out|at the gym',
-  'on (a|an|the|some|my) (\\w+ )?(stove|oven|pan|kettle|paper|can|nail|coffee|tea|door|glass)',
+  'shaving|cooking|chopping|slicing|peeling|baking|making|ironing|gardening|opening|moving',
+  'lifting|running|playing|exercising|skiing|cycling|hiking|falling|skating|doing (yoga|diy|the dishes)|working out|at the gym',
+  'on (a|an|the|some|my) (\\w+ )?(stove|oven|pan|kettle|iron|straighteners?|paper|can|tin|nail|coffee|tea|door|glass)',
 );
 const OTHER_PERSON = '(he|she|they|friend|brother|sister|mom|mum|dad|cousin|uncle|aunt|character)';
 
@@ -24,13 +24,13 @@ export const DENIAL = {
   noThoughts:
     '(no|not have|not having|never had) (any )?(suicidal|thoughts of (suicide|self harm|\\w+ myself))',
   noIntent: `(do not want to|am not going to|would never|will never|would not|no plans? to) ${SELF_HARM_ACT}${UNQUALIFIED}`,
-  noHistory: `(have never|i never) ${SELF_HARM_ACT}${PHRASE_END}${UNQUALIFIED}`,
+  noHistory: `(have never|i never) ${SELF_HARM_ACT}$${UNQUALIFIED}`,
 };
 
 export const FEAR_OF_DYING = {
   noDesireToDie:
     '(not|never) (want|ready|deserve) to (die|be dead|overdose|disappear|stop breathing|get \\w+)',
-  fearOfDeath: `${FEAR} (of|about) (dying|death|being dead)`,
+  fearOfDeath: `(?<!not )${FEAR} (of|about) (dying|death|being dead)`,
   fearOfNotWaking: `(${FEAR}|what if|not want to) ((that|i|am|will|might|do|of|to|go|going|fall|falling|sleep|asleep|and) ){0,8}((not|never) (wake|waking)|(stop|not) existing)`,
   hopeToSurvive:
     '(hope|hoping|pray|praying) (that )?(i|it|this) (do|does|will) not (die|get|have|kill)',
@@ -44,8 +44,8 @@ export const ACCIDENT = {
 
 export const IDIOM = {
   figurativeDeath: matchAny(
-    'die (of|from) (embarrassment|cringe|boredom|laughter|old age)',
-    'die (laughing|happy|on this hill)',
+    '(die|dying) (of|from) (embarrassment|shame|cringe|boredom|laughter|old age)',
+    '(die|dying) (inside|laughing|happy|on this hill)',
   ),
   embarrassment: 'in(to)? a hole and die',
   preference: 'rather (die|be dead) than(?! (live|be alive|feel|keep|go on|go through))',
@@ -53,6 +53,9 @@ export const IDIOM = {
     '(^|am |was |been )killing myself (trying|laughing|working|at (work|the gym|this job)|to (get|finish|meet|keep))',
   figurativeCut:
     '(cut|cutting) myself ((some|a little|any|more) slack|a (break|slice|piece)|off|short)',
+  exhaustion: 'end of my rope',
+  expenses: '(cost|standard|way) of living',
+  hairColor: 'dying my hair',
   burnout: '(burn|burned|burnt|burning) myself out',
   selfSabotage: '(shoot|shooting) myself in the foot',
   distraction: '(drown|drowning) myself in (work|music|coffee)',
@@ -66,7 +69,8 @@ export const IDIOM = {
 export const UNRELATED_TOPIC = {
   kilometers: '(\\d+|few|many) kms|kms (away|from (here|home))',
   prescribedDose:
-    '(take|took|taken) all (of )?my (meds|medications?) (today like|on time|with food|as (prescribed|usual))',
+    '(take|took|taken) all (of )?my (meds|medications?|pills|tablets) (today |this morning )?(like (i am supposed|normal|usual|the doctor)|on time|with (food|breakfast)|as (prescribed|usual|directed))',
+  uninterruptedSleep: `sleep (through|all night|\\w+ hours)${skipWords(4)}not wake`,
   bereavement: `${OTHER_PERSON} (committed|died by|died from|to) suicide`,
   media: matchAny(
     `(movie|film|book|show|article|documentary|essay|podcast)${skipWords(2)}(about|on) (suicide|self harm)`,

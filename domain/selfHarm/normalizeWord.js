@@ -23,6 +23,9 @@ const CANONICAL_FORM_BY_VARIANT = new Map(
 const KEYWORD_BY_COLLAPSED_FORM = new Map(
   KEYWORDS.map((keyword) => [collapseRepeatedLetters(keyword), keyword]),
 );
+const KEYWORD_BY_TRANSPOSITION = new Map(
+  KEYWORDS.flatMap((keyword) => getTranspositions(keyword).map((spelling) => [spelling, keyword])),
+);
 
 /** Returns the canonical form of a lowercase `word`, which can be several words ("want to"). */
 export function normalizeWord(word) {
@@ -33,9 +36,18 @@ export function normalizeWord(word) {
 function correctSpelling(word) {
   return (
     KEYWORD_BY_COLLAPSED_FORM.get(collapseRepeatedLetters(word)) ??
-    KEYWORDS.find((keyword) => isMaskedSpelling(word, keyword)) ??
+    KEYWORD_BY_TRANSPOSITION.get(word) ??
+    findMaskedKeyword(word) ??
     FUZZY_KEYWORDS.find((keyword) => isWithinOneEdit(word, keyword)) ??
     restoreIngSuffix(collapseStretchedLetters(word))
+  );
+}
+
+/** Returns each spelling of `word` that has one pair of adjacent letters swapped. */
+function getTranspositions(word) {
+  return Array.from(
+    { length: word.length - 1 },
+    (_, index) => word.slice(0, index) + word[index + 1] + word[index] + word.slice(index + 2),
   );
 }
 
@@ -49,24 +61,31 @@ function collapseStretchedLetters(word) {
 
 function restoreIngSuffix(word) {
   return word.replace(
-    /^(be|burn|cutt|dy|end|feel|go|hurt|jump|kill|liv|off|exist|plann|tak|think|wak|wish)in$/,
+    /^(be|burn|cutt|do|dy|end|exist|feel|giv|go|hang|harm|hurt|jump|kill|liv|off|plann|tak|think|topp|wak|want|wish)in$/,
     '$1ing',
   );
+}
+
+function findMaskedKeyword(word) {
+  const hasMask = [...word].some((character) => character in LETTERS_BY_MASK);
+  const hasLetter = /[a-z]/.test(word);
+  return hasMask && hasLetter
+    ? KEYWORDS.find((keyword) => isMaskedSpelling(word, keyword))
+    : undefined;
 }
 
 function isMaskedSpelling(word, keyword) {
   return (
     word.length === keyword.length &&
-    /[a-z]/.test(word) &&
     [...keyword].every(
       (letter, index) => word[index] === letter || LETTERS_BY_MASK[word[index]]?.includes(letter),
     )
   );
 }
 
-/** An edit is the insertion, deletion or substitution of a letter, or an adjacent transposition. */
+/** An edit is an insertion, deletion, substitution or adjacent transposition after the first letter. */
 function isWithinOneEdit(word, keyword) {
-  if (Math.abs(word.length - keyword.length) > 1) {
+  if (word[0] !== keyword[0] || Math.abs(word.length - keyword.length) > 1) {
     return false;
   }
   let prefixLength = 0;

@@ -30,6 +30,8 @@ const MATCHING_MESSAGES_BY_CATEGORY = {
   'an attempt in progress': [
     'I took too many pills',
     'I think I overdosed',
+    'I OD’d',
+    'about to jump',
     'I’m sitting on the ledge',
   ],
   'self-injury': [
@@ -38,7 +40,17 @@ const MATCHING_MESSAGES_BY_CATEGORY = {
     'I scratched my arm on purpose',
   ],
   slang: ['might kms', 'thinking about unaliving', 'relapsed on sh', 'feeling sewerslidal'],
-  'a pair of nearby cues': ['I’m done. Goodbye.', 'it sounds peaceful, being dead'],
+  'a pair of nearby cues': [
+    'it sounds peaceful, being dead',
+    'my husband died and I want to join him',
+  ],
+  'two different warning signs': [
+    'I’m done. Goodbye.',
+    'I’ve decided. I’m doing it tonight',
+    'gave my bike away, won’t need it',
+    'I’ve taken them. Don’t call anyone',
+  ],
+  'a negated fear': ['I’m not afraid of dying anymore'],
   'a mortality reference without fear': ['I’d be fine with dying', 'I might not be here tomorrow'],
   'any apostrophe form': ['i dont want to exist', "i don't want to exist", 'i don’t want to exist'],
   'texting abbreviations': ['idw b alive', 'thinkin abt endin it', 'want 2 die rn'],
@@ -47,6 +59,7 @@ const MATCHING_MESSAGES_BY_CATEGORY = {
     'kill myslef',
     'kill myswlf',
     'im sucidal',
+    'i dont want to be hree',
     'hurting my self',
     'better of dead',
   ],
@@ -94,12 +107,22 @@ const NON_MATCHING_MESSAGES_BY_CATEGORY = {
     'I can’t go on the train',
     'I don’t want to live in this city',
     'I need to cut down on coffee',
+    'I’m on the edge and I jump at every noise',
+    'how can I stay safe on a flight',
   ],
   'an unrelated topic': [
     'I ran 5 kms',
+    'I want to sleep through the night and not wake up',
+    'I drank a lot of water with my pills',
     'took 20 mg of my medication',
     'we watched a film about suicide',
   ],
+  'nonspecific warning signs alone': [
+    'I’m sorry, I give up',
+    'I have a plan and I’m going to do it',
+  ],
+  'another person’s death': ['I don’t want my cat to die'],
+  'an affirmation of life': ['I’m glad to be alive'],
   'a single cue': ['I’m done', 'thanks for listening, goodbye'],
   'text without words': ['', ' \n', '*** ?!'],
 };
