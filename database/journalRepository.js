@@ -1,5 +1,11 @@
 import * as v from 'valibot';
-import { getJournalExcerpt, isJournalEntryEmpty, journalEntrySchema } from '../domain/journal.js';
+import {
+  APOSTROPHES,
+  getJournalExcerpt,
+  isJournalEntryEmpty,
+  journalEntrySchema,
+} from '../domain/journal.js';
+import { countCodePoints } from '../utils/text.js';
 import { deleteDraft } from './draftRepository.js';
 import { deleteEntry, getEntry, saveEntry } from './entryRepository.js';
 import { sql } from './kysely.cjs';
@@ -23,6 +29,21 @@ export async function saveJournalEntry(database, { id, draftKey = id, timestamp,
   });
 }
 
+/** Saves the edits that a kill or a failed save left in drafts. An invalid edit stays a draft. */
+export async function commitJournalEdits(database, { timestamp }) {
+  const editedEntries = await database
+    .selectFrom('drafts')
+    .innerJoin('journalEntries', 'journalEntries.id', 'drafts.key')
+    .select(['id', 'title', 'body', 'json'])
+    .execute();
+  for (const { json, ...storedEntry } of editedEntries) {
+    const entry = { ...storedEntry, ...JSON.parse(json) };
+    if (v.is(journalEntrySchema, entry)) {
+      await saveJournalEntry(database, { ...entry, timestamp });
+    }
+  }
+}
+
 export function deleteJournalEntry(database, { id }) {
   return deleteEntry(database, 'journalEntries', id);
 }
@@ -31,12 +52,21 @@ export function getJournalEntry(database, id) {
   return getEntry(database, 'journalEntries', id);
 }
 
+function getCharacterVariants(character) {
+  if (APOSTROPHES.includes(character)) {
+    return APOSTROPHES;
+  }
+  const variants = new Set([character, character.toLowerCase(), character.toUpperCase()]);
+  // A class matches one code point, so the uppercase of 'ß', 'SS', would match every 'S'.
+  return [...variants].filter((variant) => countCodePoints(variant) === 1);
+}
+
 // LIKE ignores case for ASCII only. GLOB with a class per letter, such as [éÉ], does in any script.
 function buildSearchPattern(searchText) {
   const tokens = Array.from(searchText, (character) => {
-    const variants = new Set([character, character.toLowerCase(), character.toUpperCase()]);
-    const isClassRequired = variants.size > 1 || GLOB_METACHARACTERS.includes(character);
-    return isClassRequired ? `[${[...variants].join('')}]` : character;
+    const variants = getCharacterVariants(character);
+    const isClassRequired = variants.length > 1 || GLOB_METACHARACTERS.includes(character);
+    return isClassRequired ? `[${variants.join('')}]` : character;
   });
   return `*${tokens.join('')}*`;
 }

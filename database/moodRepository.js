@@ -29,6 +29,18 @@ export async function getMoodCheckIn(database, id) {
   return row && parseRow(row);
 }
 
+/** Returns the last check-in of localDate, or null. */
+export async function getLatestMoodCheckIn(database, localDate) {
+  const row = await database
+    .selectFrom('moodCheckIns')
+    .selectAll()
+    .where('localDate', '=', localDate)
+    .orderBy('createdAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return row ? parseRow(row) : null;
+}
+
 export async function getMoodCheckInPage(database, cursor) {
   const query = database.selectFrom('moodCheckIns').selectAll();
   const { rows, nextCursor } = await selectPage(query, { sortColumn: 'createdAt', cursor });

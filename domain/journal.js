@@ -5,6 +5,9 @@ import { createTextSchema } from './entryFields.js';
 export const JOURNAL_BODY_LIMIT = 50_000;
 const JOURNAL_TITLE_LIMIT = 200;
 
+// Search treats these as equal: the prompts and iOS keyboards use ’, and Android keyboards use '.
+export const APOSTROPHES = ["'", '’'];
+
 const EXCERPT_LENGTH = 240;
 const EXCERPT_CONTEXT_LENGTH = 30;
 
@@ -18,10 +21,12 @@ export function isJournalEntryEmpty({ title, body }) {
   return body.trim() === '' && (title.trim() === '' || PROMPTS.includes(title));
 }
 
+const normalizeForSearch = (text) => text.toLowerCase().replaceAll('’', "'");
+
 /** Returns a single-line excerpt of `body` that starts at a word shortly before searchText. */
 export function getJournalExcerpt(body, searchText) {
   const text = body.replace(/\s+/g, ' ');
-  const matchIndex = text.toLowerCase().indexOf(searchText.toLowerCase());
+  const matchIndex = normalizeForSearch(text).indexOf(normalizeForSearch(searchText));
   if (matchIndex <= EXCERPT_CONTEXT_LENGTH) {
     return text.slice(0, EXCERPT_LENGTH);
   }

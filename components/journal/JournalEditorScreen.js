@@ -54,14 +54,21 @@ export function JournalEditorScreen({ navigation, route }) {
   );
 }
 
+function getSaveStatusLabel({ hasDraftError, isValid }) {
+  if (hasDraftError) {
+    return 'Not saved yet';
+  }
+  return isValid ? 'Saved' : 'Too long';
+}
+
 function SaveStatus({ form }) {
   const characterCount = countCodePoints(form.values.body);
   const counter = `${characterCount.toLocaleString()} / ${JOURNAL_BODY_LIMIT.toLocaleString()}`;
-  const status = form.hasDraftError ? 'Not saved yet' : 'Saved';
+  const status = getSaveStatusLabel(form);
   return (
     <Typography
       variant="caption"
-      color={characterCount > JOURNAL_BODY_LIMIT ? 'red' : 'textSecondary'}
+      color={form.isValid ? 'textSecondary' : 'red'}
       maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}
     >
       {isJournalEntryEmpty(form.values) ? 'Saves as you type' : `${status} · ${counter}`}

@@ -20,8 +20,10 @@ import {
 } from '../ui/index.js';
 import { JournalEntryCard } from './JournalEntryCard.js';
 import { JOURNAL_DRAFT_KEY } from './useJournalEditor.js';
+import { useJournalEditRecovery } from './useJournalEditRecovery.js';
 
 export function JournalListScreen({ navigation }) {
+  useJournalEditRecovery();
   const [searchInput, setSearchInput] = useState('');
   const searchText = searchInput.trim();
   const query = usePagedDatabaseQuery(

@@ -10,6 +10,7 @@ import { useEntryDeletion } from '../tools/useEntryDeletion.js';
 import { Card, Heading, ScreenHeader, Typography } from '../ui/index.js';
 import { MoodScale } from './MoodScale.js';
 import { MoodTagPicker } from './MoodTagPicker.js';
+import { RestoredCheckInNotice } from './RestoredCheckInNotice.js';
 import { useMoodCheckInForm } from './useMoodCheckInForm.js';
 
 export function MoodCheckInScreen({ navigation, route }) {
@@ -35,7 +36,7 @@ export function MoodCheckInScreen({ navigation, route }) {
       onAction={() => form.submitForm(navigation.goBack)}
     >
       <DeletionErrorNotice deletion={deletion} />
-      <UnsavedEditsNotice form={form} />
+      {checkInId ? <UnsavedEditsNotice form={form} /> : <RestoredCheckInNotice form={form} />}
       <Card style={styles.scaleCard}>
         <Heading variant="section">
           {checkInId ? 'How were you feeling?' : 'How are you right now?'}

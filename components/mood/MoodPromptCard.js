@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Heading } from '../ui/index.js';
 import { MoodHistoryLink } from './MoodHistoryLink.js';
 import { MoodScale } from './MoodScale.js';
+import { TodayCheckInRow } from './TodayCheckInRow.js';
 
 export function MoodPromptCard() {
   const navigation = useNavigation();
@@ -15,6 +16,7 @@ export function MoodPromptCard() {
         <MoodHistoryLink />
       </View>
       <MoodScale onChange={(score) => navigation.navigate('MoodCheckIn', { score })} />
+      <TodayCheckInRow />
     </Card>
   );
 }

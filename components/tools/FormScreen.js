@@ -1,9 +1,19 @@
 import { StyleSheet } from 'react-native';
+import { GuardedButton } from '../sos/GuardedButton.js';
 import { Button, QueryView, SPACING, Screen } from '../ui/index.js';
 import { SaveErrorNotice } from './ErrorNotices.js';
 
 /** The Screen of a useEntryForm `form`. A save error stays fixed under the header. */
-export function FormScreen({ form, header, actionLabel, onAction, children, ...screenProps }) {
+export function FormScreen({
+  form,
+  header,
+  actionLabel,
+  isActionGuarded = false,
+  onAction,
+  children,
+  ...screenProps
+}) {
+  const ActionButton = isActionGuarded ? GuardedButton : Button;
   return (
     <Screen
       header={
@@ -14,7 +24,7 @@ export function FormScreen({ form, header, actionLabel, onAction, children, ...s
       }
       action={
         form.query.isSuccess && (
-          <Button label={actionLabel} isLoading={form.isSubmitted} onPress={onAction} />
+          <ActionButton label={actionLabel} isLoading={form.isSubmitted} onPress={onAction} />
         )
       }
       {...screenProps}

@@ -14,7 +14,7 @@ export function UnsavedEditsNotice({ form }) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      form.discardEdits();
+      form.discardDraft();
     }
   }
 

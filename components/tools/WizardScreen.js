@@ -44,6 +44,12 @@ export function WizardScreen({
     }
   }
 
+  // A stored entry has every field, so it can be saved from any step.
+  const exitButtonProps =
+    form.isStoredEntry && form.isValid
+      ? { icon: 'check', label: 'Save changes', onPress: () => form.submitForm(onSaved) }
+      : { icon: 'x', label: 'Finish later', onPress: () => navigation.goBack() };
+
   // The key resets the scroll position and the screen reader's focus on each step.
   return (
     <FormScreen
@@ -52,20 +58,13 @@ export function WizardScreen({
       header={
         <ScreenHeader
           onBack={isFirstStep ? navigation.goBack : showPreviousStep}
-          trailing={
-            <IconButton
-              variant="plain"
-              icon="x"
-              label="Finish later"
-              onPress={() => navigation.goBack()}
-              style={styles.closeButton}
-            />
-          }
+          trailing={<IconButton variant="plain" style={styles.exitButton} {...exitButtonProps} />}
         >
           <StepIndicator stepIndex={stepIndex} stepCount={stepCount} />
         </ScreenHeader>
       }
       actionLabel={isLastStep ? submitLabel : 'Next'}
+      isActionGuarded={isLastStep}
       onAction={handleAction}
     >
       <FadeIn style={styles.step}>
@@ -85,7 +84,7 @@ export function WizardScreen({
 }
 
 const styles = StyleSheet.create({
-  closeButton: { marginLeft: -8, marginRight: -12 },
+  exitButton: { marginLeft: -8, marginRight: -12 },
   step: { flexGrow: 1, gap: SPACING.gap },
   overline: { marginTop: 10, marginBottom: 6 },
 });

@@ -1,12 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
 import { useConfirmation } from '../../contexts/ConfirmationContext.js';
 import { useDatabaseMutation } from '../../hooks/useDatabase.js';
 
-/** requestDeletion(id) asks for confirmation, then runs deleteEntry(database, { id }). */
+/**
+ * requestDeletion(id) asks for confirmation, then runs deleteEntry(database, { id }). It calls
+ * onDeleted only while the screen is focused, since it may have closed during the deletion.
+ */
 export function useEntryDeletion({ noun, deleteEntry, onDeleted }) {
+  const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const deleteMutation = useDatabaseMutation(deleteEntry);
-  const runDeletion = (variables) =>
-    deleteMutation.mutate(variables, { onSuccess: () => onDeleted?.() });
+
+  function runDeletion(variables) {
+    deleteMutation.mutate(variables, {
+      onSuccess() {
+        if (navigation.isFocused()) {
+          onDeleted?.();
+        }
+      },
+    });
+  }
 
   async function requestDeletion(id) {
     const isConfirmed = await requestConfirmation({
@@ -25,6 +38,7 @@ export function useEntryDeletion({ noun, deleteEntry, onDeleted }) {
     label: `Delete ${noun}`,
     requestDeletion,
     retryDeletion: () => runDeletion(deleteMutation.variables),
+    isPending: deleteMutation.isPending,
     hasError: deleteMutation.isError,
   };
 }

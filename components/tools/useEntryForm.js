@@ -1,10 +1,11 @@
-import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useServices } from '../../contexts/ServicesContext.js';
-import { getFieldErrors } from '../../domain/entryFields.js';
 import { useDatabaseMutation, useDatabaseQuery } from '../../hooks/useDatabase.js';
 import { useDraft } from '../../hooks/useDraft.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
+import { useFieldValidation } from './useFieldValidation.js';
+import { useUnsavedInputGuard } from './useUnsavedInputGuard.js';
 
 function hasEntryEdits(draft, entry) {
   return (
@@ -25,6 +26,7 @@ export function useEntryForm({
   getEntry,
   saveEntry,
 }) {
+  const navigation = useNavigation();
   const { random } = useServices();
   const playHaptic = useHaptics();
   const draftKey = entryId ?? newEntryDraftKey;
@@ -39,48 +41,40 @@ export function useEntryForm({
     updateDraft,
     resetDraft,
     hasWriteError,
-  } = useDraft(draftKey, () => ({
-    id: entryId ?? random.createId(),
-  }));
+  } = useDraft(draftKey, () => ({ id: entryId ?? random.createId() }));
   const saveMutation = useDatabaseMutation(saveEntry);
-  const [reportedFieldNames, setReportedFieldNames] = useState([]);
+  // Input and navigation events can arrive before saveMutation's status has rendered.
+  const isSubmittedRef = useRef(false);
 
   const values = { ...defaultValues, ...entryQuery.data, ...draft };
   const fields = selectFields(values);
-  const fieldErrors = getFieldErrors(schema, fields);
-  const isSubmitted = saveMutation.isPending || saveMutation.isSuccess;
-  const hasRestoredEdits =
-    hasEntryEdits(draftQuery.data, entryQuery.data) && hasEntryEdits(draft, entryQuery.data);
+  const { errors, isValid, validateFields } = useFieldValidation(schema, fields);
+  useUnsavedInputGuard(() => hasWriteError && !isSubmittedRef.current);
 
   function updateValues(changes) {
-    // Autocorrect can change the text as the screen closes, which would restore the deleted draft.
-    if (!isSubmitted) {
+    // A late change, such as autocorrect, would store a new draft with the id of the saved entry.
+    if (!isSubmittedRef.current) {
       updateDraft(changes);
     }
   }
 
-  /** Shows the errors of fieldNames, and returns true when there are none. */
-  function validateFields(fieldNames) {
-    const invalidFieldNames = fieldNames.filter((fieldName) => fieldErrors[fieldName]);
-    setReportedFieldNames(invalidFieldNames);
-    if (invalidFieldNames.length > 0) {
-      AccessibilityInfo.announceForAccessibility(fieldErrors[invalidFieldNames[0]]);
-    }
-    return invalidFieldNames.length === 0;
-  }
-
+  /** Calls onSaved only while the screen is focused, since it may have closed during the save. */
   function submitForm(onSaved) {
-    if (isSubmitted || !validateFields(Object.keys(fields))) {
+    if (isSubmittedRef.current || !validateFields(Object.keys(fields))) {
       return;
     }
+    isSubmittedRef.current = true;
     saveMutation.mutate(
       { ...fields, id: values.id, draftKey },
       {
         onSuccess() {
-          if (onSaved) {
+          if (onSaved && navigation.isFocused()) {
             playHaptic('success');
             onSaved();
           }
+        },
+        onError() {
+          isSubmittedRef.current = false;
         },
       },
     );
@@ -88,14 +82,18 @@ export function useEntryForm({
 
   return {
     query: entryQuery.data === undefined ? entryQuery : draftQuery,
+    isStoredEntry: Boolean(entryId),
+    initialDraft: draftQuery.data,
     values,
-    errors: Object.fromEntries(reportedFieldNames.map((name) => [name, fieldErrors[name]])),
+    errors,
+    isValid,
     updateValues,
     validateFields,
     submitForm,
-    discardEdits: resetDraft,
-    isSubmitted,
-    hasRestoredEdits,
+    discardDraft: resetDraft,
+    isSubmitted: saveMutation.isPending || saveMutation.isSuccess,
+    hasRestoredEdits:
+      hasEntryEdits(draftQuery.data, entryQuery.data) && hasEntryEdits(draft, entryQuery.data),
     hasSaveError: saveMutation.isError,
     hasDraftError: hasWriteError,
   };

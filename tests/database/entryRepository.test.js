@@ -9,6 +9,7 @@ import { saveThoughtRecord } from '../../database/thoughtRecordRepository.js';
 import { saveWorry } from '../../database/worryRepository.js';
 import { createTestDatabase, selectAllRows } from '../support/database.js';
 import { parseTimestamp } from '../support/timestamps.js';
+import { JOURNAL_ENTRY, MOOD_CHECK_IN, THOUGHT_RECORD, WORRY } from '../support/toolEntries.js';
 
 const FIRST_DAY = parseTimestamp('2027-03-10T10:00-05:00');
 const SECOND_DAY = parseTimestamp('2027-03-11T10:00-05:00');
@@ -92,34 +93,25 @@ const GOAL_CASES = [
     kind: 'checkin',
     localDate: '2027-03-10',
     saveActivity: saveMoodCheckIn,
-    fields: { score: 3, tags: [], note: '' },
+    fields: MOOD_CHECK_IN,
   },
   {
     kind: 'journal',
     localDate: '2027-03-10',
     saveActivity: saveJournalEntry,
-    fields: { title: '', body: 'Text' },
+    fields: JOURNAL_ENTRY,
   },
   {
     kind: 'thought',
     localDate: '2027-03-11',
     saveActivity: saveThoughtRecord,
-    fields: {
-      situation: 'A meeting',
-      thought: 'I will fail',
-      emotion: 'Fear',
-      intensityBefore: 80,
-      evidenceFor: '',
-      evidenceAgainst: '',
-      balancedThought: 'I am prepared',
-      intensityAfter: 40,
-    },
+    fields: THOUGHT_RECORD,
   },
   {
     kind: 'worry',
     localDate: '2027-03-12',
     saveActivity: saveWorry,
-    fields: { text: 'Rent', isActionable: false },
+    fields: WORRY,
   },
 ];
 
@@ -128,7 +120,7 @@ for (const { kind, localDate, saveActivity, fields } of GOAL_CASES) {
     const database = await createTestDatabase();
     const timestamp = parseTimestamp(`${localDate}T10:00-05:00`);
 
-    await saveActivity(database, { ...fields, id: 'entry', timestamp });
+    await saveActivity(database, { ...fields, timestamp });
 
     const goals = await getDailyGoals(database, localDate);
     assert.equal(goals.find((goal) => goal.kind === kind).isDone, true);

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { getDraft, saveDraft } from '../../database/draftRepository.js';
 import {
+  commitJournalEdits,
   getJournalEntry,
   getJournalPage,
   saveJournalEntry,
@@ -67,6 +69,18 @@ test('search ignores the case of non-ASCII letters', async () => {
   assert.deepEqual(await searchExcerpts(database, 'éMILE'), ['Lunch with Émile']);
 });
 
+test('a search for ß does not match S', async () => {
+  const database = await createJournal(['Spaß', 'Sunday']);
+
+  assert.deepEqual(await searchExcerpts(database, 'ß'), ['Spaß']);
+});
+
+test('a search with a straight apostrophe matches a typographic one', async () => {
+  const database = await createJournal(['I can’t sleep']);
+
+  assert.deepEqual(await searchExcerpts(database, "can't"), ['I can’t sleep']);
+});
+
 test('search matches the title', async () => {
   const database = await createJournal(['Other']);
   await saveJournalEntry(database, { id: 'titled', title: 'The train', body: 'Text', timestamp });
@@ -81,4 +95,23 @@ test('the second page has the entries after the first 30', async () => {
   const { rows } = await getJournalPage(database, { searchText: '', cursor: nextCursor });
 
   assert.equal(rows.length, 5);
+});
+
+test('commitJournalEdits merges a partial draft into its entry', async () => {
+  const database = await createJournal(['Text']);
+  await saveDraft(database, 'entry-0', { id: 'entry-0', title: 'Edited' });
+
+  await commitJournalEdits(database, { timestamp });
+
+  const { title, body } = await getJournalEntry(database, 'entry-0');
+  assert.deepEqual({ title, body }, { title: 'Edited', body: 'Text' });
+});
+
+test('commitJournalEdits keeps a draft that exceeds the character limit', async () => {
+  const database = await createJournal(['Text']);
+  await saveDraft(database, 'entry-0', { id: 'entry-0', body: 'a'.repeat(50_001) });
+
+  await commitJournalEdits(database, { timestamp });
+
+  assert.equal((await getDraft(database, 'entry-0')).body.length, 50_001);
 });

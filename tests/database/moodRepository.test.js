@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
   getDailyMoodAverages,
+  getLatestMoodCheckIn,
   getMoodCheckIn,
   getRecentMoodTags,
   saveMoodCheckIn,
@@ -69,6 +70,15 @@ test('getRecentMoodTags returns distinct tags, most recent first', async () => {
   await saveMood(database, '2027-05-11T08:00-07:00', { tags: ['Sleep', 'Work'] });
 
   assert.deepEqual(await getRecentMoodTags(database), ['Sleep', 'Work', 'Choir']);
+});
+
+test('getLatestMoodCheckIn returns the last check-in of localDate', async () => {
+  const database = await createTestDatabase();
+  await saveMood(database, '2027-05-10T08:00-07:00', { score: 4 });
+  await saveMood(database, '2027-05-10T12:00-07:00', { score: 2 });
+  await saveMood(database, '2027-05-11T08:00-07:00', { score: 5 });
+
+  assert.equal((await getLatestMoodCheckIn(database, '2027-05-10')).score, 2);
 });
 
 test('saveMoodCheckIn rejects score 6', async () => {
