@@ -2,6 +2,7 @@ import CONTENT from '../../content/thoughtRecord.json' with { type: 'json' };
 import { EMOTION_LIMIT } from '../../domain/thoughtRecord.js';
 import { ChipGroup } from '../tools/ChipGroup.js';
 import { Chip, TextField, Typography } from '../ui/index.js';
+import { ExampleDisclosure } from './ExampleDisclosure.js';
 import { IntensitySlider } from './IntensitySlider.js';
 
 export function EmotionStep({ form }) {
@@ -37,6 +38,7 @@ export function EmotionStep({ form }) {
         trailing={<Typography variant="bodyStrong">How strong was it?</Typography>}
         onChange={(value) => form.updateValues({ intensityBefore: value })}
       />
+      <ExampleDisclosure example={CONTENT.emotionExample} />
     </>
   );
 }

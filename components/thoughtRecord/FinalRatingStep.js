@@ -1,5 +1,7 @@
+import CONTENT from '../../content/thoughtRecord.json' with { type: 'json' };
 import { useViewport } from '../../contexts/ViewportContext.js';
 import { Badge, Typography } from '../ui/index.js';
+import { ExampleDisclosure } from './ExampleDisclosure.js';
 import { describeIntensityChange } from './intensityChange.js';
 import { IntensitySlider } from './IntensitySlider.js';
 import { ThoughtComparisonCard } from './ThoughtComparisonCard.js';
@@ -19,9 +21,10 @@ export function FinalRatingStep({ form }) {
         onChange={(value) => form.updateValues({ intensityAfter: value })}
       />
       {isCompact && <ThoughtComparisonCard record={record} />}
-      <Typography variant="secondary" align="center">
+      <Typography variant="secondary">
         {`You started at ${record.intensityBefore}. Any answer is okay.`}
       </Typography>
+      <ExampleDisclosure example={CONTENT.finalRatingExample} />
     </>
   );
 }

@@ -1,15 +1,13 @@
-import Slider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
 import { MAXIMUM_INTENSITY } from '../../domain/thoughtRecord.js';
-import { Card, SIZES, Typography, useColors } from '../ui/index.js';
+import { Card, Typography } from '../ui/index.js';
+import { StyledSlider } from './StyledSlider.js';
 
 const STEP_SIZE = 5;
 const DELTAS_BY_ACTION = { increment: STEP_SIZE, decrement: -STEP_SIZE };
 const ACCESSIBILITY_ACTIONS = Object.keys(DELTAS_BY_ACTION).map((name) => ({ name }));
 
 export function IntensitySlider({ label, value, trailing, onChange }) {
-  const colors = useColors();
-
   function handleAccessibilityAction({ nativeEvent }) {
     const nextValue = value + DELTAS_BY_ACTION[nativeEvent.actionName];
     onChange(Math.min(MAXIMUM_INTENSITY, Math.max(0, nextValue)));
@@ -35,20 +33,12 @@ export function IntensitySlider({ label, value, trailing, onChange }) {
         aria-valuenow={value}
         aria-valuetext={`${value} out of ${MAXIMUM_INTENSITY}`}
       >
-        <View aria-hidden>
-          <Slider
-            value={value}
-            maximumValue={MAXIMUM_INTENSITY}
-            step={STEP_SIZE}
-            tapToSeek
-            thumbSize={28}
-            thumbTintColor={colors.green}
-            minimumTrackTintColor={colors.green}
-            maximumTrackTintColor={colors.outline}
-            onValueChange={(nextValue) => onChange(Math.round(nextValue))}
-            style={styles.slider}
-          />
-        </View>
+        <StyledSlider
+          value={value}
+          maximumValue={MAXIMUM_INTENSITY}
+          step={STEP_SIZE}
+          onValueChange={(nextValue) => onChange(Math.round(nextValue))}
+        />
       </View>
       <View style={styles.row}>
         <Typography variant="secondary">Not at all</Typography>
@@ -67,5 +57,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   value: { fontSize: 52, lineHeight: 58 },
-  slider: { height: SIZES.touchTarget },
 });

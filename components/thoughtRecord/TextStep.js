@@ -1,20 +1,24 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { THOUGHT_TEXT_LIMIT } from '../../domain/thoughtRecord.js';
 import { BulletList } from '../tools/BulletList.js';
 import { FormTextField } from '../tools/FormTextField.js';
 import { LabeledText } from '../tools/LabeledText.js';
-import { Card, Chip, FadeIn, Heading, Typography } from '../ui/index.js';
+import { Card, Heading, Typography } from '../ui/index.js';
+import { ExampleDisclosure } from './ExampleDisclosure.js';
 
 /** A step with `questions` is about the thought, so it shows the thought instead of a prompt. */
 export function TextStep({ form, step }) {
-  const [isExampleVisible, setIsExampleVisible] = useState(false);
   const { fieldName, label, prompt, placeholder, questions, example } = step;
   return (
     <>
       {questions ? (
         <Card tone="purple">
-          <LabeledText label="You thought" labelColor="purple" variant="cardTitle">
+          <LabeledText
+            label="You thought"
+            labelColor="purple"
+            variant="cardTitle"
+            numberOfLines={5}
+          >
             {form.values.thought}
           </LabeledText>
         </Card>
@@ -39,28 +43,11 @@ export function TextStep({ form, step }) {
           <BulletList texts={questions} variant="secondary" bulletColor="purple" />
         </>
       )}
-      {isExampleVisible ? (
-        <FadeIn>
-          <Card tone="gold">
-            <LabeledText label="For example" labelColor="gold">
-              {example}
-            </LabeledText>
-          </Card>
-        </FadeIn>
-      ) : (
-        <Chip
-          tone="gold"
-          icon="help-circle"
-          label="Show an example"
-          onPress={() => setIsExampleVisible(true)}
-          style={styles.exampleButton}
-        />
-      )}
+      <ExampleDisclosure example={example} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   questionsTitle: { marginVertical: -6 },
-  exampleButton: { alignSelf: 'flex-start' },
 });
