@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext.js';
-import { deleteWorry, setWorryStatus } from '../../database/worryRepository.js';
+import { deleteWorry } from '../../database/worryRepository.js';
 import { getCreationDate } from '../../domain/entryFields.js';
-import { useDatabaseMutation } from '../../hooks/useDatabase.js';
-import { useHaptics } from '../../hooks/useHaptics.js';
 import { getLocalDate } from '../../utils/dates.js';
 import { formatDayName, formatLocalTime } from '../../utils/formatting.js';
 import { DeleteButton } from '../tools/DeleteButton.js';
 import { DeletionErrorNotice } from '../tools/ErrorNotices.js';
 import { LabeledText } from '../tools/LabeledText.js';
 import { useEntryDeletion } from '../tools/useEntryDeletion.js';
-import { Button, Card, Divider, Icon, IconButton, Notice, Typography } from '../ui/index.js';
+import { Button, Card, Divider, Icon, IconButton, Typography } from '../ui/index.js';
 
 const STATUS_ACTIONS = {
   open: {
@@ -24,7 +22,7 @@ const STATUS_ACTIONS = {
   },
 };
 
-export function WorryCard({ worry, today }) {
+export function WorryCard({ worry, today, onStatusChange }) {
   const navigation = useNavigation();
   const deletion = useEntryDeletion({ noun: 'worry', deleteEntry: deleteWorry });
   const isLetGo = worry.status === 'let_go';
@@ -51,23 +49,15 @@ export function WorryCard({ worry, today }) {
           <Typography color="textSecondary">{worry.text}</Typography>
         </>
       ) : (
-        <PlanDetails worry={worry} today={today} />
+        <PlanDetails worry={worry} today={today} onStatusChange={onStatusChange} />
       )}
       <DeletionErrorNotice deletion={deletion} />
     </Card>
   );
 }
 
-function PlanDetails({ worry, today }) {
-  const playHaptic = useHaptics();
-  const statusMutation = useDatabaseMutation(setWorryStatus);
+function PlanDetails({ worry, today, onStatusChange }) {
   const { nextStatus, buttonProps } = STATUS_ACTIONS[worry.status];
-
-  function changeStatus() {
-    playHaptic('light');
-    statusMutation.mutate({ id: worry.id, status: nextStatus });
-  }
-
   return (
     <>
       <Typography variant="cardTitle">{worry.text}</Typography>
@@ -76,15 +66,12 @@ function PlanDetails({ worry, today }) {
         {worry.plan}
       </LabeledText>
       {worry.status === 'open' && worry.planAt !== null && <PlanTime worry={worry} today={today} />}
-      <Button isSmall {...buttonProps} onPress={changeStatus} style={styles.statusButton} />
-      {statusMutation.isError && (
-        <Notice
-          tone="red"
-          message="Couldn’t save that just now."
-          actionLabel="Try again"
-          onAction={changeStatus}
-        />
-      )}
+      <Button
+        isSmall
+        {...buttonProps}
+        onPress={() => onStatusChange(nextStatus)}
+        style={styles.statusButton}
+      />
     </>
   );
 }

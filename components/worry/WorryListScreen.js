@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { getWorryPage } from '../../database/worryRepository.js';
+import { getWorryPage, setWorryStatus } from '../../database/worryRepository.js';
 import { useLocalDate } from '../../hooks/useClockValue.js';
-import { usePagedDatabaseQuery } from '../../hooks/useDatabase.js';
+import { useDatabaseMutation, usePagedDatabaseQuery } from '../../hooks/useDatabase.js';
+import { useHaptics } from '../../hooks/useHaptics.js';
 import { SmallTree } from '../illustrations/tools/SmallTree.js';
 import { ArtworkDisc } from '../tools/ArtworkDisc.js';
 import { UnfinishedDraftCard } from '../tools/UnfinishedDraftCard.js';
@@ -16,6 +17,7 @@ import {
   SegmentedControl,
   Skeleton,
 } from '../ui/index.js';
+import { StatusChangeNotice } from './StatusChangeNotice.js';
 import { WORRY_DRAFT_KEY } from './useWorryForm.js';
 import { WorryCard } from './WorryCard.js';
 
@@ -46,8 +48,24 @@ export function WorryListScreen({ navigation, route }) {
   const query = usePagedDatabaseQuery(['worries', status], (database, cursor) =>
     getWorryPage(database, { status, cursor }),
   );
-  const draft = useUnfinishedDraft(WORRY_DRAFT_KEY, ['text']);
-  const openForm = () => navigation.navigate('WorryTree');
+  const draft = useUnfinishedDraft(WORRY_DRAFT_KEY, ['text', 'plan']);
+  const statusMutation = useDatabaseMutation(setWorryStatus);
+  const playHaptic = useHaptics();
+
+  function openForm() {
+    statusMutation.reset();
+    navigation.navigate('WorryTree');
+  }
+
+  function selectStatusFilter(nextStatus) {
+    statusMutation.reset();
+    navigation.setParams({ status: nextStatus });
+  }
+
+  function changeWorryStatus(id, nextStatus) {
+    playHaptic('light');
+    statusMutation.mutate({ id, status: nextStatus });
+  }
 
   return (
     <Screen
@@ -60,13 +78,20 @@ export function WorryListScreen({ navigation, route }) {
           label="Worries"
           options={STATUS_OPTIONS}
           value={status}
-          onChange={(nextStatus) => navigation.setParams({ status: nextStatus })}
+          onChange={selectStatusFilter}
         />
+        <StatusChangeNotice statusMutation={statusMutation} />
       </View>
       <PagedList
         query={query}
         ListHeaderComponent={draft && <UnfinishedDraftCard draft={draft} onPress={openForm} />}
-        renderItem={({ item }) => <WorryCard worry={item} today={today} />}
+        renderItem={({ item }) => (
+          <WorryCard
+            worry={item}
+            today={today}
+            onStatusChange={(nextStatus) => changeWorryStatus(item.id, nextStatus)}
+          />
+        )}
         skeleton={<Skeleton height={200} count={2} />}
         emptyState={
           <EmptyState
@@ -80,5 +105,5 @@ export function WorryListScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  filter: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.gap },
+  filter: { gap: SPACING.gap, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.gap },
 });
