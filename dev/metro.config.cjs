@@ -1,7 +1,9 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const productionConfig = require('../metro.config.cjs');
 
 const config = getDefaultConfig(__dirname);
+config.transformer.getTransformOptions = productionConfig.transformer.getTransformOptions;
 config.watchFolders = [path.resolve(__dirname, '..')];
 // expo-sqlite runs on WebAssembly in a browser.
 config.resolver.assetExts.push('wasm');

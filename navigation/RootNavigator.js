@@ -37,11 +37,10 @@ export function RootNavigator() {
       <ConfirmationProvider>
         <PlaybackProvider>
           <Stack.Navigator screenOptions={getScreenOptions({ isMotionReduced })}>
-            {ROUTES_BY_MODE[appMode].map(({ name, component, isSheet, options }) => (
+            {ROUTES_BY_MODE[appMode].map(({ isSheet, options, ...screenProps }) => (
               <Stack.Screen
-                key={name}
-                name={name}
-                component={component}
+                key={screenProps.name}
+                {...screenProps}
                 // Removes a route that two modes share from the stack when the mode changes.
                 navigationKey={appMode}
                 options={isSheet ? sheetOptions : options}

@@ -15,22 +15,22 @@ export function TabNavigator() {
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen
         name="Home"
-        component={HomeScreen}
+        getComponent={() => HomeScreen}
         options={{ title: 'Home', iconName: 'home' }}
       />
       <Tabs.Screen
         name="Tools"
-        component={ToolsScreen}
+        getComponent={() => ToolsScreen}
         options={{ title: 'Tools', iconName: 'edit-3' }}
       />
       <Tabs.Screen
         name="Learn"
-        component={LearnScreen}
+        getComponent={() => LearnScreen}
         options={{ title: 'Learn', iconName: 'book-open' }}
       />
       <Tabs.Screen
         name="BreatheAndSleep"
-        component={BreatheAndSleepScreen}
+        getComponent={() => BreatheAndSleepScreen}
         options={{
           title: 'Breathe',
           iconName: 'moon',
@@ -39,7 +39,7 @@ export function TabNavigator() {
       />
       <Tabs.Screen
         name="Companion"
-        component={CompanionScreen}
+        getComponent={() => CompanionScreen}
         options={{
           title: 'Chat',
           iconName: 'message-circle',

@@ -21,10 +21,11 @@ import { TOOLS_ROUTES } from '../components/tools/routes.js';
 import { ConfirmationSheet } from '../components/confirmation/ConfirmationSheet.js';
 import { TabNavigator } from './TabNavigator.js';
 
-// A route is { name, component, isSheet, options }. The first route of a mode is its initial screen.
+// A route is { name, getComponent, isSheet, options }. getComponent defers loading a screen's modules
+// until it opens. The first route of a mode is its initial screen.
 
 const SHARED_ROUTES = [
-  { name: 'Confirmation', component: ConfirmationSheet, isSheet: true },
+  { name: 'Confirmation', getComponent: () => ConfirmationSheet, isSheet: true },
   ...CRISIS_ROUTES,
   ...DATA_ROUTES,
   ...LEGAL_ROUTES,
@@ -34,7 +35,7 @@ export const ROUTES_BY_MODE = {
   onboarding: [...ONBOARDING_ROUTES, ...SHARED_ROUTES],
   paused: PAUSE_ROUTES,
   main: [
-    { name: 'Tabs', component: TabNavigator },
+    { name: 'Tabs', getComponent: () => TabNavigator },
     ...HOME_ROUTES,
     ...PET_ROUTES,
     ...SHOP_ROUTES,

@@ -1,3 +1,3 @@
 import { AccountScreen } from './AccountScreen.js';
 
-export const ACCOUNT_ROUTES = [{ name: 'Account', component: AccountScreen }];
+export const ACCOUNT_ROUTES = [{ name: 'Account', getComponent: () => AccountScreen }];

@@ -1,3 +1,5 @@
 import { BreathingExerciseScreen } from './BreathingExerciseScreen.js';
 
-export const BREATHING_ROUTES = [{ name: 'BreathingExercise', component: BreathingExerciseScreen }];
+export const BREATHING_ROUTES = [
+  { name: 'BreathingExercise', getComponent: () => BreathingExerciseScreen },
+];

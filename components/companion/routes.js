@@ -1,5 +1,5 @@
 import { CompanionOptionsSheet } from './CompanionOptionsSheet.js';
 
 export const COMPANION_ROUTES = [
-  { name: 'CompanionOptions', component: CompanionOptionsSheet, isSheet: true },
+  { name: 'CompanionOptions', getComponent: () => CompanionOptionsSheet, isSheet: true },
 ];

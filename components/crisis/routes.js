@@ -2,6 +2,6 @@ import { CrisisCountryScreen } from './CrisisCountryScreen.js';
 import { CrisisScreen } from './CrisisScreen.js';
 
 export const CRISIS_ROUTES = [
-  { name: 'Crisis', component: CrisisScreen },
-  { name: 'CrisisCountry', component: CrisisCountryScreen },
+  { name: 'Crisis', getComponent: () => CrisisScreen },
+  { name: 'CrisisCountry', getComponent: () => CrisisCountryScreen },
 ];

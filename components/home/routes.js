@@ -6,10 +6,10 @@ import { WeekPlanCelebrationSheet } from '../weekPlan/WeekPlanCelebrationSheet.j
 import { WeekPlanScreen } from '../weekPlan/WeekPlanScreen.js';
 
 export const HOME_ROUTES = [
-  { name: 'DailyGift', component: GiftSheet, isSheet: true },
-  { name: 'Quests', component: QuestsSheet, isSheet: true },
-  { name: 'GoalReflection', component: ReflectionSheet, isSheet: true },
-  { name: 'GoalReflections', component: ReflectionsScreen },
-  { name: 'WeekPlan', component: WeekPlanScreen },
-  { name: 'WeekPlanCelebration', component: WeekPlanCelebrationSheet, isSheet: true },
+  { name: 'DailyGift', getComponent: () => GiftSheet, isSheet: true },
+  { name: 'Quests', getComponent: () => QuestsSheet, isSheet: true },
+  { name: 'GoalReflection', getComponent: () => ReflectionSheet, isSheet: true },
+  { name: 'GoalReflections', getComponent: () => ReflectionsScreen },
+  { name: 'WeekPlan', getComponent: () => WeekPlanScreen },
+  { name: 'WeekPlanCelebration', getComponent: () => WeekPlanCelebrationSheet, isSheet: true },
 ];

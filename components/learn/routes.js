@@ -3,7 +3,7 @@ import { LessonSearchScreen } from './LessonSearchScreen.js';
 import { TrackScreen } from './TrackScreen.js';
 
 export const LEARN_ROUTES = [
-  { name: 'Track', component: TrackScreen },
-  { name: 'Lesson', component: LessonScreen },
-  { name: 'LessonSearch', component: LessonSearchScreen },
+  { name: 'Track', getComponent: () => TrackScreen },
+  { name: 'Lesson', getComponent: () => LessonScreen },
+  { name: 'LessonSearch', getComponent: () => LessonSearchScreen },
 ];

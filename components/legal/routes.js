@@ -5,9 +5,9 @@ import { PrivacyScreen } from './PrivacyScreen.js';
 import { TermsScreen } from './TermsScreen.js';
 
 export const LEGAL_ROUTES = [
-  { name: 'Disclaimer', component: DisclaimerScreen },
-  { name: 'Privacy', component: PrivacyScreen },
-  { name: 'Terms', component: TermsScreen },
-  { name: 'Credits', component: CreditsScreen },
-  { name: 'License', component: LicenseScreen },
+  { name: 'Disclaimer', getComponent: () => DisclaimerScreen },
+  { name: 'Privacy', getComponent: () => PrivacyScreen },
+  { name: 'Terms', getComponent: () => TermsScreen },
+  { name: 'Credits', getComponent: () => CreditsScreen },
+  { name: 'License', getComponent: () => LicenseScreen },
 ];

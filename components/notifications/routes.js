@@ -1,3 +1,5 @@
 import { NotificationsScreen } from './NotificationsScreen.js';
 
-export const NOTIFICATIONS_ROUTES = [{ name: 'Notifications', component: NotificationsScreen }];
+export const NOTIFICATIONS_ROUTES = [
+  { name: 'Notifications', getComponent: () => NotificationsScreen },
+];

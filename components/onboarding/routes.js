@@ -1,3 +1,3 @@
 import { OnboardingScreen } from './OnboardingScreen.js';
 
-export const ONBOARDING_ROUTES = [{ name: 'Onboarding', component: OnboardingScreen }];
+export const ONBOARDING_ROUTES = [{ name: 'Onboarding', getComponent: () => OnboardingScreen }];

@@ -1,5 +1,5 @@
 import { PauseScreen } from './PauseScreen.js';
 
 export const PAUSE_ROUTES = [
-  { name: 'Pause', component: PauseScreen, options: { animation: 'fade' } },
+  { name: 'Pause', getComponent: () => PauseScreen, options: { animation: 'fade' } },
 ];

@@ -1,3 +1,3 @@
 import { PaywallScreen } from './PaywallScreen.js';
 
-export const PAYWALL_ROUTES = [{ name: 'Paywall', component: PaywallScreen }];
+export const PAYWALL_ROUTES = [{ name: 'Paywall', getComponent: () => PaywallScreen }];

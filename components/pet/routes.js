@@ -4,8 +4,8 @@ import { StorySheet } from '../adventures/StorySheet.js';
 import { RenamePetSheet } from './RenamePetSheet.js';
 
 export const PET_ROUTES = [
-  { name: 'Adventure', component: AdventureSheet, isSheet: true },
-  { name: 'AdventureStories', component: StoriesScreen },
-  { name: 'AdventureStory', component: StorySheet, isSheet: true },
-  { name: 'RenamePet', component: RenamePetSheet, isSheet: true },
+  { name: 'Adventure', getComponent: () => AdventureSheet, isSheet: true },
+  { name: 'AdventureStories', getComponent: () => StoriesScreen },
+  { name: 'AdventureStory', getComponent: () => StorySheet, isSheet: true },
+  { name: 'RenamePet', getComponent: () => RenamePetSheet, isSheet: true },
 ];

@@ -3,7 +3,7 @@ import { ProgressScreen } from './ProgressScreen.js';
 import { SosHistoryScreen } from './SosHistoryScreen.js';
 
 export const PROGRESS_ROUTES = [
-  { name: 'Progress', component: ProgressScreen },
-  { name: 'Gad7Detail', component: Gad7DetailScreen },
-  { name: 'SosHistory', component: SosHistoryScreen },
+  { name: 'Progress', getComponent: () => ProgressScreen },
+  { name: 'Gad7Detail', getComponent: () => Gad7DetailScreen },
+  { name: 'SosHistory', getComponent: () => SosHistoryScreen },
 ];

@@ -1,3 +1,3 @@
 import { SettingsScreen } from './SettingsScreen.js';
 
-export const SETTINGS_ROUTES = [{ name: 'Settings', component: SettingsScreen }];
+export const SETTINGS_ROUTES = [{ name: 'Settings', getComponent: () => SettingsScreen }];

@@ -3,7 +3,7 @@ import { RoomEditorScreen } from './RoomEditorScreen.js';
 import { ShopScreen } from './ShopScreen.js';
 
 export const SHOP_ROUTES = [
-  { name: 'Shop', component: ShopScreen },
-  { name: 'DecorPreview', component: DecorPreviewSheet, isSheet: true },
-  { name: 'RoomEditor', component: RoomEditorScreen },
+  { name: 'Shop', getComponent: () => ShopScreen },
+  { name: 'DecorPreview', getComponent: () => DecorPreviewSheet, isSheet: true },
+  { name: 'RoomEditor', getComponent: () => RoomEditorScreen },
 ];

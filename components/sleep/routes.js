@@ -2,7 +2,11 @@ import { SleepLibraryScreen } from './SleepLibraryScreen.js';
 import { SleepPlayerScreen } from './SleepPlayerScreen.js';
 
 export const SLEEP_ROUTES = [
-  { name: 'SleepLibrary', component: SleepLibraryScreen },
+  { name: 'SleepLibrary', getComponent: () => SleepLibraryScreen },
   // The default 50-point edge of the back swipe would overlap the seek bar's thumb at 0.
-  { name: 'SleepPlayer', component: SleepPlayerScreen, options: { gestureResponseDistance: 20 } },
+  {
+    name: 'SleepPlayer',
+    getComponent: () => SleepPlayerScreen,
+    options: { gestureResponseDistance: 20 },
+  },
 ];

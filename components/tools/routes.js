@@ -12,21 +12,21 @@ import { WorryListScreen } from '../worry/WorryListScreen.js';
 import { WorryTreeScreen } from '../worry/WorryTreeScreen.js';
 
 export const TOOLS_ROUTES = [
-  { name: 'MoodCheckIn', component: MoodCheckInScreen },
-  { name: 'MoodHistory', component: MoodHistoryScreen },
+  { name: 'MoodCheckIn', getComponent: () => MoodCheckInScreen },
+  { name: 'MoodHistory', getComponent: () => MoodHistoryScreen },
   // The default 50-point edge of the back swipe would overlap a slider's thumb at 0.
   {
     name: 'ThoughtRecord',
-    component: ThoughtRecordScreen,
+    getComponent: () => ThoughtRecordScreen,
     options: { gestureResponseDistance: 20 },
   },
-  { name: 'ThoughtRecordList', component: ThoughtRecordListScreen },
-  { name: 'ThoughtRecordDetail', component: ThoughtRecordDetailScreen },
-  { name: 'WorryTree', component: WorryTreeScreen },
-  { name: 'WorryList', component: WorryListScreen },
-  { name: 'JournalEditor', component: JournalEditorScreen },
-  { name: 'JournalList', component: JournalListScreen },
-  { name: 'SafetyPlan', component: SafetyPlanScreen },
-  { name: 'SafetyPlanEditor', component: SafetyPlanEditorScreen },
-  { name: 'SafetyPlanItem', component: SafetyPlanItemSheet, isSheet: true },
+  { name: 'ThoughtRecordList', getComponent: () => ThoughtRecordListScreen },
+  { name: 'ThoughtRecordDetail', getComponent: () => ThoughtRecordDetailScreen },
+  { name: 'WorryTree', getComponent: () => WorryTreeScreen },
+  { name: 'WorryList', getComponent: () => WorryListScreen },
+  { name: 'JournalEditor', getComponent: () => JournalEditorScreen },
+  { name: 'JournalList', getComponent: () => JournalListScreen },
+  { name: 'SafetyPlan', getComponent: () => SafetyPlanScreen },
+  { name: 'SafetyPlanEditor', getComponent: () => SafetyPlanEditorScreen },
+  { name: 'SafetyPlanItem', getComponent: () => SafetyPlanItemSheet, isSheet: true },
 ];
