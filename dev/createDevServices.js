@@ -18,12 +18,16 @@ import { IS_BROWSER, LAUNCH_PARAMETERS } from './platform.js';
 
 const DEFAULT_API_PORT = 8787;
 
-/** The dev backend runs on the computer that serves the bundle. */
+/** The dev backend runs on the computer that serves the bundle. ?apiPort=none disables it. */
 function getApiUrl() {
+  const port = LAUNCH_PARAMETERS.get('apiPort') ?? DEFAULT_API_PORT;
+  if (port === 'none') {
+    return null;
+  }
   const hostname = IS_BROWSER
     ? window.location.hostname
     : Constants.expoConfig.hostUri.split(':')[0];
-  return `http://${hostname}:${Number(LAUNCH_PARAMETERS.get('apiPort') ?? DEFAULT_API_PORT)}`;
+  return `http://${hostname}:${Number(port)}`;
 }
 
 export function createDevServices() {

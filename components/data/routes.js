@@ -2,6 +2,6 @@ import { DeletionFailureSheet } from './DeletionFailureSheet.js';
 import { ImportScreen } from './ImportScreen.js';
 
 export const DATA_ROUTES = [
-  { name: 'Import', component: ImportScreen },
-  { name: 'DeletionFailure', component: DeletionFailureSheet, isSheet: true },
+  { name: 'Import', getComponent: () => ImportScreen },
+  { name: 'DeletionFailure', getComponent: () => DeletionFailureSheet, isSheet: true },
 ];

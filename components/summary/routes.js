@@ -1,3 +1,3 @@
 import { SummaryScreen } from './SummaryScreen.js';
 
-export const SUMMARY_ROUTES = [{ name: 'Summary', component: SummaryScreen }];
+export const SUMMARY_ROUTES = [{ name: 'Summary', getComponent: () => SummaryScreen }];

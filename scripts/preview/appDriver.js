@@ -1,4 +1,4 @@
-const DEFAULT_TIME = '2027-03-10T10:00:00-05:00';
+const DEFAULT_PARAMETERS = { now: '2027-03-10T10:00:00-05:00', apiPort: 'none' };
 const LAUNCH_TIMEOUT_MS = 120_000;
 
 /** User-level actions on the preview, shared by browser tests, screenshots and benchmarks. */
@@ -18,7 +18,7 @@ export function createAppDriver(page, previewUrl) {
     /** `parameters` is the query string of the preview: scenario, now and apiPort. */
     async launchApp(parameters) {
       await page.goto(
-        `${previewUrl}/?${new URLSearchParams({ now: DEFAULT_TIME, ...parameters })}`,
+        `${previewUrl}/?${new URLSearchParams({ ...DEFAULT_PARAMETERS, ...parameters })}`,
       );
       await getControl('button', 'SOS').waitFor({ timeout: LAUNCH_TIMEOUT_MS });
     },
