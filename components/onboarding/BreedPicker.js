@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useViewport } from '../../contexts/ViewportContext.js';
 import { BREEDS } from '../../domain/breeds.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
@@ -18,8 +19,12 @@ export function BreedPicker({ selectedBreed, onSelect }) {
   const styles = useStyles(createStyles);
   const playHaptic = useHaptics();
   const isScreenVisible = useIsScreenVisible();
-  const puppySize =
-    useArtworkHeight({ reservedHeight: 464, minimumHeight: 106, maximumHeight: 280 }) / ROW_COUNT;
+  const { hasLargeText } = useViewport();
+  const artworkHeight = useArtworkHeight({
+    reservedHeight: 464,
+    minimumHeight: hasLargeText ? 190 : 106,
+    maximumHeight: 280,
+  });
 
   function handleSelect(breed) {
     playHaptic('selection');
@@ -44,7 +49,7 @@ export function BreedPicker({ selectedBreed, onSelect }) {
             <Puppy
               breed={breed}
               pose={isSelected ? 'happy' : 'idle'}
-              size={puppySize}
+              size={artworkHeight / ROW_COUNT}
               isAnimated={isScreenVisible}
             />
             <Typography variant="bodyStrong" maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}>

@@ -38,7 +38,7 @@ export function LitterStep({ breed, petName, onChange, onBack, onContinue }) {
       <TextField
         ref={inputRef}
         label="Her name"
-        placeholder="Maple, Mochi, Juniper…"
+        placeholder="Maple, Mochi…"
         value={petName}
         error={isErrorVisible ? nameError : null}
         characterLimit={MAXIMUM_PET_NAME_LENGTH}

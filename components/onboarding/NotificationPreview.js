@@ -4,7 +4,7 @@ import { Puppy } from '../illustrations/puppy/Puppy.js';
 import { Card, IconTile, MAXIMUM_FONT_SCALES, RADII, SHADOWS, Typography } from '../ui/index.js';
 import { useArtworkHeight } from './useArtworkHeight.js';
 
-/** Artwork: the chosen puppy under a sample notification. */
+/** Artwork: the selected puppy under a sample notification. */
 export function NotificationPreview({ breed, petName }) {
   const isScreenVisible = useIsScreenVisible();
   const puppySize = useArtworkHeight({
