@@ -30,14 +30,36 @@ export async function getGad7Schedule(database, today) {
   });
 }
 
-export async function getGad7Result(database, resultId) {
-  const row = await selectResults(database).where('id', '=', resultId).executeTakeFirstOrThrow();
-  return parseResultRow(row);
+async function selectLatestResult(query) {
+  const row = await query.orderBy('takenAt', 'desc').limit(1).executeTakeFirst();
+  return row ? parseResultRow(row) : null;
 }
 
-export async function getLatestGad7Result(database) {
-  const row = await selectResults(database).orderBy('takenAt', 'desc').limit(1).executeTakeFirst();
-  return row ? parseResultRow(row) : null;
+export function getLatestGad7Result(database) {
+  return selectLatestResult(selectResults(database));
+}
+
+/**
+ * Returns { result, baselineResult, previousResult }. baselineResult is that of day 1, and
+ * previousResult is the one taken just before `result`. Each is null when it would be a duplicate.
+ */
+export async function getGad7Comparison(database, resultId) {
+  const result = parseResultRow(
+    await selectResults(database).where('id', '=', resultId).executeTakeFirstOrThrow(),
+  );
+  const checkpointResults = await getCheckpointResults(database);
+  const baselineResult = checkpointResults.find(({ checkpoint }) => checkpoint === 'day1');
+  if (!baselineResult || baselineResult.id === resultId) {
+    return { result, baselineResult: null, previousResult: null };
+  }
+  const previousResult = await selectLatestResult(
+    selectResults(database).where('takenAt', '<', result.takenAt),
+  );
+  return {
+    result,
+    baselineResult,
+    previousResult: previousResult?.id === baselineResult.id ? null : previousResult,
+  };
 }
 
 export async function getGad7ResultPage(database, cursor) {

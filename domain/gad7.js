@@ -48,20 +48,25 @@ export function compareGad7Scores(baselineScore, totalScore) {
   return { difference, direction: difference < 0 ? 'lower' : 'higher' };
 }
 
-/** Returns 'lower', 'same' or 'higher' for two answers to one item. */
-export function compareGad7Answers(baselineAnswer, answer) {
-  if (answer === baselineAnswer) {
-    return 'same';
-  }
-  return answer < baselineAnswer ? 'lower' : 'higher';
+/** Returns 'lower', 'same' or 'higher' for each item. */
+export function compareGad7Answers(baselineAnswers, answers) {
+  return answers.map((answer, itemIndex) => {
+    if (answer === baselineAnswers[itemIndex]) {
+      return 'same';
+    }
+    return answer < baselineAnswers[itemIndex] ? 'lower' : 'higher';
+  });
 }
 
-/** Returns why to suggest a professional: 'score', 'increase' or null. `change` may be null. */
-export function getReferralReason(totalScore, change) {
+/** Returns why to suggest a professional: 'score', 'increase' from any of earlierScores, or null. */
+export function getReferralReason(totalScore, earlierScores) {
   if (totalScore >= MINIMUM_REFERRAL_SCORE) {
     return 'score';
   }
-  return change?.direction === 'higher' ? 'increase' : null;
+  const hasIncrease = earlierScores.some(
+    (earlierScore) => compareGad7Scores(earlierScore, totalScore).direction === 'higher',
+  );
+  return hasIncrease ? 'increase' : null;
 }
 
 /** Returns the index of the first item with the highest answer, or null when every answer is 0. */

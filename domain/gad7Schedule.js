@@ -38,6 +38,12 @@ export function findScheduleEntry(schedule, status) {
   return schedule.find((entry) => entry.status === status) ?? null;
 }
 
+/** Returns the due date of the next checkpoint, or null when one is due now or none is pending. */
+export function findNextDueDate(schedule) {
+  const pendingEntry = findScheduleEntry(schedule, 'pending');
+  return pendingEntry && !findScheduleEntry(schedule, 'due') ? pendingEntry.dueDate : null;
+}
+
 /** Returns the day-1 result and the result of the highest later checkpoint. Either may be null. */
 export function getComparedResults([baselineEntry, ...followUpEntries]) {
   return {
@@ -47,6 +53,6 @@ export function getComparedResults([baselineEntry, ...followUpEntries]) {
 }
 
 /** The items ask about the last 2 weeks, so older answers describe a different period. */
-export function isGad7DraftExpired(startDate, today) {
-  return countCalendarDays(startDate, today) > MAXIMUM_DRAFT_AGE_DAYS;
+export function isGad7DraftExpired(editDate, today) {
+  return countCalendarDays(editDate, today) > MAXIMUM_DRAFT_AGE_DAYS;
 }

@@ -1,42 +1,64 @@
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useViewport } from '../../contexts/ViewportContext.js';
-import { MINIMUM_IMPORTANT_CHANGE, getGad7Band } from '../../domain/gad7.js';
+import { compareGad7Scores, getGad7Band } from '../../domain/gad7.js';
 import { Card, Heading, Icon, MAXIMUM_FONT_SCALES, Typography } from '../ui/index.js';
-import { GAD7_BAND_LABELS, GAD7_CHECKPOINT_LABELS, formatGad7Change } from './gad7Labels.js';
-import { Gad7ScoreTile } from './Gad7ScoreTile.js';
+import {
+  GAD7_BAND_LABELS,
+  GAD7_CHECKPOINT_LABELS,
+  formatGad7Change,
+  formatGad7ResultDate,
+} from './gad7Labels.js';
+import { Gad7ScoreTile, SCORE_TILE_SIZE } from './Gad7ScoreTile.js';
 
-const EXPLANATIONS = {
-  lower: 'A change this size usually matters. Notice what’s been helping, and keep it close.',
-  same: `A difference under ${MINIMUM_IMPORTANT_CHANGE} points is within ordinary ups and downs. Change often takes longer to show, and checking in still counts.`,
-  higher:
-    'This isn’t a failure. Sleep, stress and life events all move this number, and noticing it is how you look after yourself.',
-};
+export function Gad7ChangeCard({ comparison, explanation }) {
+  const { baselineResult, previousResult, result } = comparison;
+  const comparedResults = [baselineResult, previousResult, result].filter(Boolean);
 
-export function Gad7ChangeCard({ baselineResult, result, change }) {
   return (
     <Card style={styles.card}>
-      <Heading variant="cardTitle">{formatGad7Change(change)}</Heading>
-      <View style={styles.comparison}>
-        <ComparedScore result={baselineResult} />
-        <Icon name="arrow-right" size={18} color="textSecondary" />
-        <ComparedScore result={result} />
+      <Heading variant="cardTitle" align="center">
+        {formatGad7Change(compareGad7Scores(baselineResult.total, result.total))}
+      </Heading>
+      <View style={styles.scores}>
+        {comparedResults.map((comparedResult, index) => (
+          <Fragment key={comparedResult.id}>
+            {index > 0 && (
+              <View style={styles.arrow}>
+                <Icon name="arrow-right" size={18} color="textSecondary" />
+              </View>
+            )}
+            <ComparedScore result={comparedResult} />
+          </Fragment>
+        ))}
       </View>
-      <Typography variant="secondary">{EXPLANATIONS[change.direction]}</Typography>
+      <Typography variant="secondary" align="center">
+        {explanation}
+      </Typography>
     </Card>
   );
 }
 
 function ComparedScore({ result }) {
-  const { isNarrow, hasLargeText } = useViewport();
+  const { checkpoint, total } = result;
+  const label =
+    checkpoint === 'extra' ? formatGad7ResultDate(result) : GAD7_CHECKPOINT_LABELS[checkpoint];
+  const bandLabel = GAD7_BAND_LABELS[getGad7Band(total)];
+  const textProps = { align: 'center', maxFontSizeMultiplier: MAXIMUM_FONT_SCALES.fixed };
+
   return (
-    <View accessible style={isNarrow || hasLargeText ? styles.stackedScore : styles.score}>
-      <Gad7ScoreTile totalScore={result.total} />
+    <View
+      accessible
+      role="img"
+      aria-label={`${label}: ${total}, ${bandLabel}`}
+      style={styles.score}
+    >
+      <Gad7ScoreTile totalScore={total} />
       <View>
-        <Typography variant="secondaryStrong" maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}>
-          {GAD7_CHECKPOINT_LABELS[result.checkpoint]}
+        <Typography variant="secondaryStrong" {...textProps}>
+          {label}
         </Typography>
-        <Typography variant="caption" maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}>
-          {GAD7_BAND_LABELS[getGad7Band(result.total)]}
+        <Typography variant="caption" {...textProps}>
+          {bandLabel}
         </Typography>
       </View>
     </View>
@@ -45,7 +67,7 @@ function ComparedScore({ result }) {
 
 const styles = StyleSheet.create({
   card: { gap: 12 },
-  comparison: { flexDirection: 'row', alignItems: 'center', gap: 16 },
-  score: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  stackedScore: { gap: 6 },
+  scores: { flexDirection: 'row', justifyContent: 'center' },
+  score: { flex: 1, maxWidth: 88, alignItems: 'center', gap: 6 },
+  arrow: { height: SCORE_TILE_SIZE, justifyContent: 'center' },
 });

@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useViewport } from '../../contexts/ViewportContext.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import {
   FadeIn,
   Heading,
@@ -11,7 +11,12 @@ import {
   TEXT_STYLES,
   Typography,
 } from '../ui/index.js';
-import { GAD7_ANSWER_LABELS, GAD7_ITEM_LABELS, GAD7_QUESTION } from './gad7Labels.js';
+import {
+  GAD7_ANSWER_LABELS,
+  GAD7_ITEM_LABELS,
+  GAD7_QUESTION,
+  GAD7_UNANSWERED_HINT,
+} from './gad7Labels.js';
 
 export function Gad7Item({ itemIndex, selectedAnswer, onSelect }) {
   const { isCompact, isNarrow, hasLargeText } = useViewport();
@@ -21,13 +26,16 @@ export function Gad7Item({ itemIndex, selectedAnswer, onSelect }) {
   const labelHeight = (hasLargeText ? 4 : 3) * TEXT_STYLES.title.lineHeight * fontScale;
 
   // A screen reader's focus stays on "Next" when the item changes.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(itemLabel);
-  }, [itemLabel]);
+  useAnnouncement(itemLabel);
 
   return (
     <View style={isCompact ? styles.compactItem : styles.item}>
-      <Typography variant={isCompact ? 'secondary' : 'body'} color="textSecondary">
+      {/* A larger font scale would move the last answer off the screen, which biases the score. */}
+      <Typography
+        variant={isCompact ? 'secondary' : 'body'}
+        color="textSecondary"
+        maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.heading}
+      >
         {GAD7_QUESTION}
       </Typography>
       <FadeIn style={{ minHeight: labelHeight }}>
@@ -48,6 +56,11 @@ export function Gad7Item({ itemIndex, selectedAnswer, onSelect }) {
           />
         ))}
       </View>
+      {selectedAnswer === null && (
+        <Typography variant={isCompact ? 'caption' : 'secondary'} align="center">
+          {GAD7_UNANSWERED_HINT}
+        </Typography>
+      )}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { findHighestItemIndex } from '../../domain/gad7.js';
-import { findScheduleEntry } from '../../domain/gad7Schedule.js';
+import { findNextDueDate } from '../../domain/gad7Schedule.js';
 import { formatLocalDate } from '../../utils/formatting.js';
 import { ListGroup, ListRow } from '../ui/index.js';
 
@@ -66,16 +66,16 @@ export function Gad7NextSteps({ answers, schedule }) {
   const itemIndex = findHighestItemIndex(answers);
   const { routeName, params, ...rowProps } =
     itemIndex === null ? DEFAULT_SUGGESTION : ITEM_SUGGESTIONS[itemIndex];
-  const pendingEntry = findScheduleEntry(schedule, 'pending');
+  const nextDueDate = findNextDueDate(schedule);
 
   return (
     <ListGroup title="A next step">
       <ListRow {...rowProps} tone="purple" onPress={() => navigation.navigate(routeName, params)} />
-      {pendingEntry && (
+      {nextDueDate && (
         <ListRow
           icon="calendar"
           title="We’ll look again together"
-          subtitle={`Your next check opens on ${formatLocalDate(pendingEntry.dueDate)}.`}
+          subtitle={`Your next check opens on ${formatLocalDate(nextDueDate)}.`}
         />
       )}
     </ListGroup>

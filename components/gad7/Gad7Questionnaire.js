@@ -1,18 +1,9 @@
 import { GAD7_ITEM_COUNT } from '../../domain/gad7.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
-import {
-  Button,
-  IconButton,
-  Notice,
-  Screen,
-  ScrollContent,
-  StepIndicator,
-  Typography,
-} from '../ui/index.js';
+import { Button, IconButton, Notice, Screen, ScrollContent, StepIndicator } from '../ui/index.js';
 import { Gad7Item } from './Gad7Item.js';
+import { GAD7_UNANSWERED_HINT } from './gad7Labels.js';
 import { StepHeader } from './StepHeader.js';
-
-const UNANSWERED_HINT = 'No wrong answers. Choose one to go on.';
 
 /** One item a screen. onChange receives { answers } or { itemIndex }. Back on item 0 calls onExit. */
 export function Gad7Questionnaire({
@@ -42,7 +33,9 @@ export function Gad7Questionnaire({
       header={
         <StepHeader
           onBack={itemIndex === 0 ? onExit : () => onChange({ itemIndex: itemIndex - 1 })}
-          trailing={isClosable && <IconButton icon="x" label="Close" onPress={() => onExit()} />}
+          trailing={
+            isClosable && <IconButton icon="x" label="Finish later" onPress={() => onExit()} />
+          }
         >
           <StepIndicator stepIndex={itemIndex} stepCount={GAD7_ITEM_COUNT} />
         </StepHeader>
@@ -52,7 +45,7 @@ export function Gad7Questionnaire({
           label="Next"
           isDisabled={!isAnswered}
           isLoading={isSaving}
-          accessibilityHint={isAnswered ? undefined : UNANSWERED_HINT}
+          accessibilityHint={isAnswered ? undefined : GAD7_UNANSWERED_HINT}
           onPress={isLastItem ? onComplete : () => onChange({ itemIndex: itemIndex + 1 })}
         />
       }
@@ -72,11 +65,6 @@ export function Gad7Questionnaire({
           selectedAnswer={answers[itemIndex]}
           onSelect={handleSelect}
         />
-        {!isAnswered && (
-          <Typography variant="secondary" align="center">
-            {UNANSWERED_HINT}
-          </Typography>
-        )}
       </ScrollContent>
     </Screen>
   );

@@ -24,6 +24,14 @@ function CheckpointForm({ checkpoint, navigation }) {
   const [resultId] = useState(() => random.createId());
   const { query, draft, updateDraft } = useGad7Draft(checkpoint);
   const saveMutation = useDatabaseMutation(saveGad7Result);
+  const isSaving = saveMutation.isPending || saveMutation.isSuccess;
+
+  function handleChange(changes) {
+    // The save deletes the draft. A later write would restore it and prefill the next questionnaire.
+    if (!isSaving) {
+      updateDraft(changes);
+    }
+  }
 
   function handleComplete() {
     saveMutation.mutate(
@@ -44,9 +52,9 @@ function CheckpointForm({ checkpoint, navigation }) {
       isClosable
       answers={draft.answers}
       itemIndex={draft.itemIndex}
-      isSaving={saveMutation.isPending || saveMutation.isSuccess}
+      isSaving={isSaving}
       hasSaveError={saveMutation.isError}
-      onChange={updateDraft}
+      onChange={handleChange}
       onExit={navigation.goBack}
       onComplete={handleComplete}
     />

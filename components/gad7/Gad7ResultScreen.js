@@ -1,5 +1,4 @@
-import { getGad7Result } from '../../database/gad7Repository.js';
-import { getComparedResults } from '../../domain/gad7Schedule.js';
+import { getGad7Comparison } from '../../database/gad7Repository.js';
 import { useDatabaseQuery } from '../../hooks/useDatabase.js';
 import { Button, QueryView, Screen, ScreenHeader, Skeleton } from '../ui/index.js';
 import { Gad7NextSteps } from './Gad7NextSteps.js';
@@ -15,8 +14,9 @@ const SKELETON = (
 
 export function Gad7ResultScreen({ navigation, route }) {
   const { resultId } = route.params;
-  const resultQuery = useDatabaseQuery(['gad7Result', resultId], (database) =>
-    getGad7Result(database, resultId),
+  const { query: scheduleQuery } = useGad7Schedule();
+  const comparisonQuery = useDatabaseQuery(['gad7Comparison', resultId], (database) =>
+    getGad7Comparison(database, resultId),
   );
 
   return (
@@ -24,29 +24,25 @@ export function Gad7ResultScreen({ navigation, route }) {
       header={<ScreenHeader onBack={navigation.goBack} />}
       action={<Button label="See my progress" onPress={() => navigation.popTo('Progress')} />}
     >
-      <QueryView query={resultQuery} skeleton={SKELETON}>
-        {(result) => <StoredResult result={result} />}
+      <QueryView query={comparisonQuery} skeleton={SKELETON}>
+        {(comparison) => (
+          <QueryView query={scheduleQuery} skeleton={SKELETON}>
+            {(schedule) => <ResultContent comparison={comparison} schedule={schedule} />}
+          </QueryView>
+        )}
       </QueryView>
     </Screen>
   );
 }
 
-function StoredResult({ result }) {
-  const { query, schedule } = useGad7Schedule();
-  const { baselineResult } = getComparedResults(schedule);
-  const entry = schedule.find(({ checkpoint }) => checkpoint === result.checkpoint);
-
+function ResultContent({ comparison, schedule }) {
+  const { checkpoint, answers } = comparison.result;
+  const isLate = schedule.some(
+    (entry) => entry.checkpoint === checkpoint && entry.status === 'late',
+  );
   return (
-    <QueryView query={query} skeleton={SKELETON}>
-      {() => (
-        <Gad7ResultView
-          result={result}
-          baselineResult={result.checkpoint === 'day1' ? null : baselineResult}
-          isLate={entry?.status === 'late'}
-        >
-          <Gad7NextSteps answers={result.answers} schedule={schedule} />
-        </Gad7ResultView>
-      )}
-    </QueryView>
+    <Gad7ResultView comparison={comparison} isLate={isLate}>
+      <Gad7NextSteps answers={answers} schedule={schedule} />
+    </Gad7ResultView>
   );
 }

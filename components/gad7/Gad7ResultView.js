@@ -1,11 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import {
-  MINIMUM_REFERRAL_SCORE,
-  compareGad7Scores,
-  getGad7Band,
-  getReferralReason,
-} from '../../domain/gad7.js';
+import { getGad7Band } from '../../domain/gad7.js';
 import {
   Card,
   FadeIn,
@@ -19,6 +14,7 @@ import {
 import { Gad7ChangeCard } from './Gad7ChangeCard.js';
 import { Gad7Gauge } from './Gad7Gauge.js';
 import { GAD7_BAND_LABELS, GAD7_CHECKPOINT_LABELS, formatGad7ResultDate } from './gad7Labels.js';
+import { describeGad7Result, getReferralMessage } from './resultLabels.js';
 
 const CHECKPOINT_CAPTIONS = {
   day1: 'Your starting point',
@@ -26,25 +22,13 @@ const CHECKPOINT_CAPTIONS = {
   day30: 'One month on',
 };
 
-const TITLES = {
-  baseline: 'Thank you for being honest with yourself.',
-  lower: 'It sounds like things have eased.',
-  same: 'You showed up, and that matters.',
-  higher: 'It sounds like a harder stretch.',
-};
-
-const ADVICE = {
-  score: `At ${MINIMUM_REFERRAL_SCORE} or more, it is worth talking with a doctor or therapist too.`,
-  increase: 'After a rise like this, it is worth talking with a doctor or therapist too.',
-  none: 'Panic can come with any score, so trust how you feel too.',
-};
-
-/** `result` has checkpoint and total. A late or extra one also has takenAt and utcOffsetMinutes. */
-export function Gad7ResultView({ result, baselineResult = null, isLate = false, children }) {
+/** `comparison` is a result of getGad7Comparison. Day 1 needs only { result: { checkpoint, total } }. */
+export function Gad7ResultView({ comparison, isLate = false, children }) {
   const navigation = useNavigation();
+  const { result, baselineResult } = comparison;
   const { checkpoint, total } = result;
   const band = getGad7Band(total);
-  const change = baselineResult && compareGad7Scores(baselineResult.total, total);
+  const { title, explanation } = describeGad7Result(comparison);
   const caption =
     isLate || checkpoint === 'extra'
       ? `Taken ${formatGad7ResultDate(result)}`
@@ -54,13 +38,13 @@ export function Gad7ResultView({ result, baselineResult = null, isLate = false, 
     <FadeIn style={styles.content}>
       <View style={styles.titles}>
         <Typography variant="overline">{`${GAD7_CHECKPOINT_LABELS[checkpoint]} · ${caption}`}</Typography>
-        <Heading>{TITLES[change?.direction ?? 'baseline']}</Heading>
+        <Heading>{title}</Heading>
       </View>
       <Card>
         <Gad7Gauge totalScore={total} />
         <Heading variant="section" align="center">{`${GAD7_BAND_LABELS[band]} anxiety`}</Heading>
         <Typography variant="secondary" align="center">
-          {`A snapshot, not a diagnosis. ${ADVICE[getReferralReason(total, change) ?? 'none']}`}
+          {`A snapshot, not a diagnosis. ${getReferralMessage(comparison)}`}
         </Typography>
       </Card>
       {band === 'severe' && (
@@ -74,7 +58,7 @@ export function Gad7ResultView({ result, baselineResult = null, isLate = false, 
           />
         </ListGroup>
       )}
-      {change && <Gad7ChangeCard baselineResult={baselineResult} result={result} change={change} />}
+      {baselineResult && <Gad7ChangeCard comparison={comparison} explanation={explanation} />}
       {checkpoint === 'day7' && !isLate && (
         <Notice message="This check covers some of the same days as your first, so day 30 will tell you more." />
       )}

@@ -1,11 +1,5 @@
-import { MINIMUM_IMPORTANT_CHANGE, compareGad7Scores } from '../../domain/gad7.js';
-import {
-  findScheduleEntry,
-  getComparedResults,
-  getGad7ResultDate,
-} from '../../domain/gad7Schedule.js';
-import { countCalendarDays } from '../../utils/dates.js';
-import { formatCount, formatLocalDate } from '../../utils/formatting.js';
+import { getGad7ResultDate } from '../../domain/gad7Schedule.js';
+import { formatLocalDate } from '../../utils/formatting.js';
 
 // The question, items and answers are the validated text (Spitzer et al., 2006). Do not reword them.
 
@@ -29,6 +23,8 @@ export const GAD7_ANSWER_LABELS = [
   'More than half the days',
   'Nearly every day',
 ];
+
+export const GAD7_UNANSWERED_HINT = 'No wrong answers. Choose one to go on.';
 
 export const GAD7_BAND_LABELS = {
   minimal: 'Minimal',
@@ -60,35 +56,4 @@ export function formatGad7Change({ difference, direction }) {
   return direction === 'same'
     ? 'About the same as day 1'
     : `${Math.abs(difference)} points ${direction} than day 1`;
-}
-
-function describeNextCheck(schedule, today) {
-  const pendingEntry = findScheduleEntry(schedule, 'pending');
-  if (findScheduleEntry(schedule, 'due') || !pendingEntry) {
-    return 'Your next check is ready when you are.';
-  }
-  const dayCount = countCalendarDays(today, pendingEntry.dueDate);
-  return `Your next check opens ${dayCount === 1 ? 'tomorrow' : `in ${formatCount(dayCount, 'day')}`}.`;
-}
-
-const CHANGE_CAPTIONS = {
-  lower: `A change of ${MINIMUM_IMPORTANT_CHANGE} or more usually matters.`,
-  same: 'A few points either way is ordinary. Change often takes longer to show.',
-  higher: 'Harder stretches happen, and they aren’t your fault. A doctor or therapist can help.',
-};
-
-/** Returns { headline, caption }, which compare the highest completed checkpoint with day 1. */
-export function describeGad7Progress(schedule, today) {
-  const { baselineResult, followUpResult } = getComparedResults(schedule);
-  if (!baselineResult) {
-    return { headline: 'Find your starting point', caption: 'Seven questions, about a minute.' };
-  }
-  if (!followUpResult) {
-    return {
-      headline: `Your starting point is ${baselineResult.total}`,
-      caption: describeNextCheck(schedule, today),
-    };
-  }
-  const change = compareGad7Scores(baselineResult.total, followUpResult.total);
-  return { headline: formatGad7Change(change), caption: CHANGE_CAPTIONS[change.direction] };
 }

@@ -4,12 +4,13 @@ import { StepHeader } from '../gad7/StepHeader.js';
 import { Button, ListGroup, ListRow, Screen } from '../ui/index.js';
 
 export function ResultStep({ answers, onBack, onContinue }) {
+  const result = { checkpoint: 'day1', total: calculateGad7Score(answers) };
   return (
     <Screen
       header={<StepHeader onBack={onBack} />}
       action={<Button label="Meet the litter" onPress={onContinue} />}
     >
-      <Gad7ResultView result={{ checkpoint: 'day1', total: calculateGad7Score(answers) }}>
+      <Gad7ResultView comparison={{ result }}>
         <ListGroup>
           <ListRow
             icon="calendar"

@@ -7,7 +7,7 @@ import { CheckpointColumn } from './CheckpointColumn.js';
 
 const PLOT_HEIGHT = 156;
 const AXIS_WIDTH = 22;
-// Leaves room for the half of a tick label that extends past the plot.
+// Half of a tick label extends past the plot, and the Svg would clip it.
 const VERTICAL_PADDING = 8;
 const TICK_SCORES = [...GAD7_BANDS.map((band) => band.minimumScore), MAXIMUM_GAD7_SCORE];
 

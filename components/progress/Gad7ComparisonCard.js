@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { getLatestGad7Result } from '../../database/gad7Repository.js';
 import { findScheduleEntry } from '../../domain/gad7Schedule.js';
 import { useDatabaseQuery } from '../../hooks/useDatabase.js';
-import { describeGad7Progress, formatGad7ResultDate } from '../gad7/gad7Labels.js';
+import { formatGad7ResultDate } from '../gad7/gad7Labels.js';
 import { MissedCheckpointLink } from '../gad7/MissedCheckpointLink.js';
 import { Card, Divider, Heading, ListRow, Typography } from '../ui/index.js';
 import { CheckpointChart } from './CheckpointChart.js';
+import { describeGad7Progress } from './progressLabels.js';
 
 export function Gad7ComparisonCard({ schedule, today }) {
   const { headline, caption } = describeGad7Progress(schedule, today);

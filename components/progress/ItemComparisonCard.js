@@ -1,41 +1,76 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useViewport } from '../../contexts/ViewportContext.js';
+import { compareGad7Answers } from '../../domain/gad7.js';
+import { getComparedResults } from '../../domain/gad7Schedule.js';
 import { GAD7_ANSWER_LABELS, GAD7_ITEM_LABELS } from '../gad7/gad7Labels.js';
 import { useGad7Schedule } from '../gad7/useGad7Schedule.js';
 import { Card, Divider, Heading, QueryView, Skeleton, Typography } from '../ui/index.js';
 import { ItemComparisonHeader, ItemComparisonRow } from './ItemComparisonRow.js';
+import { describeItemChanges } from './progressLabels.js';
 
 export function ItemComparisonCard() {
   const { query } = useGad7Schedule();
   return (
     <QueryView query={query} skeleton={<Skeleton height={640} />}>
       {(schedule) => (
-        <Card style={styles.card}>
+        <Card>
           <Heading variant="section">Question by question</Heading>
-          <View aria-hidden style={styles.legend}>
-            {GAD7_ANSWER_LABELS.map((answerLabel, answer) => (
-              <Typography key={answerLabel} variant="caption" style={styles.legendItem}>
-                <Typography variant="captionStrong">{answer}</Typography> {answerLabel}
-              </Typography>
-            ))}
-          </View>
-          <View>
-            <ItemComparisonHeader schedule={schedule} />
-            {GAD7_ITEM_LABELS.map((itemLabel, itemIndex) => (
-              <Fragment key={itemLabel}>
-                <Divider />
-                <ItemComparisonRow schedule={schedule} itemIndex={itemIndex} />
-              </Fragment>
-            ))}
-          </View>
+          <Typography variant="secondary">{describeItemChanges(schedule)}</Typography>
+          <ItemTable schedule={schedule} />
+          <AnswerLegend />
         </Card>
       )}
     </QueryView>
   );
 }
 
+function ItemTable({ schedule }) {
+  const { isNarrow, hasLargeText } = useViewport();
+  const isStacked = isNarrow || hasLargeText;
+  const { baselineResult, followUpResult } = getComparedResults(schedule);
+  const directions =
+    baselineResult && followUpResult
+      ? compareGad7Answers(baselineResult.answers, followUpResult.answers)
+      : [];
+
+  return (
+    <View style={styles.table}>
+      {!isStacked && <ItemComparisonHeader schedule={schedule} />}
+      <Divider />
+      {GAD7_ITEM_LABELS.map((itemLabel, itemIndex) => (
+        <Fragment key={itemLabel}>
+          <ItemComparisonRow
+            schedule={schedule}
+            itemIndex={itemIndex}
+            direction={directions[itemIndex]}
+            isStacked={isStacked}
+          />
+          <Divider />
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+function AnswerLegend() {
+  return (
+    <View aria-hidden style={styles.legend}>
+      {GAD7_ANSWER_LABELS.map((answerLabel, answer) => (
+        <View key={answerLabel} style={styles.legendItem}>
+          <Typography variant="captionStrong">{answer}</Typography>
+          <Typography variant="caption" style={styles.legendLabel}>
+            {answerLabel}
+          </Typography>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  card: { paddingBottom: 6 },
+  table: { marginVertical: 6 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 2 },
-  legendItem: { minWidth: '50%', paddingRight: 8 },
+  legendItem: { minWidth: '50%', maxWidth: '100%', flexDirection: 'row', gap: 5, paddingRight: 8 },
+  legendLabel: { flexShrink: 1 },
 });

@@ -1,7 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useViewport } from '../../contexts/ViewportContext.js';
-import { MAXIMUM_GAD7_ANSWER, compareGad7Answers } from '../../domain/gad7.js';
-import { getComparedResults } from '../../domain/gad7Schedule.js';
+import { MAXIMUM_GAD7_ANSWER } from '../../domain/gad7.js';
 import {
   GAD7_ANSWER_LABELS,
   GAD7_CHECKPOINT_LABELS,
@@ -10,23 +8,13 @@ import {
 import { Icon, MAXIMUM_FONT_SCALES, Typography } from '../ui/index.js';
 import { FractionRing } from './FractionRing.js';
 
+const RING_SIZE = 34;
+
 const TRENDS = {
   lower: { label: 'Less often', icon: 'arrow-down', color: 'green' },
   same: { label: 'No change', icon: 'minus', color: 'textSecondary' },
   higher: { label: 'More often', icon: 'arrow-up', color: 'gold' },
 };
-
-function getItemTrend(schedule, itemIndex) {
-  const { baselineResult, followUpResult } = getComparedResults(schedule);
-  if (!baselineResult || !followUpResult) {
-    return null;
-  }
-  const direction = compareGad7Answers(
-    baselineResult.answers[itemIndex],
-    followUpResult.answers[itemIndex],
-  );
-  return TRENDS[direction];
-}
 
 function getAccessibleName(schedule, itemIndex) {
   const answerDescriptions = schedule
@@ -52,10 +40,9 @@ export function ItemComparisonHeader({ schedule }) {
   );
 }
 
-export function ItemComparisonRow({ schedule, itemIndex }) {
-  const { isNarrow, hasLargeText } = useViewport();
-  const isStacked = isNarrow || hasLargeText;
-  const trend = getItemTrend(schedule, itemIndex);
+/** `direction` is a key of TRENDS, or undefined. With isStacked, each cell names its checkpoint. */
+export function ItemComparisonRow({ schedule, itemIndex, direction, isStacked }) {
+  const trend = TRENDS[direction];
   const label = (
     <Typography variant="secondary" color="textPrimary">
       {GAD7_ITEM_LABELS[itemIndex]}
@@ -80,6 +67,7 @@ export function ItemComparisonRow({ schedule, itemIndex }) {
                 variant="captionStrong"
                 color={trend.color}
                 maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}
+                style={styles.trendLabel}
               >
                 {trend.label}
               </Typography>
@@ -87,39 +75,49 @@ export function ItemComparisonRow({ schedule, itemIndex }) {
           )}
         </View>
         {schedule.map(({ checkpoint, result }) => (
-          <AnswerCell key={checkpoint} answer={result ? result.answers[itemIndex] : null} />
+          <View key={checkpoint} style={styles.cell}>
+            <AnswerRing answer={result ? result.answers[itemIndex] : null} />
+            {isStacked && (
+              <Typography variant="caption" maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.fixed}>
+                {GAD7_CHECKPOINT_LABELS[checkpoint]}
+              </Typography>
+            )}
+          </View>
         ))}
       </View>
     </View>
   );
 }
 
-function AnswerCell({ answer }) {
-  return (
-    <View style={styles.cell}>
-      {answer === null ? (
+function AnswerRing({ answer }) {
+  if (answer === null) {
+    return (
+      <View style={styles.missingAnswer}>
         <Icon name="minus" size={13} color="outlineStrong" />
-      ) : (
-        <FractionRing
-          fraction={answer / MAXIMUM_GAD7_ANSWER}
-          size={34}
-          strokeWidth={4}
-          color="highlight"
-        >
-          <Typography variant="secondaryStrong" maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.fixed}>
-            {answer}
-          </Typography>
-        </FractionRing>
-      )}
-    </View>
+      </View>
+    );
+  }
+  return (
+    <FractionRing
+      fraction={answer / MAXIMUM_GAD7_ANSWER}
+      size={RING_SIZE}
+      strokeWidth={4}
+      color="highlight"
+    >
+      <Typography variant="secondaryStrong" maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.fixed}>
+        {answer}
+      </Typography>
+    </FractionRing>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', justifyContent: 'flex-end', paddingVertical: 8 },
+  header: { flexDirection: 'row', justifyContent: 'flex-end', paddingBottom: 8 },
   item: { gap: 6, paddingVertical: 11 },
   row: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1, paddingRight: 6 },
   trend: { flexDirection: 'row', alignItems: 'center', gap: 4, marginTop: 2 },
-  cell: { width: 45, alignItems: 'center' },
+  trendLabel: { flexShrink: 1 },
+  cell: { width: 48, alignItems: 'center', gap: 2 },
+  missingAnswer: { height: RING_SIZE, justifyContent: 'center' },
 });

@@ -1,16 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { getGad7ScoreHistory } from '../../database/gad7Repository.js';
 import { useDatabaseQuery } from '../../hooks/useDatabase.js';
-import { formatCount } from '../../utils/formatting.js';
 import { Card, Heading, QueryView, RADII, Skeleton, Typography, useColors } from '../ui/index.js';
+import { describeScoreHistory } from './progressLabels.js';
 import { ScoreHistoryChart } from './ScoreHistoryChart.js';
-
-function describeHistory(results) {
-  if (results.length === 1) {
-    return 'One check so far. Each new one appears here.';
-  }
-  return `From ${results[0].total} to ${results.at(-1).total} across ${formatCount(results.length, 'check')}. Lower is calmer.`;
-}
 
 /** Requires at least one stored result. */
 export function ScoreHistoryCard() {
@@ -20,7 +13,7 @@ export function ScoreHistoryCard() {
       {(results) => (
         <Card>
           <Heading variant="section">Over time</Heading>
-          <Typography variant="secondary">{describeHistory(results)}</Typography>
+          <Typography variant="secondary">{describeScoreHistory(results)}</Typography>
           <ScoreHistoryChart results={results} />
           <View aria-hidden style={styles.legend}>
             <LegendItem label="Day 1, 7 and 30" />

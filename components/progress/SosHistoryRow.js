@@ -1,10 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MINUTE_MS, getLocalDate } from '../../utils/dates.js';
+import { getLocalDate } from '../../utils/dates.js';
 import { formatLocalDate, formatLocalTime } from '../../utils/formatting.js';
 import { MoodFace } from '../illustrations/MoodFace.js';
 import { SOS_OUTCOME_MOOD_SCORES, SOS_TOOL_LABELS } from '../sos/sosLabels.js';
-import { Card, IconTile, Typography } from '../ui/index.js';
+import { Card, IconTile, MAXIMUM_FONT_SCALES, Typography } from '../ui/index.js';
+import { formatSessionDuration } from './sosRecordLabels.js';
 
 // The answers as statements, since the list does not repeat the question.
 const OUTCOME_DESCRIPTIONS = {
@@ -13,14 +14,6 @@ const OUTCOME_DESCRIPTIONS = {
   no: 'Didn’t feel better yet',
   skipped: 'Question skipped',
 };
-
-function formatSessionDuration({ startedAt, endedAt }) {
-  if (endedAt === null) {
-    return 'Length not recorded';
-  }
-  const durationMs = endedAt - startedAt;
-  return durationMs < MINUTE_MS ? 'Under 1 min' : `${Math.round(durationMs / MINUTE_MS)} min`;
-}
 
 export const SosHistoryRow = memo(function SosHistoryRow({ session }) {
   const timestamp = { epochMs: session.startedAt, utcOffsetMinutes: session.utcOffsetMinutes };
@@ -33,7 +26,7 @@ export const SosHistoryRow = memo(function SosHistoryRow({ session }) {
         <IconTile icon="wind" tone="purple" />
       )}
       <View style={styles.text}>
-        <Typography variant="caption">
+        <Typography variant="caption" maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}>
           {`${formatLocalDate(getLocalDate(timestamp), 'medium')} · ${formatLocalTime(timestamp)}`}
         </Typography>
         <Typography variant="bodyStrong">{OUTCOME_DESCRIPTIONS[session.outcome]}</Typography>

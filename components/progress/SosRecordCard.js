@@ -1,17 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { getSosOutcomeCounts } from '../../database/sosRepository.js';
-import { MINIMUM_SESSION_COUNT, calculateBetterRate } from '../../domain/sos.js';
+import { calculateBetterRate } from '../../domain/sos.js';
 import { useDatabaseQuery } from '../../hooks/useDatabase.js';
 import { formatBetterRecord } from '../sos/sosLabels.js';
 import { Card, Icon, MAXIMUM_FONT_SCALES, QueryView, Skeleton, Typography } from '../ui/index.js';
 import { FractionRing } from './FractionRing.js';
-
-function describeMissingRate({ skippedCount }) {
-  return skippedCount >= MINIMUM_SESSION_COUNT
-    ? 'How often you felt better appears once you answer the question after a session.'
-    : `How often you felt better appears after ${MINIMUM_SESSION_COUNT} sessions.`;
-}
+import { describeMissingRate } from './sosRecordLabels.js';
 
 export function SosRecordCard() {
   const query = useDatabaseQuery(['sosOutcomeCounts'], getSosOutcomeCounts);

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { getDraft, saveDraft } from '../../database/draftRepository.js';
 import {
+  getGad7Comparison,
   getGad7DraftKey,
-  getGad7Result,
   getGad7ResultPage,
   getGad7Schedule,
   getGad7ScoreHistory,
@@ -31,6 +31,10 @@ const SUBMISSION = {
   timestamp: parseTimestamp('2027-01-15T10:00+01:00'),
 };
 
+async function readResult(database, resultId) {
+  return (await getGad7Comparison(database, resultId)).result;
+}
+
 async function readCheckpoints(database) {
   return (await getGad7ScoreHistory(database)).map((result) => result.checkpoint);
 }
@@ -40,7 +44,7 @@ test('saveGad7Result stores the answers, their total and the UTC offset', async 
 
   await saveGad7Result(database, SUBMISSION);
 
-  assert.deepEqual(await getGad7Result(database, 'first'), {
+  assert.deepEqual(await readResult(database, 'first'), {
     id: 'first',
     takenAt: Date.parse('2027-01-15T09:00Z'),
     utcOffsetMinutes: 60,
@@ -64,7 +68,7 @@ test('saveGad7Result stores a second result for a checkpoint as extra', async ()
 
   await saveGad7Result(database, { ...SUBMISSION, id: 'second' });
 
-  assert.equal((await getGad7Result(database, 'second')).checkpoint, 'extra');
+  assert.equal((await readResult(database, 'second')).checkpoint, 'extra');
 });
 
 test('saveGad7Result deletes the draft', async () => {
@@ -93,7 +97,7 @@ for (const [description, changes, expectedError] of [
   });
 }
 
-test('getGad7ResultPage puts the oldest of 31 extra results on the second page', async () => {
+test('getGad7ResultPage returns the oldest of 31 extra results on the second page', async () => {
   const database = await createTestDatabase();
   for (let index = 0; index < 31; index += 1) {
     const timestamp = { epochMs: index, utcOffsetMinutes: 0 };
@@ -114,6 +118,33 @@ test('getGad7ResultPage puts the oldest of 31 extra results on the second page',
   );
 });
 
+for (const [resultId, expectedIds] of [
+  ['onboarding', { baselineId: null, previousId: null }],
+  ['day7', { baselineId: 'onboarding', previousId: null }],
+  ['extra', { baselineId: 'onboarding', previousId: 'day7' }],
+  ['day30', { baselineId: 'onboarding', previousId: 'extra' }],
+]) {
+  test(`getGad7Comparison for ${resultId} has ${JSON.stringify(expectedIds)}`, async () => {
+    const database = await createTestDatabase();
+    await completeOnboarding(database, ONBOARDING);
+    for (const [checkpoint, localDate] of [
+      ['day7', '2027-01-15'],
+      ['extra', '2027-01-25'],
+      ['day30', '2027-02-07'],
+    ]) {
+      const timestamp = parseTimestamp(`${localDate}T10:00+00:00`);
+      await saveGad7Result(database, { ...SUBMISSION, id: checkpoint, checkpoint, timestamp });
+    }
+
+    const { baselineResult, previousResult } = await getGad7Comparison(database, resultId);
+
+    assert.deepEqual(
+      { baselineId: baselineResult?.id ?? null, previousId: previousResult?.id ?? null },
+      expectedIds,
+    );
+  });
+}
+
 test('completeOnboarding stores one day-1 result when it is called twice', async () => {
   const database = await createTestDatabase();
   await completeOnboarding(database, ONBOARDING);
@@ -128,7 +159,7 @@ test('completeOnboarding dates the day-1 result by answersTimestamp', async () =
 
   await completeOnboarding(database, ONBOARDING);
 
-  const { takenAt } = await getGad7Result(database, 'onboarding');
+  const { takenAt } = await readResult(database, 'onboarding');
   assert.equal(takenAt, Date.parse('2027-01-06T10:00Z'));
 });
 

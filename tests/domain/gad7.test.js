@@ -52,15 +52,16 @@ for (const [totalScore, expectedChange] of [
   });
 }
 
-for (const [description, totalScore, change, expectedReason] of [
-  ['a first score of 9', 9, null, null],
-  ['a first score of 10', 10, null, 'score'],
-  ['an increase of 3 to 8', 8, compareGad7Scores(5, 8), null],
-  ['an increase of 4 to 8', 8, compareGad7Scores(4, 8), 'increase'],
-  ['a decrease to 10', 10, compareGad7Scores(18, 10), 'score'],
+for (const [description, totalScore, earlierScores, expectedReason] of [
+  ['a first score of 9', 9, [], null],
+  ['a first score of 10', 10, [], 'score'],
+  ['an increase of 3 to 8', 8, [5], null],
+  ['an increase of 4 to 8', 8, [4], 'increase'],
+  ['an increase of 4 that stays below the first score', 8, [14, 4], 'increase'],
+  ['a decrease to 10', 10, [18], 'score'],
 ]) {
   test(`getReferralReason is ${expectedReason} for ${description}`, () => {
-    assert.equal(getReferralReason(totalScore, change), expectedReason);
+    assert.equal(getReferralReason(totalScore, earlierScores), expectedReason);
   });
 }
 
@@ -72,12 +73,6 @@ test('findHighestItemIndex returns null when every answer is 0', () => {
   assert.equal(findHighestItemIndex([0, 0, 0, 0, 0, 0, 0]), null);
 });
 
-for (const [answer, expectedDirection] of [
-  [0, 'lower'],
-  [1, 'same'],
-  [2, 'higher'],
-]) {
-  test(`compareGad7Answers(1, ${answer}) is ${expectedDirection}`, () => {
-    assert.equal(compareGad7Answers(1, answer), expectedDirection);
-  });
-}
+test('compareGad7Answers returns a direction for each item', () => {
+  assert.deepEqual(compareGad7Answers([1, 1, 1], [0, 1, 2]), ['lower', 'same', 'higher']);
+});

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
   buildGad7Schedule,
+  findNextDueDate,
   getComparedResults,
   isGad7DraftExpired,
 } from '../../domain/gad7Schedule.js';
@@ -76,6 +77,18 @@ test('getComparedResults prefers day 30 to a day 7 that was taken after it', () 
 
   assert.equal(followUpResult.checkpoint, 'day30');
 });
+
+for (const [description, today, expectedDate] of [
+  ['day 7 is pending', '2027-01-14', '2027-01-15'],
+  ['day 7 is due', '2027-01-15', null],
+  ['day 7 is missed', '2027-01-18', '2027-02-07'],
+]) {
+  test(`findNextDueDate is ${expectedDate} while ${description}`, () => {
+    const results = [createResult('day1', '2027-01-08T08:00+00:00')];
+
+    assert.equal(findNextDueDate(buildSchedule({ results, today })), expectedDate);
+  });
+}
 
 test('a draft is kept on the next day', () => {
   assert.equal(isGad7DraftExpired('2027-01-15', '2027-01-16'), false);

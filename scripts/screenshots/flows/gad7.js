@@ -1,6 +1,6 @@
 import { answerGad7 } from '../answerGad7.js';
 
-async function takeCheck(app, buttonName, answers) {
+async function completeQuestionnaire(app, buttonName, answers) {
   await app.pressButton(buttonName);
   await answerGad7(app, answers);
   await app.waitForText('A snapshot, not a diagnosis');
@@ -18,18 +18,18 @@ export async function captureCheckpoints({ app, captureState }) {
   await app.scrollToText('Still open');
   await captureState('home-missed');
   await app.pressButton('Progress');
-  await takeCheck(app, 'Take an extra check', [2, 2, 2, 2, 2, 1, 2]);
+  await completeQuestionnaire(app, 'Take an extra check', [2, 2, 2, 2, 2, 1, 2]);
   await captureState('result-same');
   await app.pressButton('See my progress');
   await app.advanceClock({ days: 18 });
   await captureState('progress-missed-and-due');
-  await takeCheck(app, 'Take the day-30 check', [3, 3, 3, 3, 3, 3, 3]);
+  await completeQuestionnaire(app, 'Take the day-30 check', [3, 3, 3, 3, 3, 3, 3]);
   await captureState('result-higher');
   await app.scrollToText('A next step');
   await captureState('result-next-step');
   await app.pressButton('See my progress');
   await app.advanceClock({ days: 9 });
-  await takeCheck(app, 'Take the day-7 check', [0, 0, 0, 0, 0, 0, 0]);
+  await completeQuestionnaire(app, 'Take the day-7 check', [0, 0, 0, 0, 0, 0, 0]);
   await captureState('result-lower-and-late');
   await app.pressButton('See my progress');
   await app.scrollToText('Anxiety · GAD-7');
@@ -57,4 +57,25 @@ export async function captureFailedSave({ app, captureState }) {
   await app.pressButton('Try again');
   await app.scrollToText('A next step');
   await captureState('result-early-look');
+}
+
+export async function captureRecentIncrease({ app, captureState }) {
+  await app.launchApp({ scenario: 'onboarded' });
+  await app.pressButton('Progress');
+  await app.advanceClock({ days: 7 });
+  await completeQuestionnaire(app, 'Take the day-7 check', [2, 2, 2, 2, 2, 1, 2]);
+  await app.pressButton('See my progress');
+  await captureState('progress-early-look');
+  await app.advanceClock({ days: 23 });
+  await completeQuestionnaire(app, 'Take the day-30 check', [1, 0, 1, 0, 0, 1, 0]);
+  await app.scrollToText('Notice what’s been helping');
+  await captureState('result-three-checkpoints');
+  await app.pressButton('See my progress');
+  await app.advanceClock({ days: 200 });
+  await completeQuestionnaire(app, 'Take an extra check', [1, 2, 2, 1, 1, 1, 1]);
+  await captureState('result-recent-increase');
+  await app.pressButton('See my progress');
+  await app.pressButton('See the details');
+  await app.waitForText('Lower is calmer');
+  await captureState('detail-long-span');
 }

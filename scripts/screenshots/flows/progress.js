@@ -1,6 +1,7 @@
 export async function captureMonth({ app, captureState }) {
   await app.launchApp({ scenario: 'day30' });
   await app.pressButton('Progress');
+  await app.waitForText('8 points lower');
   await captureState('progress');
   await app.pressButton('See the details');
   await captureState('detail-chart');
@@ -23,4 +24,20 @@ export async function captureFirstDay({ app, captureState }) {
   await captureState('sos-rate-pending');
   await app.pressButton('SOS history');
   await captureState('sos-history-empty');
+}
+
+export async function captureLoadFailure({ app, captureState }) {
+  await app.launchApp({ scenario: 'onboarded' });
+  await app.pressButton('Progress');
+  await app.waitForText('See the details');
+  await app.page.evaluate(() => {
+    const { promise, reject } = Promise.withResolvers();
+    globalThis.services.databaseConnection.getDatabase = () => promise;
+    globalThis.rejectDatabase = reject;
+  });
+  await app.pressButton('See the details');
+  await captureState('detail-loading');
+  await app.page.evaluate(() => globalThis.rejectDatabase(new Error('database is unavailable')));
+  await app.waitForText('This didn’t load');
+  await captureState('detail-error');
 }

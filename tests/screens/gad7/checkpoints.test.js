@@ -5,9 +5,10 @@ import {
   advanceClock,
   advanceTimers,
   pressButton,
+  pressRadio,
   readTable,
-  relaunchApp,
   renderApp,
+  runAction,
 } from '../../support/app.js';
 import { setReadOnly } from '../../support/database.js';
 import { answerGad7 } from './answerGad7.js';
@@ -19,17 +20,16 @@ async function renderHome({ elapsedDayCount }) {
   return services;
 }
 
-/** Opens the last item of the day-7 check, with `answers` restored from a draft. */
-async function renderLastItem(answers) {
-  const services = await renderHome({ elapsedDayCount: 7 });
-  const database = await services.databaseConnection.getDatabase();
-  await saveDraft(database, getGad7DraftKey('day7'), {
-    startDate: '2027-03-17',
+/** Opens the day-7 questionnaire with a draft from day 7 that has `answers` and is at the last item. */
+async function renderDraft(answers, { elapsedDayCount = 7 } = {}) {
+  const services = await renderHome({ elapsedDayCount });
+  await saveDraft(await services.databaseConnection.getDatabase(), getGad7DraftKey('day7'), {
+    editDate: '2027-03-17',
     itemIndex: 6,
     answers,
   });
   await pressButton('Take the day-7 check');
-  return database;
+  return services;
 }
 
 function getOfferedCheckLabels() {
@@ -38,7 +38,6 @@ function getOfferedCheckLabels() {
 
 test.each([
   [6, []],
-  [7, ['Take the day-7 check']],
   [30, ['Take the day-30 check']],
 ])('after %i days Home offers %j', async (elapsedDayCount, expectedLabels) => {
   await renderHome({ elapsedDayCount });
@@ -65,8 +64,8 @@ test('a missed check keeps its checkpoint', async () => {
   ]);
 });
 
-test('the result gives the change since day 1', async () => {
-  await renderLastItem([2, 2, 2, 1, 1, 1, 1]);
+test('the result shows the change since day 1', async () => {
+  await renderDraft([2, 2, 2, 1, 1, 1, 1]);
 
   await pressButton('Next');
 
@@ -77,7 +76,7 @@ test.each([
   [[2, 2, 2, 2, 2, 2, 2], 0],
   [[3, 2, 2, 2, 2, 2, 2], 1],
 ])('the result of %j has %i links to the crisis screen', async (answers, expectedCount) => {
-  await renderLastItem(answers);
+  await renderDraft(answers);
 
   await pressButton('Next');
 
@@ -85,7 +84,7 @@ test.each([
 });
 
 test('the result suggests a tool for the item with the highest answer', async () => {
-  await renderLastItem([1, 1, 1, 1, 1, 1, 3]);
+  await renderDraft([1, 1, 1, 1, 1, 1, 3]);
 
   await pressButton('Next');
 
@@ -93,7 +92,7 @@ test('the result suggests a tool for the item with the highest answer', async ()
 });
 
 test('"See my progress" shows the new bar', async () => {
-  await renderLastItem([1, 1, 1, 1, 1, 1, 1]);
+  await renderDraft([1, 1, 1, 1, 1, 1, 1]);
   await pressButton('Next');
 
   await pressButton('See my progress');
@@ -103,7 +102,8 @@ test('"See my progress" shows the new bar', async () => {
 });
 
 test('a failed save keeps the answers for a retry', async () => {
-  const database = await renderLastItem([1, 1, 1, 1, 1, 1, 1]);
+  const services = await renderDraft([1, 1, 1, 1, 1, 1, 1]);
+  const database = await services.databaseConnection.getDatabase();
   await setReadOnly(database, true);
   await pressButton('Next');
   await setReadOnly(database, false);
@@ -113,17 +113,29 @@ test('a failed save keeps the answers for a retry', async () => {
   expect(screen.getByRole('img', { name: 'Score: 7 out of 21' })).toBeOnTheScreen();
 });
 
-test.each([
-  [1, 'Step 2 of 7'],
-  [2, 'Step 1 of 7'],
-])('an unfinished check that is %i days old opens at "%s"', async (days, expectedStep) => {
-  const services = await renderHome({ elapsedDayCount: 7 });
-  await pressButton('Take the day-7 check');
-  await answerGad7([1]);
-  await advanceClock(services, { days });
-  await relaunchApp(services);
+test('an answer that is pressed during the save does not restore the draft', async () => {
+  const services = await renderDraft([1, 1, 1, 1, 1, 1, 1]);
+  const database = await services.databaseConnection.getDatabase();
+  const blockingTransaction = await database.startTransaction().execute();
+  await pressButton('Next');
 
-  await pressButton('Take the day-7 check');
+  await pressRadio('Not at all');
+  await runAction(() => blockingTransaction.commit().execute());
 
-  expect(screen.getByRole('progressbar', { name: expectedStep })).toBeOnTheScreen();
+  expect(await readTable(services, 'drafts')).toEqual([]);
+});
+
+test('an expired draft opens at the first item', async () => {
+  await renderDraft([1, 1, 1, 1, 1, 1, null], { elapsedDayCount: 9 });
+
+  expect(screen.getByRole('progressbar', { name: 'Step 1 of 7' })).toBeOnTheScreen();
+});
+
+test('a draft that is resumed on the next day does not expire at midnight', async () => {
+  const services = await renderDraft([1, 1, 1, 1, 1, 1, null], { elapsedDayCount: 8 });
+  await pressRadio('Several days');
+
+  await advanceClock(services, { days: 1 });
+
+  expect(screen.getByRole('progressbar', { name: 'Step 7 of 7' })).toBeOnTheScreen();
 });

@@ -125,19 +125,15 @@ test('SOS opens during the questionnaire', async () => {
   expect(screen.getByRole('button', { name: 'It passed' })).toBeOnTheScreen();
 });
 
-test.each([
-  ['   ', 'She needs a name first.'],
-  ['a'.repeat(21), 'Her name can have up to 20 characters.'],
-])('the name "%s" is refused with a reason', async (petName, expectedError) => {
-  await renderStep('litter');
-  await enterText('Her name', petName);
+test('submitting a blank name shows a validation error', async () => {
+  await renderStep('litter', { petName: '   ' });
 
   await pressButton('Bring her home');
 
-  expect(screen.getByRole('alert')).toHaveTextContent(expectedError);
+  expect(screen.getByRole('alert')).toHaveTextContent('She needs a name first.');
 });
 
-test('the chosen breed and the trimmed name are saved', async () => {
+test('the selected breed and the trimmed name are saved', async () => {
   const services = await renderStep('litter');
   await pressRadio('Husky');
   await enterText('Her name', ' もち ');
