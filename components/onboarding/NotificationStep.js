@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useServices } from '../../contexts/ServicesContext.js';
+import { useTapGuard } from '../../hooks/useTapGuard.js';
 import { StepHeader } from '../gad7/StepHeader.js';
 import { Button, Heading, ListGroup, ListRow, Notice, Screen, Typography } from '../ui/index.js';
 import { NotificationPreview } from './NotificationPreview.js';
@@ -11,6 +12,9 @@ export function NotificationStep({ breed, petName, isSaving, hasSaveError, onBac
     mutationFn: () => notifier.requestPermission(),
     onSettled: onFinish,
   });
+  const isBusy = permissionMutation.isPending || isSaving;
+  // A double tap on the previous step's button would otherwise open the system's permission dialog.
+  const isGuarded = useTapGuard();
 
   return (
     <Screen
@@ -23,7 +27,8 @@ export function NotificationStep({ breed, petName, isSaving, hasSaveError, onBac
       action={
         <Button
           label="Allow notifications"
-          isLoading={permissionMutation.isPending || isSaving}
+          isLoading={isBusy}
+          disabled={isGuarded || isBusy}
           onPress={() => permissionMutation.mutate()}
         />
       }

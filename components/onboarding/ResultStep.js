@@ -1,14 +1,17 @@
 import { calculateGad7Score } from '../../domain/gad7.js';
+import { useTapGuard } from '../../hooks/useTapGuard.js';
 import { Gad7ResultView } from '../gad7/Gad7ResultView.js';
 import { StepHeader } from '../gad7/StepHeader.js';
 import { Button, ListGroup, ListRow, Screen } from '../ui/index.js';
 
 export function ResultStep({ answers, onBack, onContinue }) {
+  // A double tap on "Next" would otherwise skip the score and its crisis link.
+  const isGuarded = useTapGuard();
   const result = { checkpoint: 'day1', total: calculateGad7Score(answers) };
   return (
     <Screen
       header={<StepHeader onBack={onBack} />}
-      action={<Button label="Meet the litter" onPress={onContinue} />}
+      action={<Button label="Meet the litter" disabled={isGuarded} onPress={onContinue} />}
     >
       <Gad7ResultView comparison={{ result }}>
         <ListGroup>

@@ -15,6 +15,8 @@ import { setReadOnly } from '../../support/database.js';
 import { pressHardwareBack } from '../../support/device.js';
 import { answerGad7 } from '../gad7/answerGad7.js';
 
+const TAP_GUARD_MS = 500;
+
 async function renderStep(step, draftChanges) {
   const services = createTestServices();
   await saveDraft(await services.databaseConnection.getDatabase(), ONBOARDING_DRAFT_KEY, {
@@ -30,6 +32,11 @@ async function renderStep(step, draftChanges) {
   return renderApp({ scenario: null, services });
 }
 
+async function pressGuardedButton(name) {
+  await advanceTimers(TAP_GUARD_MS);
+  await pressButton(name);
+}
+
 test('answers of 2 score 14, which is moderate', async () => {
   await renderStep('result');
 
@@ -41,11 +48,11 @@ test('onboarding from a fresh install saves a day-1 result', async () => {
   const services = await renderApp({ scenario: 'freshInstall' });
   await pressButton('I understand');
   await answerGad7([2, 2, 2, 2, 2, 2, 2]);
-  await pressButton('Meet the litter');
+  await pressGuardedButton('Meet the litter');
   await enterText('Her name', 'Maple');
   await pressButton('Bring Maple home');
 
-  await pressButton('Allow notifications');
+  await pressGuardedButton('Allow notifications');
 
   expect(await readTable(services, 'gad7Results')).toMatchObject([
     { checkpoint: 'day1', total: 14 },
@@ -72,11 +79,30 @@ test('a relaunch resumes at the same item with its answer', async () => {
   expect(screen.getByRole('radio', { name: 'Several days' })).toBeChecked();
 });
 
+test('a double tap on the last "Next" does not skip the score', async () => {
+  await renderStep('questionnaire');
+  await pressButton('Next');
+
+  await pressButton('Meet the litter');
+
+  expect(screen.getByRole('heading', { name: 'Moderate anxiety' })).toBeOnTheScreen();
+});
+
+test('a double tap on "Bring Maple home" does not request the permission', async () => {
+  const services = await renderStep('litter');
+  const requestPermission = jest.spyOn(services.notifier, 'requestPermission');
+  await pressButton('Bring Maple home');
+
+  await pressButton('Allow notifications');
+
+  expect(requestPermission).not.toHaveBeenCalled();
+});
+
 test('changing an answer after the score saves one result, with the new score', async () => {
   const services = await renderStep('result');
   await pressButton('Back');
   await answerGad7([0]);
-  await pressButton('Meet the litter');
+  await pressGuardedButton('Meet the litter');
   await pressButton('Bring Maple home');
 
   await pressButton('Not now');
@@ -159,7 +185,7 @@ test.each([
   const services = await renderStep('notifications');
   const requestPermission = jest.spyOn(services.notifier, 'requestPermission');
 
-  await pressButton(buttonName);
+  await pressGuardedButton(buttonName);
 
   expect(requestPermission).toHaveBeenCalledTimes(expectedCount);
 });
@@ -171,7 +197,7 @@ test.each([
   const services = await renderStep('notifications');
   services.notifier.requestPermission = requestPermission;
 
-  await pressButton('Allow notifications');
+  await pressGuardedButton('Allow notifications');
 
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
 });
