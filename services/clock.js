@@ -1,16 +1,31 @@
-// getTimezoneOffset is positive west of UTC. Subtraction, unlike negation, never yields -0.
-const getUtcOffsetMinutes = (epochMs) => 0 - new Date(epochMs).getTimezoneOffset();
+import { getCalendars } from 'expo-localization';
+import { AppState } from 'react-native';
+import { getZoneOffsetMinutes } from '../utils/timeZones.js';
 
-export const clock = {
-  getUtcOffsetMinutes,
+const getDeviceTimeZone = () => getCalendars()[0].timeZone;
 
-  getTimestamp() {
-    const epochMs = Date.now();
-    return { epochMs, utcOffsetMinutes: getUtcOffsetMinutes(epochMs) };
-  },
+export function createClock() {
+  const launchTimeZone = getDeviceTimeZone();
+  // Hermes keeps the launch time zone for Date, so a later zone has to be applied explicitly.
+  let changedTimeZone = null;
+  AppState.addEventListener('change', () => {
+    const timeZone = getDeviceTimeZone();
+    changedTimeZone = timeZone === launchTimeZone ? null : timeZone;
+  });
 
-  getMonotonicMs: () => performance.now(),
+  const getUtcOffsetMinutes = (epochMs) => getZoneOffsetMinutes(changedTimeZone, epochMs);
 
-  // React Native has no event for a change of the system time, so the listener is never called.
-  subscribeToAdjustments: () => () => {},
-};
+  return {
+    getUtcOffsetMinutes,
+
+    getTimestamp() {
+      const epochMs = Date.now();
+      return { epochMs, utcOffsetMinutes: getUtcOffsetMinutes(epochMs) };
+    },
+
+    getMonotonicMs: () => performance.now(),
+
+    // React Native has no event for a change of the system time, so the listener is never called.
+    subscribeToAdjustments: () => () => {},
+  };
+}

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createDatabaseConnection } from '../database/connection.js';
 import { createAudio } from './audio.js';
 import { audioDriver } from './audioDriver.js';
-import { clock } from './clock.js';
+import { createClock } from './clock.js';
 import { haptics } from './haptics.js';
 import { keepAwake } from './keepAwake.js';
 import { links } from './links.js';
@@ -16,7 +16,7 @@ import { sqliteFile } from './sqliteFile.js';
 export function createDeviceServices() {
   return {
     audio: createAudio(audioDriver),
-    clock,
+    clock: createClock(),
     databaseConnection: createDatabaseConnection(sqliteFile),
     haptics,
     keepAwake,
