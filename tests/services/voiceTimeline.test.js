@@ -3,7 +3,7 @@ import { afterEach, beforeEach, mock, test } from 'node:test';
 import { setImmediate as flushMicrotasks } from 'node:timers/promises';
 import { createFakeAudioDriver } from '../../dev/fakeAudioDriver.js';
 import { createAudio } from '../../services/audio.js';
-import { clock } from '../../services/clock.js';
+import { createFakeClock } from '../../dev/fakeClock.js';
 import { startVoiceTimeline } from '../../services/voiceTimeline.js';
 
 beforeEach(() => {
@@ -26,7 +26,7 @@ async function startTestTimeline({ isSessionBusy = false, ...timelineOptions } =
   const states = [];
   const timeline = startVoiceTimeline({
     audio: createAudio(driver),
-    clock,
+    clock: createFakeClock(),
     uri: 'voice.m4a',
     isLooping: true,
     pacedDurationMs: 600_000,
