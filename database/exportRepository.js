@@ -3,8 +3,14 @@ import { EXPORTED_TABLES } from '../domain/dataExport/tables.js';
 // Keeps a statement for the widest table below SQLite's limit of 32,766 parameters.
 const BATCH_ROW_COUNT = 500;
 
-const readRows = (transaction, tableName) =>
-  transaction.selectFrom(tableName).selectAll().execute();
+async function readTables(transaction) {
+  const tables = {};
+  for (const { tableName, isRowExported } of EXPORTED_TABLES) {
+    const rows = await transaction.selectFrom(tableName).selectAll().execute();
+    tables[tableName] = rows.filter(isRowExported);
+  }
+  return tables;
+}
 
 async function writeRows(transaction, tableName, rows) {
   for (let startIndex = 0; startIndex < rows.length; startIndex += BATCH_ROW_COUNT) {
@@ -15,23 +21,20 @@ async function writeRows(transaction, tableName, rows) {
 
 /** Returns the rows of each exported table by table name, from one consistent snapshot. */
 export function exportTables(database) {
-  return database.transaction().execute(async (transaction) => {
-    const tables = {};
-    for (const { tableName } of EXPORTED_TABLES) {
-      tables[tableName] = await readRows(transaction, tableName);
-    }
-    return tables;
-  });
+  return database.transaction().execute(readTables);
 }
 
 /** Merges validated `tables` in one transaction. Returns the written row count by table name. */
 export function importTables(database, { tables, shouldReplacePet }) {
   return database.transaction().execute(async (transaction) => {
+    const storedTables = await readTables(transaction);
     const writtenRowCounts = {};
     for (const { tableName, keyColumns, mergeRows } of EXPORTED_TABLES) {
       const rows = mergeRows({
-        storedRows: await readRows(transaction, tableName),
+        storedRows: storedTables[tableName],
         importedRows: tables[tableName],
+        storedTables,
+        importedTables: tables,
         getKey: (row) => keyColumns.map((column) => row[column]).join(),
         shouldReplacePet,
       });

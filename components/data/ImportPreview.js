@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { getPet } from '../../database/petRepository.js';
 import { useDatabaseQuery } from '../../hooks/useDatabase.js';
+import { useHardwareBack } from '../../hooks/useHardwareBack.js';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
 import { useProfileQuery } from '../../hooks/useProfile.js';
 import { Button, Card, Notice, QueryView, Screen, ScreenHeader, Typography } from '../ui/index.js';
 import { EntryCountsCard } from './EntryCountsCard.js';
@@ -12,6 +14,7 @@ export function ImportPreview({ exportData, dataImport, onBack }) {
   const petQuery = useDatabaseQuery(['pet'], getPet);
   const [shouldReplacePet, setShouldReplacePet] = useState(profile === null);
   const importedState = { pet: exportData.tables.pet[0], profile: exportData.tables.profile[0] };
+  useHardwareBack(onBack, useIsScreenVisible());
 
   return (
     <Screen
@@ -56,6 +59,12 @@ export function ImportPreview({ exportData, dataImport, onBack }) {
           ? 'These join the entries on this phone. If one is in both places, the newer edit stays.'
           : 'Your settings come along too. If you have Premium, restore it in Settings afterward.'}
       </Typography>
+      {profile && exportData.tables.drafts.length > 0 && (
+        <Typography variant="secondary">
+          A draft on this phone is never replaced. If you have one of the same kind here, finish it
+          first to get the one in the file too.
+        </Typography>
+      )}
     </Screen>
   );
 }

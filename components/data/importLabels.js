@@ -13,6 +13,7 @@ export const ENTRY_TABLE_LABELS = {
   goalReflections: 'Reflections',
   chatMessages: 'Chat messages',
   safetyPlan: 'Safety plan items',
+  drafts: 'Unfinished drafts',
 };
 
 const FILE_ERROR_MESSAGES = {

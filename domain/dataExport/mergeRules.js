@@ -1,5 +1,7 @@
-// A merge rule takes { storedRows, importedRows, getKey, shouldReplacePet } and returns the rows to
-// insert or replace. It cannot delete a row.
+import { hasDraftText } from './drafts.js';
+
+// A merge rule takes { storedRows, importedRows, storedTables, importedTables, getKey,
+// shouldReplacePet } and returns the rows to insert or replace. It cannot delete a row.
 
 /** Returns each imported row that is new, or for which isPreferred(importedRow, currentRow) holds. */
 function selectRows({ storedRows, importedRows, getKey }, isPreferred) {
@@ -28,6 +30,33 @@ export function createMaximumRule(column) {
 }
 
 export const selectNewerRows = createMaximumRule('updatedAt');
+
+function findRowById(tables, id) {
+  return Object.values(tables)
+    .map((rows) => rows.find((row) => row.id === id))
+    .find(Boolean);
+}
+
+/** Whether this device saved the draft's entry after the version that importedTables has, if any. */
+function isDraftObsolete(draftRow, { storedTables, importedTables }) {
+  const { id } = JSON.parse(draftRow.json);
+  const storedEntry = id && findRowById(storedTables, id);
+  if (!storedEntry) {
+    return false;
+  }
+  const importedEntry = findRowById(importedTables, id);
+  return !importedEntry || storedEntry.updatedAt > importedEntry.updatedAt;
+}
+
+/**
+ * Replaces only a draft without text, which storedRows omits. Skips an obsolete draft, because
+ * saving it would revert its entry.
+ */
+export function mergeDrafts(mergeInput) {
+  return selectNewRows(mergeInput).filter(
+    (row) => hasDraftText(row) && !isDraftObsolete(row, mergeInput),
+  );
+}
 
 /** A claimed row wins whatever the clocks say, so that its reward cannot be claimed again. */
 export const mergeRewards = createMaximumRule('claimedAt');

@@ -15,6 +15,7 @@ import { safetyPlanItemSchema } from '../safetyPlan.js';
 import { SOS_TOOLS } from '../sos.js';
 import { thoughtRecordSchema } from '../thoughtRecord.js';
 import { worrySchema } from '../worry.js';
+import { draftSchema } from './drafts.js';
 
 // Each schema describes a row as SQLite stores it. A lesson, story, quest or decor id need not be
 // in a catalog: content differs between versions, and every reader tolerates an unknown id.
@@ -150,6 +151,8 @@ export const safetyPlanRowSchema = v.variant(
   ),
 );
 
+export const draftRowSchema = v.object({ key: idSchema, json: createJsonTextSchema(draftSchema) });
+
 export const goalReflectionRowSchema = v.object({
   id: idSchema,
   createdAt: epochMsSchema,
@@ -177,12 +180,6 @@ export const chatMessageRowSchema = v.object({
 export const companionUsageRowSchema = v.object({
   localDate: localDateSchema,
   messageCount: countSchema,
-  updatedAt: epochMsSchema,
-});
-
-export const companionConsentRowSchema = v.object({
-  noticeVersion: countSchema,
-  isGranted: flagSchema,
   updatedAt: epochMsSchema,
 });
 

@@ -1,6 +1,8 @@
+import { hasDraftText } from './drafts.js';
 import {
   createMaximumRule,
   mergeAdventures,
+  mergeDrafts,
   mergeGad7Results,
   mergePet,
   mergeProfile,
@@ -12,9 +14,9 @@ import {
 import {
   adventureRowSchema,
   chatMessageRowSchema,
-  companionConsentRowSchema,
   companionUsageRowSchema,
   dailyActivityRowSchema,
+  draftRowSchema,
   gad7ResultRowSchema,
   giftClaimRowSchema,
   goalReflectionRowSchema,
@@ -34,7 +36,7 @@ import {
 
 /**
  * Every table of the database has either a rowSchema and a merge rule, or an exclusionReason.
- * keyColumns defaults to ['id'].
+ * keyColumns defaults to ['id']. Without isRowExported, every row is exported.
  */
 export const TABLE_DESCRIPTIONS = {
   profile: { rowSchema: profileRowSchema, mergeRows: mergeProfile },
@@ -47,6 +49,12 @@ export const TABLE_DESCRIPTIONS = {
   worries: { rowSchema: worryRowSchema, mergeRows: selectNewerRows },
   safetyPlan: { rowSchema: safetyPlanRowSchema, mergeRows: selectNewerRows },
   goalReflections: { rowSchema: goalReflectionRowSchema, mergeRows: selectNewRows },
+  drafts: {
+    keyColumns: ['key'],
+    isRowExported: hasDraftText,
+    rowSchema: draftRowSchema,
+    mergeRows: mergeDrafts,
+  },
   lessonProgress: {
     keyColumns: ['lessonId'],
     rowSchema: lessonProgressRowSchema,
@@ -57,11 +65,6 @@ export const TABLE_DESCRIPTIONS = {
     keyColumns: ['localDate'],
     rowSchema: companionUsageRowSchema,
     mergeRows: createMaximumRule('messageCount'),
-  },
-  companionConsents: {
-    keyColumns: ['noticeVersion'],
-    rowSchema: companionConsentRowSchema,
-    mergeRows: selectNewerRows,
   },
   dailyActivities: {
     keyColumns: ['day', 'kind'],
@@ -74,11 +77,16 @@ export const TABLE_DESCRIPTIONS = {
   ownedDecor: { rowSchema: ownedDecorRowSchema, mergeRows: selectNewRows },
   roomSlots: { keyColumns: ['slot'], rowSchema: roomSlotRowSchema, mergeRows: mergeRoomSlots },
 
-  drafts: { exclusionReason: 'Unsaved form state, whose shape is private to each form.' },
+  companionConsents: { exclusionReason: 'Consent is given on each device, never by a file.' },
   entitlements: { exclusionReason: 'Holds purchase tokens, and a file must not grant premium.' },
   contentManifest: { exclusionReason: 'A cache of server content, with no user data.' },
 };
 
 export const EXPORTED_TABLES = Object.entries(TABLE_DESCRIPTIONS)
   .filter(([, description]) => !description.exclusionReason)
-  .map(([tableName, description]) => ({ tableName, keyColumns: ['id'], ...description }));
+  .map(([tableName, description]) => ({
+    tableName,
+    keyColumns: ['id'],
+    isRowExported: () => true,
+    ...description,
+  }));

@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { hasCompanionConsent } from '../../database/companionRepository.js';
+import { sql } from '../../database/kysely.cjs';
+import { CONSENT_NOTICE_VERSION } from '../../domain/companion.js';
 import { selectAllRows } from '../support/database.js';
 import {
   HUSKY_ROW,
@@ -56,6 +59,15 @@ test('an import ignores an entitlement in the file', async () => {
   assert.deepEqual(await selectAllRows(database, 'entitlements'), []);
 });
 
+test('an import does not grant the companion consent', async () => {
+  const database = await createOnboardedDatabase();
+  const companionConsents = [{ noticeVersion: CONSENT_NOTICE_VERSION, isGranted: 1, updatedAt: 1 }];
+
+  await importText(database, await createExportText({ companionConsents }));
+
+  assert.equal(await hasCompanionConsent(database), false);
+});
+
 test('a file of several batches, imported twice, stores each row once', async () => {
   const database = await createOnboardedDatabase();
   const journalEntries = Array.from({ length: 1201 }, (_, index) =>
@@ -69,12 +81,16 @@ test('a file of several batches, imported twice, stores each row once', async ()
   assert.equal((await selectAllRows(database, 'journalEntries')).length, 1201);
 });
 
-test('a failure in the last table rolls back the earlier tables', async () => {
+test('a failed write to a later table rolls back the earlier tables', async () => {
   const database = await createOnboardedDatabase();
-  await database.schema.dropTable('roomSlots').execute();
-  const text = await createExportText({ journalEntries: [createJournalRow()] });
+  await sql`create trigger rejectInsert before insert on adventures
+    begin select raise(abort, 'insert rejected'); end`.execute(database);
+  const text = await createExportText({
+    journalEntries: [createJournalRow()],
+    adventures: [createAdventureRow()],
+  });
 
-  await assert.rejects(importText(database, text), /no such table/);
+  await assert.rejects(importText(database, text), /insert rejected/);
 
   assert.deepEqual(await selectAllRows(database, 'journalEntries'), []);
 });

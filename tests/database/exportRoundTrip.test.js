@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { saveUserMessage } from '../../database/companionRepository.js';
 import { createDatabaseConnection } from '../../database/connection.js';
+import { saveDraft } from '../../database/draftRepository.js';
 import { saveJournalEntry } from '../../database/journalRepository.js';
 import { saveMoodCheckIn } from '../../database/moodRepository.js';
 import { renamePet } from '../../database/petRepository.js';
@@ -45,7 +46,7 @@ const historyArbitrary = fc.record({
   ),
 });
 
-/** Seeds a month of use that ends at epochMs, then applies `writes`. */
+/** Seeds a month of use that ends at epochMs, applies `writes`, and stores one draft. */
 async function createSeededConnection({ epochMs, utcOffsetMinutes, randomFraction, writes }) {
   const databaseConnection = createDatabaseConnection(createMemorySqliteFile());
   let idCount = 0;
@@ -58,10 +59,12 @@ async function createSeededConnection({ epochMs, utcOffsetMinutes, randomFractio
     },
     random: { createId, getFraction: () => randomFraction },
   });
+  const database = await databaseConnection.getDatabase();
   for (const { writeText, text, delayHours } of writes) {
     const timestamp = { epochMs: epochMs + delayHours * HOUR_MS, utcOffsetMinutes };
-    await writeText(await databaseConnection.getDatabase(), { id: createId(), text, timestamp });
+    await writeText(database, { id: createId(), text, timestamp });
   }
+  await saveDraft(database, 'journalEntry', { id: createId(), body: 'Half a sentence' });
   return databaseConnection;
 }
 

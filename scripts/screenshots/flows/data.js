@@ -46,12 +46,15 @@ export async function captureNewPhone({ app, captureState }) {
 export async function captureMerge({ app, captureState }) {
   const exportData = JSON.parse(await exportMonth(app));
   Object.assign(exportData.tables.pet[0], { breed: 'husky', name: 'Juniper' });
+  exportData.tables.drafts = [{ key: 'journalEntry', json: '{"id":"draft","body":"Tonight"}' }];
   await app.launchApp({ scenario: 'onboarded' });
   await app.pressButton('Settings');
   await app.pressButton('Import my data');
   await chooseImportFile(app, JSON.stringify(exportData));
   await app.pressRadio(/^From the file/);
   await captureState('import-choice');
+  await app.scrollToText('A draft on this phone');
+  await captureState('import-counts');
   await app.pressButton('Import this file');
   await app.waitForText('It’s all here');
   await captureState('import-result');
