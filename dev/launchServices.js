@@ -16,8 +16,6 @@ async function restoreClock(clock) {
 }
 
 async function deleteAllData({ databaseConnection }) {
-  // Deleting a database file that does not exist is an error, so it is created first.
-  await databaseConnection.getDatabase();
   await databaseConnection.deleteDatabase();
   await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
 }

@@ -52,8 +52,8 @@ export function DataSettings() {
         />
       ) : (
         <Typography variant="secondary" style={styles.message}>
-          Your entries live only on this phone and stay out of its backups, so an export is your
-          backup. Anyone with the file can read it. Keep it private.
+          Your entries live only here. They stay out of phone backups and transfers, so an export is
+          your backup. Anyone with the file can read it. Keep it private.
         </Typography>
       )}
       <TaskRow

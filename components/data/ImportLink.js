@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../ui/index.js';
 
 export function ImportLink() {
@@ -11,6 +12,9 @@ export function ImportLink() {
       label="Import my data"
       accessibilityHint="For a file exported from Stillpaw"
       onPress={() => navigation.navigate('Import')}
+      style={styles.link}
     />
   );
 }
+
+const styles = StyleSheet.create({ link: { paddingHorizontal: 10 } });

@@ -4,6 +4,7 @@ import { useViewport } from '../../contexts/ViewportContext.js';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
 import { ImportLink } from '../data/ImportLink.js';
 import { LITTER_SCENE_PALETTES, LitterScene } from '../illustrations/LitterScene.js';
+import { LegalLinks } from '../legal/LegalLinks.js';
 import { Button, Heading, SPACING, Screen, Typography, useIsDarkScheme } from '../ui/index.js';
 import { DisclaimerCard } from './DisclaimerCard.js';
 import { useArtworkHeight } from './useArtworkHeight.js';
@@ -49,7 +50,10 @@ export function DisclaimerStep({ onAccept }) {
       <Heading>Someone to stay with you until it passes.</Heading>
       <View style={styles.details}>
         <DisclaimerCard />
-        <ImportLink />
+        <View style={styles.links}>
+          <ImportLink />
+          <LegalLinks />
+        </View>
       </View>
     </Screen>
   );
@@ -59,4 +63,5 @@ const styles = StyleSheet.create({
   scene: { marginHorizontal: -SPACING.screen },
   wordmark: { position: 'absolute', left: 0, right: 0 },
   details: { gap: 4 },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

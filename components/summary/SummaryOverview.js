@@ -80,7 +80,7 @@ export function SummaryOverview({ today, weekCount, selectedRecordCount, onWeekC
         <Typography variant="secondary">
           {selectedRecordCount === 0
             ? `Only if you want to. Pick up to ${MAXIMUM_SUMMARY_RECORD_COUNT}.`
-            : `${selectedRecordCount} of ${MAXIMUM_SUMMARY_RECORD_COUNT} picked. Every step of each is included.`}
+            : `${selectedRecordCount} of ${MAXIMUM_SUMMARY_RECORD_COUNT} picked. Long answers are shortened to fit.`}
         </Typography>
       </View>
     </View>
