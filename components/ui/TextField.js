@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { countCodePoints } from '../../utils/text.js';
 import { Icon } from './Icon.js';
 import { FONTS, MAXIMUM_FONT_SCALES, RADII } from './theme.js';
@@ -27,6 +28,8 @@ export function TextField({
   const isDarkScheme = useIsDarkScheme();
   const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
+  // role="alert" announces nothing on iOS or Android.
+  useAnnouncement(error, Boolean(error));
   const counter = characterLimit && (
     <CharacterCounter value={value} characterLimit={characterLimit} />
   );
