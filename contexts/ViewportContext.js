@@ -3,6 +3,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 const NARROW_WIDTH_LIMIT = 360;
 const SHORT_HEIGHT_LIMIT = 700;
+const MEDIUM_HEIGHT_LIMIT = 810;
 const LARGE_FONT_SCALE = 1.3;
 
 const ViewportContext = createContext(null);
@@ -21,6 +22,7 @@ export function ViewportProvider({ children }) {
       isNarrow: width < NARROW_WIDTH_LIMIT,
       hasLargeText: fontScale >= LARGE_FONT_SCALE,
       isCompact: height < SHORT_HEIGHT_LIMIT || fontScale >= LARGE_FONT_SCALE,
+      isExpanded: height >= MEDIUM_HEIGHT_LIMIT && fontScale < LARGE_FONT_SCALE,
     }),
     [width, height, fontScale],
   );
@@ -32,7 +34,10 @@ export function ViewportProvider({ children }) {
   );
 }
 
-/** isCompact is true on a short screen or with large text, where artwork should shrink. */
+/**
+ * isCompact is true on a short screen or with large text, where artwork should shrink. isExpanded
+ * is true on a tall screen with regular text. A screen of medium height is neither.
+ */
 export function useViewport() {
   return useContext(ViewportContext);
 }

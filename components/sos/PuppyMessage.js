@@ -7,8 +7,9 @@ import { Heading, Typography } from '../ui/index.js';
 /** The puppy above a centered heading. With isSpacious, she is larger. */
 export function PuppyMessage({ pose = 'idle', overline, title, message, isSpacious = false }) {
   const { breed } = useSettings().settings;
-  const { isCompact, isNarrow } = useViewport();
-  const size = (isCompact ? 92 : 190) + (isSpacious ? 50 : 0);
+  const { isCompact, isNarrow, isExpanded } = useViewport();
+  const regularSize = isExpanded ? 190 : 120;
+  const size = (isCompact ? 92 : regularSize) + (isSpacious ? 50 : 0);
   return (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
       <Puppy isAnimated breed={breed} pose={pose} size={size} />

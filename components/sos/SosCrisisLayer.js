@@ -15,20 +15,16 @@ export function SosCrisisLayer({ onClose }) {
   const isDarkScheme = useIsDarkScheme();
   const [viewName, setViewName] = useState('crisis');
   const goBack = viewName === 'crisis' ? onClose : () => setViewName('crisis');
-  const showCountryList = () => setViewName('country');
 
   return (
     <View style={StyleSheet.absoluteFill} onAccessibilityEscape={goBack}>
       <StatusBar style={isDarkScheme ? 'light' : 'dark'} />
       <SosBackHandler onBack={goBack} />
-      <CrashBoundary
-        key={viewName}
-        fallback={<CrisisFallbackView onClose={goBack} onCountryPress={showCountryList} />}
-      >
+      <CrashBoundary key={viewName} fallback={<CrisisFallbackView onClose={goBack} />}>
         {viewName === 'crisis' && (
           <CrisisView
             onClose={goBack}
-            onCountryPress={showCountryList}
+            onCountryPress={() => setViewName('country')}
             onSafetyPlanPress={() => setViewName('safetyPlan')}
           />
         )}

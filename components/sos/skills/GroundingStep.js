@@ -13,7 +13,7 @@ import { SpokenStep } from './SpokenStep.js';
 
 export function GroundingStep({ steps, stepIndex, isMuted }) {
   const styles = useStyles(createStyles);
-  const { isCompact } = useViewport();
+  const { isCompact, isExpanded } = useViewport();
   const { id, count, title, instruction, alternative } = steps[stepIndex];
   const fullTitle = `${count} ${title}`;
 
@@ -32,7 +32,7 @@ export function GroundingStep({ steps, stepIndex, isMuted }) {
         isMuted={isMuted}
       />
       <View style={[styles.body, isCompact && styles.compactBody]}>
-        {!isCompact && (
+        {isExpanded && (
           <View aria-hidden style={styles.countCircle}>
             <Typography
               variant="display"
@@ -45,7 +45,7 @@ export function GroundingStep({ steps, stepIndex, isMuted }) {
           </View>
         )}
         <Heading aria-label={fullTitle} align="center">
-          {isCompact ? fullTitle : title}
+          {isExpanded ? title : fullTitle}
         </Heading>
         <Typography variant={isCompact ? 'body' : 'reading'} color="textSecondary" align="center">
           {instruction}

@@ -8,10 +8,10 @@ import { StepTimer } from './StepTimer.js';
 
 export function InstructionCardContent({ step, isMuted }) {
   const { id, title, caution, instruction, timerSeconds } = step;
-  const { isCompact } = useViewport();
+  const { isCompact, isExpanded } = useViewport();
   const [completedTimerCount, setCompletedTimerCount] = useState(0);
-  // A caution and a timer leave a small screen no height for artwork above them.
-  const hasThumbnail = isCompact && Boolean(caution);
+  // Only a tall screen has the height for artwork above a caution and a timer.
+  const hasThumbnail = !isExpanded && Boolean(caution);
   const artwork = (
     <View style={hasThumbnail ? styles.thumbnail : styles.artwork}>
       <SkillArtwork stepId={id} />
@@ -36,7 +36,7 @@ export function InstructionCardContent({ step, isMuted }) {
       )}
       {!hasThumbnail && artwork}
       <View style={styles.titleRow}>
-        <Heading variant={isCompact ? 'section' : 'title'} style={styles.text}>
+        <Heading variant={isExpanded ? 'title' : 'section'} style={styles.text}>
           {title}
         </Heading>
         {hasThumbnail && artwork}

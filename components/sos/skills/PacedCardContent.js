@@ -7,7 +7,7 @@ import { VoiceStatus } from './VoiceStatus.js';
 import { useSosGuide } from './useSosGuide.js';
 
 export function PacedCardContent({ step, isMuted }) {
-  const { isCompact } = useViewport();
+  const { isCompact, isExpanded } = useViewport();
   const guide = useSosGuide({
     sheetId: step.id,
     isMuted,
@@ -27,7 +27,7 @@ export function PacedCardContent({ step, isMuted }) {
       >
         {guide.phaseLabel}
       </Typography>
-      <Heading variant={isCompact ? 'section' : 'title'}>{step.title}</Heading>
+      <Heading variant={isExpanded ? 'title' : 'section'}>{step.title}</Heading>
       <Typography variant={isCompact ? 'secondary' : 'reading'} color="textPrimary">
         {step.instruction}
       </Typography>

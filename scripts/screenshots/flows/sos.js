@@ -91,7 +91,6 @@ export async function captureFailureStates({ app, captureState }) {
   await app.waitForText('Voice returns after your call');
   await captureState('breathe-during-call');
   await app.pressButton('It passed');
-  await captureState('question-short-session');
   await app.pressButton('Skip');
   await app.page.evaluate(() => {
     const throwError = () => {

@@ -104,6 +104,14 @@ test('SOS pauses the exercise', async () => {
   expect(screen.getByRole('heading', { name: 'Paused' })).toBeOnTheScreen();
 });
 
+test('a screen that opens over the exercise stops its voice', async () => {
+  const { audioDriver, notifier } = await startExercise('Box breathing');
+
+  await runAction(() => notifier.tapNotification('adventure:a1'));
+
+  expect(audioDriver.getLatestPlayer().playing).toBe(false);
+});
+
 test('a pause from outside the app pauses the exercise', async () => {
   const { audioDriver } = await startExercise('Box breathing');
 
