@@ -41,7 +41,7 @@ export function Gad7DetailScreen({ navigation }) {
             onPress={() => navigation.navigate('Gad7Result', { resultId: item.id })}
           />
         )}
-        skeleton={<Skeleton height={320} count={2} />}
+        skeleton={<Skeleton height={360} count={2} />}
         emptyState={
           <EmptyState
             title="No checks yet"

@@ -11,23 +11,23 @@ import { describeItemChanges } from './progressLabels.js';
 
 export function ItemComparisonCard() {
   const { query } = useGad7Schedule();
+  const { isNarrow, hasLargeText } = useViewport();
+  const isStacked = isNarrow || hasLargeText;
   return (
     <QueryView query={query} skeleton={<Skeleton height={640} />}>
       {(schedule) => (
         <Card>
           <Heading variant="section">Question by question</Heading>
           <Typography variant="secondary">{describeItemChanges(schedule)}</Typography>
-          <ItemTable schedule={schedule} />
-          <AnswerLegend />
+          <ItemTable schedule={schedule} isStacked={isStacked} />
+          <AnswerLegend isStacked={isStacked} />
         </Card>
       )}
     </QueryView>
   );
 }
 
-function ItemTable({ schedule }) {
-  const { isNarrow, hasLargeText } = useViewport();
-  const isStacked = isNarrow || hasLargeText;
+function ItemTable({ schedule, isStacked }) {
   const { baselineResult, followUpResult } = getComparedResults(schedule);
   const directions =
     baselineResult && followUpResult
@@ -53,11 +53,11 @@ function ItemTable({ schedule }) {
   );
 }
 
-function AnswerLegend() {
+function AnswerLegend({ isStacked }) {
   return (
     <View aria-hidden style={styles.legend}>
       {GAD7_ANSWER_LABELS.map((answerLabel, answer) => (
-        <View key={answerLabel} style={styles.legendItem}>
+        <View key={answerLabel} style={[styles.legendItem, { width: isStacked ? '100%' : '50%' }]}>
           <Typography variant="captionStrong">{answer}</Typography>
           <Typography variant="caption" style={styles.legendLabel}>
             {answerLabel}
@@ -71,6 +71,6 @@ function AnswerLegend() {
 const styles = StyleSheet.create({
   table: { marginVertical: 6 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 2 },
-  legendItem: { minWidth: '50%', maxWidth: '100%', flexDirection: 'row', gap: 5, paddingRight: 8 },
+  legendItem: { flexDirection: 'row', gap: 5, paddingRight: 4 },
   legendLabel: { flexShrink: 1 },
 });

@@ -13,7 +13,7 @@ import { GAD7_CHECKPOINT_LABELS, formatGad7Change } from '../gad7/gad7Labels.js'
 
 const CHANGE_CAPTIONS = {
   lower: `A change of ${MINIMUM_IMPORTANT_CHANGE} or more usually matters.`,
-  same: 'A few points either way is ordinary. Change often takes longer to show.',
+  same: 'Change often takes longer to show.',
   higher: 'Harder stretches happen, and they aren’t your fault.',
 };
 
@@ -74,9 +74,10 @@ export function describeItemChanges(schedule) {
     .filter(([direction]) => directions.includes(direction))
     .map(([direction, label]) => {
       const itemCount = directions.filter((candidate) => candidate === direction).length;
-      return `${itemCount === GAD7_ITEM_COUNT ? 'all' : itemCount} ${label}`;
+      return `${itemCount === GAD7_ITEM_COUNT ? 'All' : itemCount} ${label}`;
     });
-  return `${GAD7_CHECKPOINT_LABELS[followUpResult.checkpoint]} beside day 1: ${countTexts.join(', ')}.`;
+  const checkpointText = GAD7_CHECKPOINT_LABELS[followUpResult.checkpoint].toLowerCase();
+  return `${countTexts.join(', ')} from day 1 to ${checkpointText}.`;
 }
 
 /** `results` is a non-empty array in chronological order. */

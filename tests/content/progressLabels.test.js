@@ -85,8 +85,8 @@ test('the caption for a late day-7 result omits "An early look"', () => {
 });
 
 for (const [answers, expectedText] of [
-  [[0, 0, 0, 0, 1, 1, 3], 'Day 30 beside day 1: 4 less often, 1 more often, 2 unchanged.'],
-  [[1, 1, 1, 1, 1, 1, 1], 'Day 30 beside day 1: all unchanged.'],
+  [[0, 0, 0, 0, 1, 1, 3], '4 less often, 1 more often, 2 unchanged from day 1 to day 30.'],
+  [[1, 1, 1, 1, 1, 1, 1], 'All unchanged from day 1 to day 30.'],
 ]) {
   test(`describeItemChanges from answers of 1 to [${answers}] is "${expectedText}"`, () => {
     const schedule = buildSchedule([

@@ -18,10 +18,9 @@ export async function captureOnboarding({ app, captureState }) {
   await app.enterText('Her name', 'Lady Marmalade the Third');
   await app.scrollToText('Her name can have');
   await captureState('litter-name-too-long');
+  await app.enterText('Her name', 'Madame Marshmallow W');
+  await captureState('litter-longest-name');
   await app.enterText('Her name', 'Maple');
   await app.pressButton('Bring Maple home');
   await captureState('notifications');
-  await app.pressButton('Allow notifications');
-  await app.getControl('button', 'Progress').waitFor();
-  await captureState('first-home');
 }

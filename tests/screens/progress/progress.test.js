@@ -45,7 +45,9 @@ function getCheckpointNames() {
 }
 
 test('scores of 14, 10 and 6 are three bars with their bands', async () => {
-  await renderProgress({ submissions: [DAY_7, DAY_30] });
+  await renderApp({ scenario: 'day30' });
+
+  await pressButton('Progress');
 
   expect(getCheckpointNames()).toEqual([
     'Day 1: 14 out of 21, Moderate',
