@@ -2,6 +2,7 @@ import { DELIVERY_WINDOW_MS, MAXIMUM_NOTIFICATION_COUNT } from '../domain/notifi
 import { getLocalDate } from '../utils/dates.js';
 import { getUnclaimedAdventure } from './adventureRepository.js';
 import { getGad7Schedule } from './gad7Repository.js';
+import { getContent } from './manifestRepository.js';
 import { getPet } from './petRepository.js';
 import { getProfile } from './profileRepository.js';
 
@@ -25,5 +26,6 @@ export async function getNotificationSources(database, timestamp) {
     adventure: await getUnclaimedAdventure(database),
     worries: await getWorriesWithReminder(database, timestamp),
     gad7Schedule: await getGad7Schedule(database, getLocalDate(timestamp)),
+    insights: (await getContent(database)).insights,
   };
 }

@@ -37,7 +37,7 @@ function planInsights(state) {
   return getDailyOccurrences({ hour: INSIGHT_HOUR }, state).map(({ localDate, at }) => ({
     id: `insight:${localDate}`,
     at,
-    text: getDailyInsight(localDate).text,
+    text: getDailyInsight(localDate, state.insights).text,
   }));
 }
 
@@ -90,8 +90,8 @@ const PLANNERS = [
 
 /**
  * Returns the notifications that should be pending, soonest first. `state` is { settings, profile,
- * pet, adventure, worries, gad7Schedule, timestamp, getUtcOffsetMinutes }. A notification stays in
- * the result for DELIVERY_WINDOW_MS after its time, so that a delayed one is not canceled.
+ * pet, adventure, worries, gad7Schedule, insights, timestamp, getUtcOffsetMinutes }. A notification
+ * stays in the result for DELIVERY_WINDOW_MS after its time, so that a delayed one is not canceled.
  */
 export function planNotifications(state) {
   const { settings, profile, timestamp } = state;

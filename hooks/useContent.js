@@ -1,10 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
 import { useServices } from '../contexts/ServicesContext.js';
-import { getStoredManifest, saveManifest } from '../database/manifestRepository.js';
+import { getContent, getManifestEtag, saveManifest } from '../database/manifestRepository.js';
 import { BUNDLED_CONTENT } from '../domain/bundledContent.js';
-import { mergeContent, parseManifestAdditions } from '../domain/manifest.js';
+import { fetchManifest } from '../services/manifestApi.js';
 import { HOUR_MS } from '../utils/dates.js';
 import { useDatabaseMutation, useDatabaseQuery } from './useDatabase.js';
 
@@ -13,15 +12,8 @@ import { useDatabaseMutation, useDatabaseQuery } from './useDatabase.js';
  * manifest. It sends no request. While isLoading, and if the read fails, the additions are absent.
  */
 export function useContent() {
-  const { data: manifest, isPending: isLoading } = useDatabaseQuery(
-    ['manifest'],
-    getStoredManifest,
-  );
-  const content = useMemo(
-    () => (manifest ? mergeContent(BUNDLED_CONTENT, manifest.additions) : BUNDLED_CONTENT),
-    [manifest],
-  );
-  return { ...content, isLoading };
+  const { data: content = BUNDLED_CONTENT, isPending } = useDatabaseQuery(['content'], getContent);
+  return { ...content, isLoading: isPending };
 }
 
 /**
@@ -33,18 +25,12 @@ export function useManifestRefresh() {
   const { mutateAsync: storeManifest } = useDatabaseMutation(saveManifest);
 
   async function refreshManifest() {
-    const storedManifest = await getStoredManifest(await databaseConnection.getDatabase());
-    const { status, data, headers } = await apiClient.sendRequest({
-      method: 'GET',
-      path: '/content/manifest',
-      headers: storedManifest?.etag ? { 'If-None-Match': storedManifest.etag } : {},
-      validateStatus: (statusCode) => statusCode === 200 || statusCode === 304,
-    });
-    if (status === 200) {
-      const additions = parseManifestAdditions(data, BUNDLED_CONTENT);
-      await storeManifest({ etag: headers.etag ?? null, additions });
+    const storedEtag = await getManifestEtag(await databaseConnection.getDatabase());
+    const manifest = await fetchManifest(apiClient, storedEtag);
+    if (manifest) {
+      await storeManifest(manifest);
     }
-    return status;
+    return manifest;
   }
 
   useQuery({

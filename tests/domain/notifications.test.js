@@ -24,6 +24,7 @@ function createPlan({ now = NOW, timeZone = 'America/New_York', settings, ...sou
       { checkpoint: 'day1', dueDate: '2027-03-10', result: { total: 14 } },
       { checkpoint: 'day7', dueDate: '2027-03-17', result: null },
     ],
+    insights: [{ id: 'rest1', text: 'Rest counts.' }],
     timestamp: parseTimestamp(now),
     getUtcOffsetMinutes: createFakeClock({ timeZone }).getUtcOffsetMinutes,
     ...sources,

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import INSIGHTS from '../../content/insights.json' with { type: 'json' };
 import { formatStoryText, planAdventure } from '../../domain/adventures.js';
 import { DECOR_ITEMS } from '../../domain/decor.js';
 import { selectGift } from '../../domain/gifts.js';
@@ -26,7 +27,7 @@ test('three consecutive days cover all six goal kinds', () => {
 });
 
 test('no insight repeats within 120 days', () => {
-  const texts = listDates(120).map((localDate) => getDailyInsight(localDate).text);
+  const texts = listDates(120).map((localDate) => getDailyInsight(localDate, INSIGHTS).text);
 
   assert.equal(new Set(texts).size, 120);
 });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { saveManifest } from '../../database/manifestRepository.js';
 import { getNotificationSources } from '../../database/notificationRepository.js';
 import { endPause, startPause } from '../../database/profileRepository.js';
 import { saveWorry, setWorryStatus } from '../../database/worryRepository.js';
@@ -9,6 +10,7 @@ import { createFakeStorage } from '../../dev/fakeStorage.js';
 import { DEFAULT_SETTINGS } from '../../domain/settings.js';
 import { reconcileNotifications } from '../../services/notificationReconciler.js';
 import { HOUR_MS } from '../../utils/dates.js';
+import { createManifest } from '../support/content.js';
 import { createOnboardedDatabase } from '../support/rewards.js';
 
 async function createContext({ now = '2027-03-10T10:00Z', timeZone = 'Europe/London' } = {}) {
@@ -173,4 +175,15 @@ test('of two concurrent calls, the later state applies', async () => {
   ]);
 
   assert.deepEqual(context.notifier.getScheduledNotifications(), []);
+});
+
+test('a dated insight of the manifest replaces the scheduled text of its morning', async () => {
+  const context = await createContext();
+  await runReconciliation(context);
+  const insights = [{ id: 'spring', text: 'Spring starts today.', date: '2027-03-20' }];
+  await saveManifest(context.database, { etag: null, additions: createManifest({ insights }) });
+
+  await runReconciliation(context);
+
+  assert.equal(getNotifications(context, 'insight:2027-03-20')[0].text, 'Spring starts today.');
 });

@@ -1,3 +1,5 @@
+export const MANIFEST_ROUTE = 'GET /content/manifest';
+
 export function createLesson(overrides) {
   return {
     id: 'panic-13',
