@@ -2,15 +2,15 @@ import axios from 'axios';
 
 /** Keeps each download as a blob URL until the page reloads. */
 export function createFakeBrowserMediaCache() {
-  const filesById = new Map();
+  const urisById = new Map();
 
   async function removeFile(mediaId) {
-    URL.revokeObjectURL(filesById.get(mediaId)?.uri);
-    filesById.delete(mediaId);
+    URL.revokeObjectURL(urisById.get(mediaId));
+    urisById.delete(mediaId);
   }
 
   return {
-    getFileUri: async (mediaId) => filesById.get(mediaId)?.uri ?? null,
+    getFileUri: async (mediaId) => urisById.get(mediaId) ?? null,
     async downloadFile({ mediaId, url, headers, onProgress }) {
       const { data: blob } = await axios.get(url, {
         headers,
@@ -18,14 +18,12 @@ export function createFakeBrowserMediaCache() {
         onDownloadProgress: ({ progress = 0 }) => onProgress(progress),
       });
       const uri = URL.createObjectURL(blob);
-      filesById.set(mediaId, { uri, byteCount: blob.size });
+      urisById.set(mediaId, uri);
       return uri;
     },
-    listFiles: async () =>
-      [...filesById].map(([mediaId, { byteCount }]) => ({ mediaId, byteCount })),
     removeFile,
     async removeAllFiles() {
-      await Promise.all([...filesById.keys()].map(removeFile));
+      await Promise.all([...urisById.keys()].map(removeFile));
     },
   };
 }

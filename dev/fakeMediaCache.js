@@ -1,5 +1,3 @@
-const FILE_BYTE_COUNT = 1_000_000;
-
 const createUri = (mediaId) => `file:///cache/media/${mediaId}.m4a`;
 
 /**
@@ -29,14 +27,13 @@ export function createFakeMediaCache({ network }) {
       mediaIds.add(mediaId);
       return createUri(mediaId);
     },
-    listFiles: async () =>
-      [...mediaIds].map((mediaId) => ({ mediaId, byteCount: FILE_BYTE_COUNT })),
     async removeFile(mediaId) {
       mediaIds.delete(mediaId);
     },
     removeAllFiles: async () => mediaIds.clear(),
 
     downloads,
+    listFiles: () => [...mediaIds].map(createUri),
     suspendDownloads() {
       suspension = new Promise((resolve) => {
         resolveSuspension = resolve;

@@ -1,9 +1,15 @@
 import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useServices } from '../contexts/ServicesContext.js';
 import { getMediaPath } from '../domain/media.js';
+import { useIsOnline } from './useIsOnline.js';
+import { REGISTRATION_KEY } from './usePremium.js';
 
 // Every query with this key prefix is read again after a download or a removal.
 const FILES_QUERY_KEY = ['mediaFiles'];
+const PREMIUM_REQUIRED_STATUS = 403;
+
+const getDownloadQueryKey = (mediaId) => ['mediaDownload', mediaId];
 
 function getStatus({ uri, downloadQuery }) {
   if (uri) {
@@ -15,9 +21,20 @@ function getStatus({ uri, downloadQuery }) {
   return downloadQuery.isError ? 'failed' : 'notDownloaded';
 }
 
+/** Clears the error of a failed download on mount and when connectivity returns. */
+function useDownloadErrorReset(mediaId) {
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  useEffect(() => {
+    if (isOnline) {
+      queryClient.resetQueries({ queryKey: getDownloadQueryKey(mediaId), fetchStatus: 'idle' });
+    }
+  }, [queryClient, mediaId, isOnline]);
+}
+
 /**
  * The state of one media file, shared by every caller with the same mediaId. `status` is
- * 'notDownloaded', 'downloading' (with `progress` in [0, 1]), 'downloaded' (with `uri`) or 'failed'.
+ * 'notDownloaded', 'downloading' (with `progress` in [0, 1]), 'downloaded' or 'failed'.
  * isLoading is true until the first look-up ends. A download continues after its caller unmounts.
  */
 export function useMediaFile(mediaId) {
@@ -26,6 +43,7 @@ export function useMediaFile(mediaId) {
   const progressQueryKey = ['mediaProgress', mediaId];
   const setProgress = (fraction) => queryClient.setQueryData(progressQueryKey, fraction);
   const refreshFiles = () => queryClient.invalidateQueries({ queryKey: FILES_QUERY_KEY });
+  useDownloadErrorReset(mediaId);
 
   async function requestFile() {
     setProgress(0);
@@ -37,10 +55,23 @@ export function useMediaFile(mediaId) {
     });
   }
 
+  async function requestFileWithRetry() {
+    try {
+      return await requestFile();
+    } catch (error) {
+      if (error.status !== PREMIUM_REQUIRED_STATUS) {
+        throw error;
+      }
+      // The server has dropped the token or detached the purchase. A registration restores both.
+      await queryClient.invalidateQueries({ queryKey: REGISTRATION_KEY });
+      return requestFile();
+    }
+  }
+
   // The download is a query and not a mutation, so that concurrent callers share one request.
   const downloadOptions = {
-    queryKey: ['mediaDownload', mediaId],
-    queryFn: () => requestFile().finally(refreshFiles),
+    queryKey: getDownloadQueryKey(mediaId),
+    queryFn: () => requestFileWithRetry().finally(refreshFiles),
     staleTime: 0,
     gcTime: 0,
   };
@@ -74,7 +105,6 @@ export function useMediaFile(mediaId) {
     status: getStatus({ uri, downloadQuery }),
     isLoading,
     progress,
-    uri,
     downloadFile,
     removeFile: () => removeMutation.mutate(),
     hasRemoveError: removeMutation.isError,

@@ -3,6 +3,9 @@ import { findTrustedEntitlement } from '../domain/entitlement.js';
 import { useClockValue } from './useClockValue.js';
 import { useDatabaseQuery } from './useDatabase.js';
 
+/** The key prefix of the query that sends the store's purchase to the server. */
+export const REGISTRATION_KEY = ['purchaseRegistration'];
+
 export function useEntitlementsQuery() {
   return useDatabaseQuery(['entitlements'], getEntitlements);
 }

@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { MEDIA_EXTENSION, getMediaFileName } from '../domain/media.js';
+import { getMediaFileName } from '../domain/media.js';
 
 // The cache directory is not backed up. The system may empty it when storage is low.
 const getMediaDirectory = () => new Directory(Paths.cache, 'media');
@@ -15,6 +15,12 @@ function deleteIfExists(fileOrDirectory) {
   }
 }
 
+// A native error has the HTTP status only in its message: "status 403" or "status: 403".
+function parseHttpStatus({ message }) {
+  const match = /response has status:? (\d{3})/.exec(message);
+  return match ? Number(match[1]) : null;
+}
+
 export const mediaCache = {
   /** Returns the URI of a complete file, or null. */
   async getFileUri(mediaId) {
@@ -22,7 +28,10 @@ export const mediaCache = {
     return file.exists ? file.uri : null;
   },
 
-  /** Calls onProgress(fraction) and resolves to the file's URI. Rejects on any status but 2xx. */
+  /**
+   * Calls onProgress(fraction) and resolves to the file's URI. Rejects on any HTTP status but 2xx,
+   * with that status in error.status.
+   */
   async downloadFile({ mediaId, url, headers, onProgress }) {
     const completeFile = getCompleteFile(mediaId);
     getMediaDirectory().create({ idempotent: true });
@@ -40,17 +49,11 @@ export const mediaCache = {
       }
       await downloadedFile.move(completeFile, { overwrite: true });
       return completeFile.uri;
+    } catch (error) {
+      throw Object.assign(error, { status: parseHttpStatus(error) });
     } finally {
       deleteIfExists(getPartialFile(mediaId));
     }
-  },
-
-  /** Returns { mediaId, byteCount } for each complete file. */
-  async listFiles() {
-    const directory = getMediaDirectory();
-    return (directory.exists ? directory.list() : [])
-      .filter((file) => file.name.endsWith(MEDIA_EXTENSION))
-      .map((file) => ({ mediaId: file.name.replace(MEDIA_EXTENSION, ''), byteCount: file.size }));
   },
 
   removeFile: async (mediaId) => deleteIfExists(getCompleteFile(mediaId)),

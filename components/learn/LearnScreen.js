@@ -1,6 +1,7 @@
 import { useManifestRefresh } from '../../hooks/useContent.js';
-import { IconButton, QueryView, Screen, ScreenHeader, Skeleton } from '../ui/index.js';
+import { IconButton, QueryView, Screen, ScreenHeader } from '../ui/index.js';
 import { ContinueCard } from './ContinueCard.js';
+import { LearnSkeleton } from './LearnSkeleton.js';
 import { TrackSection } from './TrackSection.js';
 import { useLibraryQuery } from './useLibraryQuery.js';
 
@@ -25,15 +26,7 @@ export function LearnScreen({ navigation }) {
         />
       }
     >
-      <QueryView
-        query={libraryQuery}
-        skeleton={
-          <>
-            <Skeleton height={120} />
-            <Skeleton height={190} count={2} />
-          </>
-        }
-      >
+      <QueryView query={libraryQuery} skeleton={<LearnSkeleton />}>
         {(library) => (
           <>
             <ContinueCard library={library} />

@@ -1,17 +1,15 @@
-import { useEffect, useRef } from 'react';
 import { usePlaybackActions, usePlaybackState } from '../../contexts/PlaybackContext.js';
-import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
+import { useDownloadAndPlay } from '../../hooks/useDownloadAndPlay.js';
 import { useMediaFile } from '../../hooks/useMediaFile.js';
 import { SECOND_MS } from '../../utils/dates.js';
 import { Button } from '../ui/index.js';
 import { formatLessonPosition } from './lessonLabels.js';
 
-function createPlaybackItem(lesson, uri) {
+function createPlaybackItem(lesson) {
   return {
     id: lesson.id,
     title: lesson.title,
     subtitle: formatLessonPosition(lesson),
-    uri,
     durationMs: lesson.audioDurationSec * SECOND_MS,
     route: { name: 'Lesson', params: { lessonId: lesson.id } },
   };
@@ -20,27 +18,11 @@ function createPlaybackItem(lesson, uri) {
 export function NarrationButton({ lesson }) {
   const mediaFile = useMediaFile(lesson.id);
   const playback = usePlaybackState();
-  const { playItem, pausePlayback, resumePlayback } = usePlaybackActions();
-  const isVisible = useIsScreenVisible();
-  const isPlayRequestedRef = useRef(false);
-
-  // A download that ends after the user has left the screen or opened SOS must not start a voice.
-  useEffect(
-    () => () => {
-      isPlayRequestedRef.current = false;
-    },
-    [isVisible],
-  );
-
-  async function startNarration() {
-    isPlayRequestedRef.current = true;
-    const uri = await mediaFile.downloadFile();
-    if (uri && isPlayRequestedRef.current) {
-      playItem(createPlaybackItem(lesson, uri));
-    }
-  }
-
+  const { pausePlayback, resumePlayback } = usePlaybackActions();
+  const downloadAndPlay = useDownloadAndPlay(mediaFile);
+  const startNarration = () => downloadAndPlay(createPlaybackItem(lesson));
   const isCurrentItem = playback.item?.id === lesson.id;
+
   if (mediaFile.status === 'downloading') {
     const percentage = `${Math.round(mediaFile.progress * 100)}%`;
     return (

@@ -1,8 +1,8 @@
-import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { completeLesson } from '../../database/lessonRepository.js';
 import { useDatabaseMutation } from '../../hooks/useDatabase.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
+import { useTapGuard } from '../../hooks/useTapGuard.js';
 
 // The next action takes the same position, so this delay also keeps a double tap from pressing it.
 const CONFIRMATION_DURATION_MS = 1100;
@@ -11,15 +11,11 @@ const CONFIRMATION_DURATION_MS = 1100;
 export function useLessonCompletion(lessonId) {
   const playHaptic = useHaptics();
   const { mutate, isPending, isSuccess, isError } = useDatabaseMutation(completeLesson);
-  const [hasConfirmationEnded, setHasConfirmationEnded] = useState(false);
-
-  useEffect(() => {
-    if (!isSuccess) {
-      return undefined;
-    }
-    const timeoutId = setTimeout(() => setHasConfirmationEnded(true), CONFIRMATION_DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, [isSuccess]);
+  const isConfirming = useTapGuard({
+    guardMs: CONFIRMATION_DURATION_MS,
+    resetKey: isSuccess,
+    isGuardedOnMount: false,
+  });
 
   function announceCompletion() {
     playHaptic('success');
@@ -30,7 +26,7 @@ export function useLessonCompletion(lessonId) {
     saveCompletion: () => mutate({ lessonId }, { onSuccess: announceCompletion }),
     isSaving: isPending,
     isSaved: isSuccess,
-    isConfirming: isSuccess && !hasConfirmationEnded,
+    isConfirming,
     hasSaveError: isError,
   };
 }

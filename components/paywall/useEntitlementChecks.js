@@ -2,12 +2,11 @@ import { useIsFetching, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { saveEntitlement } from '../../database/entitlementRepository.js';
-import { useEntitlementsQuery } from '../../hooks/usePremium.js';
+import { REGISTRATION_KEY, useEntitlementsQuery } from '../../hooks/usePremium.js';
 import { fetchAccountEntitlement, registerPurchase } from '../../services/entitlementApi.js';
 import { HOUR_MS, SECOND_MS } from '../../utils/dates.js';
 
 const STORE_CHECK_KEY = ['storeCheck'];
-const REGISTRATION_KEY = ['purchaseRegistration'];
 const RETRY_INTERVAL_MS = 15 * SECOND_MS;
 
 // A query that is always stale runs whenever it becomes enabled and whenever its key changes.

@@ -14,7 +14,7 @@ import { useSleepItem } from './useSleepItem.js';
 export function SleepPlayer({ item, shouldAutoplay }) {
   const { availability, mediaFile } = useSleepItem(item);
   const { isCurrent, isPlaying, hasFailed, startPlayback } = useItemPlayback(item, {
-    downloadFile: mediaFile.downloadFile,
+    mediaFile,
     shouldAutoplay,
   });
   const isDownloading = mediaFile.status === 'downloading';
@@ -25,7 +25,7 @@ export function SleepPlayer({ item, shouldAutoplay }) {
         item={item}
         icon="cloud-off"
         title={AVAILABILITY_LABELS.unavailable}
-        message="It needs a connection to download. After that, it plays anywhere."
+        message="It couldn’t download just now. Once it does, it plays anywhere."
         action={<Button label="Try again" isLoading={isDownloading} onPress={startPlayback} />}
       />
     );

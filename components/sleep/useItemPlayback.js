@@ -1,14 +1,13 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { usePlaybackActions, usePlaybackState } from '../../contexts/PlaybackContext.js';
 import { isBundled, isLooping } from '../../domain/sleepLibrary.js';
-import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
+import { useDownloadAndPlay } from '../../hooks/useDownloadAndPlay.js';
 import { SECOND_MS } from '../../utils/dates.js';
 import { BUNDLED_SLEEP_AUDIO } from './bundledSleepAudio.js';
 import { SLEEP_KIND_LABELS } from './sleepLabels.js';
 
-function createPlaybackItem(item, source) {
+function createPlaybackItem(item) {
   return {
-    ...source,
     id: item.id,
     title: item.title,
     subtitle: SLEEP_KIND_LABELS[item.kind].singular,
@@ -20,32 +19,20 @@ function createPlaybackItem(item, source) {
 }
 
 /** The playback state of `item`. startPlayback resumes it, or downloads it if necessary and plays it. */
-export function useItemPlayback(item, { downloadFile, shouldAutoplay }) {
+export function useItemPlayback(item, { mediaFile, shouldAutoplay }) {
   const { playItem, resumePlayback } = usePlaybackActions();
   const playbackState = usePlaybackState();
   const isCurrent = playbackState.item?.id === item.id;
   const hasFailed = isCurrent && playbackState.status === 'failed';
-  const isScreenVisible = useIsScreenVisible();
-  const isScreenVisibleRef = useRef(false);
+  const downloadAndPlay = useDownloadAndPlay(mediaFile);
 
-  useEffect(() => {
-    isScreenVisibleRef.current = isScreenVisible;
-    return () => {
-      isScreenVisibleRef.current = false;
-    };
-  }, [isScreenVisible]);
-
-  async function startPlayback() {
+  function startPlayback() {
     if (isCurrent && !hasFailed) {
       resumePlayback();
     } else if (isBundled(item)) {
-      playItem(createPlaybackItem(item, { asset: BUNDLED_SLEEP_AUDIO[item.id] }));
+      playItem({ ...createPlaybackItem(item), asset: BUNDLED_SLEEP_AUDIO[item.id] });
     } else {
-      const uri = await downloadFile();
-      // A download that completes after the user has left the player must not start audio.
-      if (uri && isScreenVisibleRef.current) {
-        playItem(createPlaybackItem(item, { uri }));
-      }
+      downloadAndPlay(createPlaybackItem(item));
     }
   }
 

@@ -54,6 +54,28 @@ describe('playback', () => {
     assert.deepEqual(getPlayingUris(), ['lesson.m4a']);
   });
 
+  test('the lock screen shows the title of the item', async () => {
+    await runAction('playItem', STORY);
+
+    assert.equal(driver.getLatestPlayer().lockScreenMetadata.title, 'Story');
+  });
+
+  test('a player error sets the status to failed', async () => {
+    await runAction('playItem', STORY);
+
+    driver.getLatestPlayer().emitStatus({ error: 'Decoder failure' });
+
+    assert.equal(controller.getState().status, 'failed');
+  });
+
+  test('stopPlayback clears the item', async () => {
+    await runAction('playItem', STORY);
+
+    await runAction('stopPlayback');
+
+    assert.equal(controller.getState().item, null);
+  });
+
   test('a pause from the lock screen changes the status', async () => {
     await runAction('playItem', STORY);
 

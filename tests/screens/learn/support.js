@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { BUNDLED_CONTENT } from '../../../domain/bundledContent.js';
 import { enterText, pressButton, pressTab, renderApp } from '../../support/app.js';
+import { MANIFEST_ROUTE } from '../../support/content.js';
 import { createTestServices } from '../../support/createTestServices.js';
-
-export const MANIFEST_ROUTE = 'GET /content/manifest';
 
 export const getLesson = (lessonId) => BUNDLED_CONTENT.lessons.find(({ id }) => id === lessonId);
 
@@ -21,6 +20,12 @@ export async function renderLearnTab({ manifest, services = createTestServices()
   }
   await renderApp({ services });
   await pressTab('Learn');
+  return services;
+}
+
+export async function renderFirstLesson() {
+  const services = await renderLearnTab();
+  await pressButton(/^Start here/);
   return services;
 }
 
