@@ -1,38 +1,41 @@
+import { BUNDLED_CONTENT } from '../../../domain/bundledContent.js';
 import { runWithBackend } from '../../preview/backend.js';
+import {
+  expireManifest,
+  resolveManifestRequest,
+  stallApiRequests,
+  stallDownloads,
+} from '../contentStubs.js';
 
-export function captureTracks({ app, captureState }) {
-  return runWithBackend(async ({ apiPort }) => {
-    await app.launchApp({ scenario: 'day30', apiPort });
-    await app.pressTab('Learn');
-    await app.waitForText('Understand anxiety');
-    await captureState('learn');
-    await app.scrollToText('Distress tolerance');
-    await captureState('learn-program');
-    await app.scrollToText('Self-compassion');
-    await captureState('learn-end');
-    await app.pressButton(/^Distress tolerance/);
-    await captureState('track-free-lessons-done');
-    await app.scrollToText('Radical acceptance');
-    await captureState('track-locked-lessons');
-  });
+export async function captureTracks({ app, captureState }) {
+  await app.launchApp({ scenario: 'day30' });
+  await app.pressTab('Learn');
+  await app.waitForText('Understand anxiety');
+  await captureState('learn');
+  await app.scrollToText('Distress tolerance');
+  await captureState('learn-program');
+  await app.scrollToText('Self-compassion');
+  await captureState('learn-end');
+  await app.pressButton(/^Distress tolerance/);
+  await captureState('track-free-lessons-done');
+  await app.scrollToText('Radical acceptance');
+  await captureState('track-locked-lessons');
 }
 
-export function captureSearch({ app, captureState }) {
-  return runWithBackend(async ({ apiPort }) => {
-    await app.launchApp({ scenario: 'onboarded', apiPort });
-    await app.pressTab('Learn');
-    await app.pressButton('Search lessons');
-    await captureState('search-topics');
-    await app.pressButton('Worry');
-    await captureState('search-results');
-    await app.enterText('Search all lessons', 'zebra');
-    await captureState('search-empty');
-    await app.enterText('Search all lessons', 'suicidal');
-    await captureState('search-crisis');
-    await app.enterText('Search all lessons', 'morning');
-    await app.pressButton('Start with the morning');
-    await captureState('lesson-dark-artwork');
-  });
+export async function captureSearch({ app, captureState }) {
+  await app.launchApp({ scenario: 'onboarded' });
+  await app.pressTab('Learn');
+  await app.pressButton('Search lessons');
+  await captureState('search-topics');
+  await app.pressButton('Worry');
+  await captureState('search-results');
+  await app.enterText('Search all lessons', 'zebra');
+  await captureState('search-empty');
+  await app.enterText('Search all lessons', 'suicidal');
+  await captureState('search-crisis');
+  await app.enterText('Search all lessons', 'morning');
+  await app.pressButton('Start with the morning');
+  await captureState('lesson-dark-artwork');
 }
 
 export function captureReader({ app, captureState }) {
@@ -66,4 +69,50 @@ export function captureReader({ app, captureState }) {
     await app.pressButton(/, done$/);
     await captureState('lesson-reread');
   });
+}
+
+export async function captureLoading({ app, captureState }) {
+  await app.launchApp({ scenario: 'onboarded' });
+  await app.waitForText('Daily insight');
+  await app.page.evaluate(() => {
+    const { promise, reject } = Promise.withResolvers();
+    globalThis.services.databaseConnection.getDatabase = () => promise;
+    globalThis.rejectDatabase = reject;
+  });
+  await app.pressTab('Learn');
+  await captureState('learn-loading');
+  await app.page.evaluate(() => globalThis.rejectDatabase(new Error('disk I/O error')));
+  await captureState('learn-error');
+}
+
+export async function captureNarration({ app, captureState }) {
+  await runWithBackend(async ({ apiPort }) => {
+    await app.launchApp({ scenario: 'onboarded', apiPort });
+    await app.pressTab('Learn');
+    await app.pressButton(/^Start here/);
+    await app.pressButton('Listen');
+    await app.getControl('button', 'Pause').waitFor();
+    await app.pressButton('Back');
+    await captureState('narration-mini-player');
+    await stallDownloads(app);
+    await app.pressButton(/^Overthinking/);
+    await app.pressButton('Start lesson 1');
+    await app.pressButton('Listen');
+    await captureState('narration-downloading');
+  });
+}
+
+export async function captureRemovedLesson({ app, captureState }) {
+  const lesson = { ...BUNDLED_CONTENT.lessons[1], id: 'panic-13', order: 13, title: 'On a ferry' };
+  await app.launchApp({ scenario: 'onboarded' });
+  await stallApiRequests(app);
+  await app.pressTab('Learn');
+  await resolveManifestRequest(app, { lessons: [lesson] });
+  await app.pressButton('Panic attacks, 0 of 13 lessons');
+  await expireManifest(app);
+  await app.pressButton('Back');
+  await app.pressButton(/^Panic attacks/);
+  await app.pressButton(lesson.title);
+  await resolveManifestRequest(app, { lessons: [] });
+  await captureState('lesson-removed');
 }

@@ -1,18 +1,26 @@
 import { runWithBackend } from '../../preview/backend.js';
+import {
+  expireManifest,
+  resolveManifestRequest,
+  stallApiRequests,
+  stallDownloads,
+} from '../contentStubs.js';
 
 const BEDTIME = '2027-03-10T23:12:00-05:00';
+
+const ADDED_ITEM = {
+  id: 'quiet-hills',
+  kind: 'bodyscan',
+  title: 'Quiet Hills',
+  description: 'A slow walk from head to toe.',
+  durationSec: 420,
+  free: true,
+  audioUrl: '/media/quiet-hills',
+};
 
 async function openSleepTab(app, parameters) {
   await app.launchApp({ now: BEDTIME, ...parameters });
   await app.pressTab('Breathe & Sleep');
-}
-
-/** Makes each later download stay at 40%. */
-function stallDownloads(app) {
-  return app.page.evaluate(() => {
-    globalThis.services.mediaCache.downloadFile = ({ onProgress }) =>
-      new Promise(() => onProgress(0.4));
-  });
 }
 
 export async function captureLibrary({ app, captureState }) {
@@ -76,4 +84,20 @@ export async function captureFailures({ app, captureState }) {
   await app.page.waitForFunction(() => globalThis.audioElements[0]?.currentTime > 0);
   await app.page.evaluate(() => globalThis.audioElements[0].dispatchEvent(new Event('error')));
   await captureState('player-failed');
+}
+
+export async function captureManifestItem({ app, captureState }) {
+  await app.launchApp({ scenario: 'onboarded' });
+  await stallApiRequests(app);
+  await app.pressTab('Breathe & Sleep');
+  await resolveManifestRequest(app, { sleepItems: [ADDED_ITEM] });
+  await app.pressButton('See all body scans');
+  await app.scrollToText(ADDED_ITEM.title);
+  await captureState('added-item');
+  await expireManifest(app);
+  await app.pressButton('Back');
+  await app.pressButton('See all body scans');
+  await app.pressButton(ADDED_ITEM.title);
+  await resolveManifestRequest(app, { sleepItems: [] });
+  await captureState('player-removed-item');
 }
