@@ -7,6 +7,8 @@ for (const [error, expectedPattern] of [
   [new ExportFileError('tooLarge'), /over 100 MB/],
   [new ExportFileError('empty'), /is empty/],
   [new ExportFileError('unrecognized'), /doesn’t look like a Stillpaw export/],
+  [new ExportFileError('malformed'), /cut short or damaged/],
+  [new ExportFileError('newerVersion'), /newer version of Stillpaw/],
   [new ExportFileError('invalidValue', ['exportedAt']), /\(“exportedAt”\)/],
   [
     new ExportFileError('invalidValue', ['tables', 'worries', 2, 'plan']),

@@ -16,6 +16,20 @@ export function createJournalRow(columns) {
   return createEntryRow({ title: '', body: 'A quiet morning', ...columns });
 }
 
+export function createThoughtRecordRow(columns) {
+  return createEntryRow({
+    situation: 'On the train',
+    thought: 'I am going to faint',
+    emotion: 'Panic',
+    intensityBefore: 80,
+    evidenceFor: '',
+    evidenceAgainst: '',
+    balancedThought: 'It has always passed',
+    intensityAfter: 40,
+    ...columns,
+  });
+}
+
 export function createAdventureRow(columns) {
   const times = { startedAt: 1, utcOffsetMinutes: 0, endsAt: 2, claimedAt: null, updatedAt: 1 };
   return { id: 'adventure', coins: 20, storyId: 'unknown', ...times, ...columns };

@@ -1,0 +1,77 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { saveDraft } from '../../database/draftRepository.js';
+import { deleteAllData } from '../../services/dataDeletion.js';
+import { createTestServices } from '../support/createTestServices.js';
+import { selectAllRows } from '../support/database.js';
+
+const clearQueryCache = async () => {};
+
+const rejectCall = () => Promise.reject(new Error('EPERM'));
+
+async function createPopulatedServices() {
+  const services = createTestServices();
+  await saveDraft(await services.databaseConnection.getDatabase(), 'worry', { text: 'The rent' });
+  await services.settingsStore.writeSettings({ theme: 'dark' });
+  await services.mediaCache.downloadFile({ mediaId: 'rain', onProgress() {} });
+  await services.documents.shareJson({ fileName: 'export.json', text: '{}' });
+  await services.notifier.requestPermission();
+  await services.notifier.schedule('insight:2027-03-11', Date.parse('2027-03-11T13:00Z'), 'Hello');
+  await services.apiClient.verifySignInCode({ email: 'sam@example.com', code: '123456' });
+  return services;
+}
+
+async function getPopulatedStoreNames(services) {
+  const database = await services.databaseConnection.getDatabase();
+  const hasDataByStoreName = {
+    database: (await selectAllRows(database, 'drafts')).length > 0,
+    settings: (await services.settingsStore.readSettings()).theme === 'dark',
+    media: (await services.mediaCache.listFiles()).length > 0,
+    documents: services.documents.temporaryFiles.length > 0,
+    notifications: (await services.notifier.getScheduledNotifications()).length > 0,
+    credentials: (await services.apiClient.getAccount()).hasIdentity,
+  };
+  return Object.keys(hasDataByStoreName).filter((storeName) => hasDataByStoreName[storeName]);
+}
+
+test('deleteAllData empties every store while offline', async () => {
+  const services = await createPopulatedServices();
+  services.network.setIsOnline(false);
+
+  await deleteAllData(services, clearQueryCache);
+
+  assert.deepEqual(await getPopulatedStoreNames(services), []);
+});
+
+test('a failure to delete the database leaves every store unchanged', async () => {
+  const services = await createPopulatedServices();
+  services.databaseConnection.deleteDatabase = rejectCall;
+
+  await assert.rejects(deleteAllData(services, clearQueryCache), { storeNames: ['database'] });
+
+  assert.deepEqual(await getPopulatedStoreNames(services), [
+    'database',
+    'settings',
+    'media',
+    'documents',
+    'notifications',
+    'credentials',
+  ]);
+});
+
+for (const [serviceName, methodName, storeName] of [
+  ['settingsStore', 'deleteSettings', 'settings'],
+  ['mediaCache', 'removeAllFiles', 'media'],
+  ['documents', 'removeTemporaryFiles', 'documents'],
+  ['notifier', 'cancelAll', 'notifications'],
+  ['apiClient', 'signOut', 'credentials'],
+]) {
+  test(`a failure of ${serviceName}.${methodName} leaves only ${storeName}`, async () => {
+    const services = await createPopulatedServices();
+    services[serviceName][methodName] = rejectCall;
+
+    await assert.rejects(deleteAllData(services, clearQueryCache), { storeNames: [storeName] });
+
+    assert.deepEqual(await getPopulatedStoreNames(services), [storeName]);
+  });
+}
