@@ -12,15 +12,25 @@ const matchPurchase =
   (builder) =>
     builder.and({ store, purchaseId });
 
-/** Maps the result of a successful check to columns. The next check is due at expiry or in a day. */
+function getCheckIntervalMs(expiresAt, epochMs) {
+  if (expiresAt === null) {
+    return MAXIMUM_CHECK_INTERVAL_MS;
+  }
+  // After the expiry, the store can still charge the renewal at any time.
+  if (expiresAt <= epochMs) {
+    return RETRY_INTERVAL_MS;
+  }
+  return Math.min(expiresAt - epochMs, MAXIMUM_CHECK_INTERVAL_MS);
+}
+
+/** Maps the result of a successful check that began at epochMs to columns. */
 function createStateColumns({ productId, isActive, expiresAt }, epochMs) {
-  const upcomingExpiry = expiresAt !== null && expiresAt > epochMs ? expiresAt : Infinity;
   return {
     productId,
     isActive,
     expiresAt: expiresAt === null ? null : new Date(expiresAt),
     checkedAt: new Date(epochMs),
-    nextCheckAt: new Date(Math.min(upcomingExpiry, epochMs + MAXIMUM_CHECK_INTERVAL_MS)),
+    nextCheckAt: new Date(epochMs + getCheckIntervalMs(expiresAt, epochMs)),
   };
 }
 
@@ -38,16 +48,15 @@ async function lockPurchase(transaction, { purchaseId }) {
   await sql`select pg_advisory_xact_lock(hashtext(${purchaseId}))`.execute(transaction);
 }
 
-/** Updates the row of every user who holds the purchase. */
-function updatePurchase(database, purchase, columns) {
-  return database.transaction().execute(async (transaction) => {
-    await lockPurchase(transaction, purchase);
-    await transaction
-      .updateTable('entitlements')
-      .set(columns)
-      .where(matchPurchase(purchase))
-      .execute();
-  });
+/** Updates the row of every holder, unless it has the result of a check that began after epochMs. */
+async function updatePurchase(transaction, { purchase, columns, epochMs }) {
+  await lockPurchase(transaction, purchase);
+  await transaction
+    .updateTable('entitlements')
+    .set(columns)
+    .where(matchPurchase(purchase))
+    .where('checkedAt', '<=', new Date(epochMs))
+    .execute();
 }
 
 async function checkPurchase(database, row, { purchaseVerifier, epochMs, log }) {
@@ -60,8 +69,19 @@ async function checkPurchase(database, row, { purchaseVerifier, epochMs, log }) 
     log.warn(error, `getPurchaseState failed for store ${row.store}, so the stored state applies`);
     columns = { nextCheckAt: new Date(epochMs + RETRY_INTERVAL_MS) };
   }
-  await updatePurchase(database, row, columns);
-  return { ...row, ...columns };
+  await database
+    .transaction()
+    .execute((transaction) => updatePurchase(transaction, { purchase: row, columns, epochMs }));
+}
+
+async function getCheckedRows(database, context) {
+  const rows = await selectUserRows(database, context.userId);
+  const dueRows = rows.filter(({ nextCheckAt }) => nextCheckAt.getTime() <= context.epochMs);
+  if (dueRows.length === 0) {
+    return rows;
+  }
+  await Promise.all(dueRows.map((row) => checkPurchase(database, row, context)));
+  return selectUserRows(database, context.userId);
 }
 
 /**
@@ -69,15 +89,9 @@ async function checkPurchase(database, row, { purchaseVerifier, epochMs, log }) 
  * `context` is { userId, purchaseVerifier, epochMs, log }.
  */
 export async function getEntitlement(database, context) {
-  const { userId, epochMs } = context;
-  const storedRows = await selectUserRows(database, userId);
-  const rows = await Promise.all(
-    storedRows.map((row) =>
-      row.nextCheckAt.getTime() <= epochMs ? checkPurchase(database, row, context) : row,
-    ),
-  );
+  const rows = await getCheckedRows(database, context);
   const activeRow = rows.find(
-    ({ isActive, checkedAt }) => isActive && isCheckTrusted(checkedAt.getTime(), epochMs),
+    ({ isActive, checkedAt }) => isActive && isCheckTrusted(checkedAt.getTime(), context.epochMs),
   );
   if (!activeRow) {
     return null;
@@ -119,7 +133,9 @@ async function insertHolder(transaction, row) {
   await transaction
     .insertInto('entitlements')
     .values(row)
-    .onConflict((conflict) => conflict.constraint('entitlementsKey').doUpdateSet(row))
+    .onConflict((conflict) =>
+      conflict.constraint('entitlementsKey').doUpdateSet({ attachedAt: row.attachedAt }),
+    )
     .execute();
   await deleteExcessHolders(transaction, row);
 }
@@ -127,11 +143,14 @@ async function insertHolder(transaction, row) {
 /** Records a verified `state` for all holders, and attaches the purchase to userId if it is active. */
 export async function recordPurchase(database, { userId, store, purchaseId, state, epochMs }) {
   const columns = createStateColumns(state, epochMs);
-  await updatePurchase(database, { store, purchaseId }, columns);
-  if (state.isActive) {
-    const row = { store, purchaseId, userId, attachedAt: new Date(epochMs), ...columns };
-    await database.transaction().execute((transaction) => insertHolder(transaction, row));
-  }
+  const purchase = { store, purchaseId };
+  await database.transaction().execute(async (transaction) => {
+    await updatePurchase(transaction, { purchase, columns, epochMs });
+    if (state.isActive) {
+      const attachedAt = new Date(epochMs);
+      await insertHolder(transaction, { ...purchase, ...columns, userId, attachedAt });
+    }
+  });
 }
 
 /** Copies the guest's purchases to the account. The caller then deletes the guest. */

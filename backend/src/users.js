@@ -13,19 +13,27 @@ export function createGuest(database, { epochMs }) {
   });
 }
 
+async function findOrCreateAccount(transaction, { email, epochMs }) {
+  // doUpdateSet would lock the row, which deadlocks with a concurrent recordPurchase for the account.
+  await transaction
+    .insertInto('users')
+    .values({ email, createdAt: new Date(epochMs) })
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .execute();
+  return transaction
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .executeTakeFirstOrThrow();
+}
+
 /**
  * Returns a session token for the account of `email`, which is created at its first sign-in.
  * The account replaces the guest with guestId, unless guestId is null.
  */
 export function signInToAccount(database, { email, guestId, epochMs }) {
   return database.transaction().execute(async (transaction) => {
-    const account = await transaction
-      .insertInto('users')
-      .values({ email, createdAt: new Date(epochMs) })
-      // doNothing would return no row for an existing account.
-      .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
-      .returning('id')
-      .executeTakeFirstOrThrow();
+    const account = await findOrCreateAccount(transaction, { email, epochMs });
     if (guestId) {
       await transferGuestPurchases(transaction, { guestId, accountId: account.id, epochMs });
       await deleteUser(transaction, guestId);

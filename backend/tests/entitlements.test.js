@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
 import { createFakeToken } from '../../dev/fakePurchases.js';
-import { HOUR_MS, MINUTE_MS } from '../../utils/dates.js';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../utils/dates.js';
 import { countStatusCodes, createTestBackend } from './support/backend.js';
 
 const DAY_MS = 24 * HOUR_MS;
@@ -14,6 +15,12 @@ const PROOF = {
     productId: 'premium_yearly',
     purchasedAt: Date.parse('2027-03-10T15:00:00Z'),
   }),
+};
+
+const EXPIRED_STATE = {
+  productId: 'premium_yearly',
+  isActive: false,
+  expiresAt: Date.parse('2027-03-17T15:00:00Z'),
 };
 
 const postPurchase = (backend, token, body = PROOF) =>
@@ -183,4 +190,54 @@ test('the eleventh verification in five minutes is refused', async () => {
   const counts = await countStatusCodes(11, () => postPurchase(backend, token));
 
   assert.deepEqual(counts, { 200: 10, 429: 1 });
+});
+
+test('a renewal that is charged after the expiry arrives within minutes', async (testContext) => {
+  const { backend, token } = await createPremiumGuest();
+  backend.clock.setTime('2027-03-17T15:01:00Z');
+  testContext.mock.method(backend.purchaseVerifier, 'getPurchaseState', () => EXPIRED_STATE, {
+    times: 1,
+  });
+  await getEntitlement(backend, token);
+
+  backend.clock.advanceTime(6 * MINUTE_MS);
+
+  assert.equal(await hasPremium(backend, token), true);
+});
+
+test('a slow check does not overwrite the result of a later one', async (testContext) => {
+  const { backend, token } = await createPremiumGuest();
+  backend.clock.setTime('2027-03-17T15:01:00Z');
+  async function renewDuringCheck() {
+    backend.clock.advanceTime(SECOND_MS);
+    await postPurchase(backend, token);
+    return EXPIRED_STATE;
+  }
+  testContext.mock.method(backend.purchaseVerifier, 'getPurchaseState', renewDuringCheck, {
+    times: 1,
+  });
+
+  await getEntitlement(backend, token);
+
+  assert.equal(await hasPremium(backend, token), true);
+});
+
+test('a sign-in completes while another transaction holds a foreign key lock on the account', async () => {
+  const { backend, token: guestToken } = await createPremiumGuest();
+  await backend.createAccountToken('sam@example.com');
+
+  const token = await backend.database.transaction().execute(async (transaction) => {
+    await transaction
+      .selectFrom('users')
+      .select('id')
+      .where('email', '=', 'sam@example.com')
+      .forKeyShare()
+      .execute();
+    return Promise.race([
+      backend.createAccountToken('sam@example.com', { guestToken }),
+      setTimeout(10 * SECOND_MS, null, { ref: false }),
+    ]);
+  });
+
+  assert.equal(await hasPremium(backend, token), true);
 });
