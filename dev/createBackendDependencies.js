@@ -6,17 +6,13 @@ import { createFakePurchaseVerifier } from './fakePurchaseVerifier.js';
 const DEFAULT_CONFIGURATION = { hashSecret: 'development', trustProxy: false, logger: false };
 
 /** Returns the argument of buildApp, with a stand-in for all that `overrides` omits but `database`. */
-export function createBackendDependencies({
-  clock = createFakeClock(),
-  configuration,
-  ...overrides
-}) {
+export function createBackendDependencies({ configuration, ...overrides }) {
   return {
-    clock,
+    clock: createFakeClock(),
     companionModel: createFakeCompanionModel(),
     configuration: { ...DEFAULT_CONFIGURATION, ...configuration },
     mailer: createFakeMailer(),
-    purchaseVerifier: createFakePurchaseVerifier({ clock }),
+    purchaseVerifier: createFakePurchaseVerifier(),
     ...overrides,
   };
 }

@@ -6,9 +6,13 @@ const SYSTEM_PROMPT = readFileSync(new URL('companionPrompt.md', import.meta.url
 // Below the app's timeout of 20 s, so that a reply which the app would not wait for is not counted.
 const DEFAULT_TIMEOUT_MS = 18_000;
 
-// A retry of a refused request is refused again, so a refusal becomes a reply and not an error.
-const REFUSAL_REPLY =
-  'I’m not able to respond to that, but I’m still listening. If you might be in danger, please tap Get help now to reach a person.';
+// A retry of a refused request is refused again, so a refusal becomes a reply and not an error. It
+// is flagged because providers refuse self-harm content, and the model has then assessed no risk.
+const REFUSAL_RESULT = {
+  reply:
+    'I’m not able to respond to that, but I’m still listening. If you might be in danger, please tap Get help now to reach a person.',
+  flagged: true,
+};
 
 const completionSchema = v.object({
   choices: v.looseTuple([
@@ -19,10 +23,11 @@ const completionSchema = v.object({
   ]),
 });
 
-const contentSchema = v.object({
-  reply: v.pipe(v.string(), v.trim(), v.nonEmpty()),
-  flagged: v.boolean(),
-});
+const contentSchema = v.pipe(
+  v.object({ reply: v.pipe(v.string(), v.trim()), flagged: v.boolean() }),
+  // An error would discard the flag.
+  v.check(({ reply, flagged }) => reply !== '' || flagged),
+);
 
 // The errors of JSON.parse and valibot quote their input, which must not reach the logs.
 function parseJson(json, { schema, name }) {
@@ -63,9 +68,13 @@ export function createCompanionModel({ baseUrl, apiKey, model, timeoutMs = DEFAU
     async generateReply(messages) {
       const [choice] = (await requestCompletion(messages)).choices;
       if (choice.message.refusal || choice.finish_reason === 'content_filter') {
-        return { reply: REFUSAL_REPLY, flagged: false };
+        return REFUSAL_RESULT;
       }
-      return parseJson(choice.message.content, { schema: contentSchema, name: 'message.content' });
+      const result = parseJson(choice.message.content, {
+        schema: contentSchema,
+        name: 'message.content',
+      });
+      return result.reply === '' ? REFUSAL_RESULT : result;
     },
   };
 }

@@ -14,7 +14,12 @@ export function createMailer({ smtpUrl, from }) {
 
   return {
     async sendSignInCode({ email, code }) {
-      await transport.sendMail({ from, to: email, ...renderSignInEmail(code) });
+      await transport.sendMail({ from, to: email, ...renderSignInEmail(code) }).catch((error) => {
+        // error.message can quote the address, which must not reach the logs.
+        throw new Error(
+          `sendMail failed with code ${error.code} and responseCode ${error.responseCode ?? 'none'}`,
+        );
+      });
     },
   };
 }

@@ -82,12 +82,14 @@ for (const [name, response, expectedMessage] of [
 for (const [name, body] of [
   ['a refusal', createCompletion({ content: null, refusal: 'I cannot assist.' })],
   ['filtered content', createCompletion({ content: '' }, 'content_filter')],
+  ['a flag with an empty reply', createCompletion({ content: '{"flagged":true,"reply":""}' })],
 ]) {
-  test(`${name} becomes a reply that points to help`, async (testContext) => {
+  test(`${name} becomes a flagged reply that points to help`, async (testContext) => {
     const model = await createModel(testContext, { body });
 
-    const { reply } = await model.generateReply(MESSAGES);
+    const { reply, flagged } = await model.generateReply(MESSAGES);
 
     assert.match(reply, /Get help now/);
+    assert.equal(flagged, true);
   });
 }

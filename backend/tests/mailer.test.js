@@ -8,7 +8,7 @@ import { createTestBackend } from './support/backend.js';
 
 const EMAIL = 'sam@example.com';
 
-async function createSmtpBackend(testContext, { deliveryError } = {}) {
+async function createSmtpBackend(testContext, { deliveryError, configuration } = {}) {
   const emails = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -25,7 +25,7 @@ async function createSmtpBackend(testContext, { deliveryError } = {}) {
 
   const smtpUrl = `smtp://127.0.0.1:${listener.address().port}`;
   const mailer = createMailer({ smtpUrl, from: 'Stillpaw <hello@example.com>' });
-  return { ...createTestBackend({ mailer }), emails };
+  return { ...createTestBackend({ mailer, configuration }), emails };
 }
 
 const sendCodeRequest = (backend) =>
@@ -67,4 +67,17 @@ test('a rejected delivery gets 502', async (testContext) => {
   const response = await sendCodeRequest(backend);
 
   assert.equal(response.statusCode, 502);
+});
+
+test('a rejection is logged without the address that it quotes', async (testContext) => {
+  const logLines = [];
+  const backend = await createSmtpBackend(testContext, {
+    deliveryError: new Error(`No mailbox for ${EMAIL}`),
+    configuration: { logger: { stream: { write: (line) => logLines.push(line) } } },
+  });
+
+  await sendCodeRequest(backend);
+
+  assert.match(logLines.join(''), /SMTP delivery failed/);
+  assert.doesNotMatch(logLines.join(''), /sam@example/);
 });
