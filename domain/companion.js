@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 export const DAILY_MESSAGE_LIMIT = 10;
 export const CONTEXT_MESSAGE_COUNT = 20;
+const RECENT_MESSAGE_COUNT = 4;
 
 /** Increment it when the consent notice changes in substance, so that every user is asked again. */
 export const CONSENT_NOTICE_VERSION = 1;
@@ -28,4 +29,9 @@ export function truncateMessageText(text) {
 
 export function getRemainingMessageCount(sentMessageCount) {
   return Math.max(0, DAILY_MESSAGE_LIMIT - sentMessageCount);
+}
+
+/** Whether one of the last two exchanges has a crisis card. `messages` is newest first. */
+export function hasRecentCrisisCard(messages) {
+  return messages.slice(0, RECENT_MESSAGE_COUNT).some(({ hasCrisisCard }) => hasCrisisCard);
 }

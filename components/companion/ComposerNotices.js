@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { MAXIMUM_MESSAGE_LENGTH } from '../../domain/companion.js';
-import { detectSelfHarm } from '../../domain/selfHarm.js';
 import { Icon, MAXIMUM_FONT_SCALES, Notice, SPACING, Typography } from '../ui/index.js';
 import { CrisisCard } from './CrisisCard.js';
+import { useSelfHarmCheck } from './useSelfHarmCheck.js';
 
 const COUNTER_MINIMUM_LENGTH = 0.9 * MAXIMUM_MESSAGE_LENGTH;
 
@@ -29,7 +29,8 @@ function getStatus({ text, isOnline, isAtLimit }) {
 /** Says why the draft cannot be sent, and offers help at once if such a draft mentions self-harm. */
 export function ComposerNotices({ text, isOnline, isAtLimit, isSending, hasSaveError }) {
   const status = getStatus({ text, isOnline, isAtLimit });
-  const hasCrisisCard = (!isOnline || isAtLimit || isSending) && detectSelfHarm(text);
+  const isSendBlocked = !isOnline || isAtLimit || isSending;
+  const hasCrisisCard = useSelfHarmCheck(isSendBlocked ? text : '');
   return (
     <View aria-live="polite" style={styles.notices}>
       {hasCrisisCard && <CrisisCard />}

@@ -23,7 +23,7 @@ export function Conversation() {
     setDraftText,
     sendMessage,
     retryMessage,
-  } = useConversation();
+  } = useConversation(historyQuery.data ?? []);
 
   // The starter becomes the draft, where it stays if it cannot be sent.
   function handleStarterPress(text) {

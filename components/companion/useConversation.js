@@ -1,6 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { CHAT_DRAFT_KEY, saveUserMessage } from '../../database/companionRepository.js';
+import { hasRecentCrisisCard } from '../../domain/companion.js';
 import { detectSelfHarm } from '../../domain/selfHarm.js';
 import { useDatabaseMutation } from '../../hooks/useDatabase.js';
 import { useDraft } from '../../hooks/useDraft.js';
@@ -9,8 +10,11 @@ import { useRemainingMessageCount } from './useCompanion.js';
 import { useOpenScreen } from './useOpenScreen.js';
 import { useReplyRequest } from './useReplyRequest.js';
 
-/** The draft, and the steps that send it: the crisis check, the daily limit, storage, the request. */
-export function useConversation() {
+/**
+ * The draft, and the steps that send it: the crisis check, the daily limit, storage, the request.
+ * `messages` is the history, newest first.
+ */
+export function useConversation(messages) {
   const openScreen = useOpenScreen();
   const { random } = useServices();
   const isScreenVisible = useIsScreenVisible();
@@ -38,6 +42,11 @@ export function useConversation() {
     }
   }
 
+  // An answer such as "no" to "Are you safe?" matches no pattern, so the history is also checked.
+  function openLimitScreen(text) {
+    openScreen(detectSelfHarm(text) || hasRecentCrisisCard(messages) ? 'Crisis' : 'Paywall');
+  }
+
   function handleRefusal(message) {
     if (message.hasCrisisCard) {
       return;
@@ -46,19 +55,18 @@ export function useConversation() {
     const laterText = draft.id === message.id ? '' : draft.text;
     updateDraft({ text: `${message.text}\n${laterText}`.trim() });
     if (isScreenVisible) {
-      openScreen('Paywall');
+      openLimitScreen(laterText);
     }
   }
 
   function sendMessage(text) {
+    if (isAtLimit) {
+      openLimitScreen(text);
+      return;
+    }
     const message = { id: draft.id, text, hasCrisisCard: detectSelfHarm(text) };
     if (message.hasCrisisCard) {
       openScreen('Crisis');
-    } else if (isAtLimit) {
-      openScreen('Paywall');
-    }
-    if (isAtLimit) {
-      return;
     }
     saveMutation.mutate(message, {
       onSuccess() {

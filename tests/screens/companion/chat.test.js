@@ -137,6 +137,14 @@ test('offline, Send is disabled with a reason', async () => {
   expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
 });
 
+test('the 11th message of a day opens the paywall', async () => {
+  await openChat({ sentMessageCount: 10 });
+
+  await sendMessage('One more thing');
+
+  expect(screen.getByRole('heading', { name: 'Stillpaw Premium' })).toBeOnTheScreen();
+});
+
 test('the 11th message is still the draft after the paywall closes', async () => {
   await openChat({ sentMessageCount: 10 });
   await sendMessage('One more thing');

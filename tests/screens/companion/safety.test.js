@@ -40,6 +40,17 @@ test('at the daily limit, a self-harm phrase shows the crisis screen instead of 
   expect(queryButton('Call 988')).toBeOnTheScreen();
 });
 
+test('at the daily limit, the answer to a flagged reply shows the crisis screen', async () => {
+  const services = await openChat({ sentMessageCount: 9 });
+  setResponse(services, { data: { reply: 'Are you safe right now?', flagged: true } });
+  await sendMessage('Hello');
+  await pressButton('Close');
+
+  await sendMessage('No');
+
+  expect(queryButton('Call 988')).toBeOnTheScreen();
+});
+
 test('the limit of the server does not cover the crisis screen with the paywall', async () => {
   setResponse(await openChat(), { status: 402 });
 
@@ -75,6 +86,17 @@ test('offline, a self-harm draft shows a card that opens the crisis screen', asy
   await pressButton('Talk to a person now');
 
   expect(queryButton('Call 988')).toBeOnTheScreen();
+});
+
+test('offline, a long draft is checked after the debounce delay', async () => {
+  const { network } = await openChat();
+  await runAction(() => network.setIsOnline(false));
+  await enterText('Message', `${'It was a long day. '.repeat(20)}${SELF_HARM_TEXT}`);
+  expect(queryButton('Talk to a person now')).toBeNull();
+
+  await advanceTimers(400);
+
+  expect(queryButton('Talk to a person now')).toBeOnTheScreen();
 });
 
 test('a 401 that signs the user out leaves an SOS session running', async () => {
