@@ -42,7 +42,11 @@ function applyTimeout(promise, config) {
  * { route, data, headers, token } and returns { status = 200, data, headers }; any other route is a
  * 404. `requests` lists what was sent while online.
  */
-export function createFakeApiClient({ clock, network }) {
+export function createFakeApiClient({
+  clock,
+  network,
+  tokenStore = createFakeTokenStore(createFakeStorage()),
+}) {
   const routeHandlers = createRouteHandlers();
   const requests = [];
 
@@ -69,7 +73,7 @@ export function createFakeApiClient({ clock, network }) {
 
   const apiClient = createApiClient({
     baseUrl: 'https://api.stillpaw.test',
-    tokenStore: createFakeTokenStore(createFakeStorage()),
+    tokenStore,
     clock,
     adapter: handleRequest,
   });

@@ -17,7 +17,14 @@ export const emailSchema = v.pipe(
 
 export const signInCodeSchema = v.pipe(v.string(), v.digits(), v.length(SIGN_IN_CODE_LENGTH));
 
-/** Returns the leading digits of typed or pasted text, such as '123 456' or the email's subject. */
-export function extractSignInCode(text) {
-  return text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+/**
+ * Returns the leading digits of typed or pasted text, such as '123 456' or the email's subject. A
+ * whole code that is pasted after previousCode replaces it.
+ */
+export function extractSignInCode(text, previousCode) {
+  const digits = text.replace(/\D/g, '');
+  const isCodeAppended =
+    digits.startsWith(previousCode) && digits.length >= previousCode.length + SIGN_IN_CODE_LENGTH;
+  const startIndex = isCodeAppended ? previousCode.length : 0;
+  return digits.slice(startIndex, startIndex + SIGN_IN_CODE_LENGTH);
 }

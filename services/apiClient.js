@@ -13,6 +13,7 @@ export function createApiClient({ baseUrl, tokenStore, clock, adapter }) {
   const accountListeners = new Set();
   let revision = 0;
   let pendingCredentials = null;
+  let lastWrite = Promise.resolve();
 
   function getAbsoluteUrl(path) {
     if (baseUrl === null) {
@@ -38,19 +39,30 @@ export function createApiClient({ baseUrl, tokenStore, clock, adapter }) {
     return sendWithCredentials({ method: 'POST', path, data }, credentials);
   }
 
-  async function replaceCredentials(credentials) {
-    await (credentials ? tokenStore.writeCredentials(credentials) : tokenStore.deleteCredentials());
-    revision += 1;
-    accountListeners.forEach((listener) => listener());
+  /** Writes run one at a time, so canReplace receives the credentials that the write replaces. */
+  function replaceCredentials(credentials, canReplace = () => true) {
+    async function writeCredentials() {
+      if (!canReplace(await tokenStore.readCredentials())) {
+        return;
+      }
+      await (credentials
+        ? tokenStore.writeCredentials(credentials)
+        : tokenStore.deleteCredentials());
+      revision += 1;
+      accountListeners.forEach((listener) => listener());
+    }
+    lastWrite = lastWrite.then(writeCredentials, writeCredentials);
+    return lastWrite;
   }
 
   async function readOrCreateCredentials() {
     if (!(await tokenStore.readCredentials())) {
       const { data } = await sendPost('/auth/guest');
       // A sign-in that completed during the request takes precedence.
-      if (!(await tokenStore.readCredentials())) {
-        await replaceCredentials({ token: data.token, email: null });
-      }
+      await replaceCredentials(
+        { token: data.token, email: null },
+        (storedCredentials) => storedCredentials === null,
+      );
     }
     return tokenStore.readCredentials();
   }
@@ -69,11 +81,8 @@ export function createApiClient({ baseUrl, tokenStore, clock, adapter }) {
     return pendingCredentials;
   }
 
-  async function discardRejectedToken(token) {
-    const storedCredentials = await tokenStore.readCredentials();
-    if (storedCredentials?.token === token) {
-      await replaceCredentials(null);
-    }
+  function discardRejectedToken(token) {
+    return replaceCredentials(null, (storedCredentials) => storedCredentials?.token === token);
   }
 
   /**

@@ -36,7 +36,7 @@ export function CodeStep({ email, sentAt, onCodeSent, onChangeEmail }) {
   }
 
   function handleChangeText(text) {
-    const nextCode = extractSignInCode(text);
+    const nextCode = extractSignInCode(text, code);
     if (nextCode === code) {
       return;
     }

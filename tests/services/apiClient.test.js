@@ -4,14 +4,16 @@ import { setImmediate } from 'node:timers/promises';
 import { createFakeApiClient } from '../../dev/fakeApiClient.js';
 import { createFakeClock } from '../../dev/fakeClock.js';
 import { createFakeNetwork } from '../../dev/fakeNetwork.js';
+import { createFakeStorage } from '../../dev/fakeStorage.js';
+import { createFakeTokenStore } from '../../dev/fakeTokenStore.js';
 import { createApiClient } from '../../services/apiClient.js';
 
 const SIGN_IN = { email: 'sam@example.com', code: '123456' };
 
-function createClient() {
+function createClient({ tokenStore } = {}) {
   const network = createFakeNetwork();
   const clock = createFakeClock({ timeZone: 'Asia/Kolkata' });
-  const client = createFakeApiClient({ clock, network });
+  const client = createFakeApiClient({ clock, network, tokenStore });
   client.routeHandlers['GET /token'] = ({ token }) => ({ data: { token } });
   return { ...client, network };
 }
@@ -78,6 +80,21 @@ test('after a 401, the request is sent again as a guest', async () => {
   const token = await getSentToken(client, 'required');
 
   assert.equal(token, 'guest-1');
+});
+
+test('a 401 for the guest that a sign-in replaces does not delete the token of the account', async () => {
+  const tokenStore = createFakeTokenStore(createFakeStorage());
+  const deleteCredentials = () => setImmediate().then(tokenStore.deleteCredentials);
+  const client = createClient({ tokenStore: { ...tokenStore, deleteCredentials } });
+  await getSentToken(client, 'required');
+  client.routeHandlers['GET /token'] = ({ token }) =>
+    token === 'guest-1' ? { status: 401 } : { data: { token } };
+  const accountResponse = setImmediate({ data: { token: 'account' } });
+  client.routeHandlers['POST /auth/verify'] = () => accountResponse;
+
+  await Promise.all([getSentToken(client, 'optional'), client.verifySignInCode(SIGN_IN)]);
+
+  assert.equal((await client.getAccount()).email, 'sam@example.com');
 });
 
 test('a second 401 rejects', async () => {
