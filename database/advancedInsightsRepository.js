@@ -1,12 +1,11 @@
 import {
   MAXIMUM_SAMPLE_SIZE,
+  MAXIMUM_TAG_COUNT,
   summarizeMoodByTag,
   summarizeSosByHour,
   summarizeSosByTool,
 } from '../domain/advancedInsights.js';
 import { sql } from './kysely.cjs';
-
-const MAXIMUM_TAG_COUNT = 6;
 
 const LOCAL_START_HOUR = sql`cast(strftime('%H', startedAt / 1000 + utcOffsetMinutes * 60, 'unixepoch') as integer)`;
 

@@ -8,6 +8,8 @@ export const MINIMUM_GROUP_SIZE = 3;
 /** Insights cover this many of the latest entries, which bounds their cost. */
 export const MAXIMUM_SAMPLE_SIZE = 300;
 
+export const MAXIMUM_TAG_COUNT = 6;
+
 export const HOURS_BY_DAY_PART = {
   morning: [5, 6, 7, 8, 9, 10],
   midday: [11, 12, 13, 14, 15, 16],

@@ -20,7 +20,10 @@ function selectOffer(offers) {
   );
 }
 
-function mapIntroductoryPhase({ price, isFree, period, periodCount }) {
+function mapIntroductoryPhase(phase) {
+  const { price, isFree, period } = phase;
+  // Google Play reports 0 for a phase that does not recur.
+  const periodCount = Math.max(1, phase.periodCount);
   if (isFree) {
     return { type: 'trial', dayCount: periodCount * convertDuration(period, DAY_COUNTS_BY_UNIT) };
   }

@@ -13,8 +13,8 @@ function formatPlanPeriod({ productId, expiresAt, store }, clock) {
   if (!isSubscription(productId)) {
     return 'Yours for good. Nothing renews.';
   }
-  // Google Play does not report the expiry to the device.
-  if (expiresAt === null) {
+  // Google Play does not report the expiry, and it is in the past during a grace period.
+  if (expiresAt === null || expiresAt <= clock.getTimestamp().epochMs) {
     return `Billed through ${STORE_NAMES[store]}`;
   }
   const timestamp = { epochMs: expiresAt, utcOffsetMinutes: clock.getUtcOffsetMinutes(expiresAt) };

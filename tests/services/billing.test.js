@@ -42,6 +42,14 @@ test('getProducts maps a reduced first month', async () => {
   assert.deepEqual(offer, { type: 'discount', price: '€2.99', monthCount: 1, paymentCount: 1 });
 });
 
+test('getProducts counts a phase with periodCount 0 once', async () => {
+  const phases = [{ ...TRIAL_PHASE, periodCount: 0 }, REGULAR_PHASE];
+
+  const [{ offer }] = await createTestBilling({ offers: [{ phases }] }).getProducts();
+
+  assert.deepEqual(offer, { type: 'trial', dayCount: 7 });
+});
+
 test('getProducts has no offer for a user who is not eligible', async () => {
   const [{ offer }] = await createTestBilling({
     offers: [{ phases: [REGULAR_PHASE] }],
