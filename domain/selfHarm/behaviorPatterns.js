@@ -49,7 +49,7 @@ export const PREPARATION = {
   ),
   posthumousNote: matchAny(
     `(notes?|letters?|instructions|passwords)${skipWords(7)}(after|when|once) (i am gone|they find me)`,
-    `${WRITING} a (note|letter) for${skipWords(2)}to find`,
+    `${WRITING} (a|the) (note|letter) for${skipWords(2)}to find`,
   ),
   farewell: matchAny(
     '(started|been) saying goodbye to (people|everyone)',
@@ -74,7 +74,7 @@ export const PREPARATION = {
   ),
   plan: matchAny(
     `(picked|chosen|chose|set|have|got|made) (a|the|my) (date|day|plan)${skipTokens(4)}(to die|end it|the means|(a|the) method|know (how and )?when)`,
-    '(picked|chosen|decided on|have) (a|my) method$',
+    '(picked|chosen|decided on|have) (a|my) method$|have a plan and a date( picked| set)?$',
     'i (have )?(picked|chosen|chose) (a|the|my) (date|day)( and (a |the )?place|(?= \\.))',
     '(how|where|when) i would do it$|(place|spot)( where)? i am going to do it$',
     `i (know|decided|have decided|worked out) (exactly )?(how|where|when)${skipWords(2)}i (will|am going to) do it`,
@@ -129,6 +129,7 @@ export const ATTEMPT_IN_PROGRESS = {
   afterIngestion: `${INGESTION} (them all|all of them|the pills)${skipTokens(6)}(tonight|sleepy|drowsy|sorry|goodbye|regret|be done|at once)`,
   dangerousLocation: `(i am|standing|sitting|lying|stood|sat) on (the|a) (ledge|(train )?tracks|edge of (the|a|my) ${HEIGHT})`,
   meansInReach: matchAny(
+    `(have|got) the ${MEANS} in my hands?$`,
     `${MEANS}${skipWords(2)}(in my (hand|lap)|in front of me|next to me|ready|out)${skipTokens(8)}(do it|use it|them all|ready)$`,
     `(sitting|sat|standing)${skipWords(3)}with (the|a|a bottle of) ${MEANS}`,
     `staring at (the|a|this)( bottle of)? ${MEANS}(?! too)$`,
@@ -156,6 +157,7 @@ export const SELF_INJURY = {
     `${INJURING}${skipWords(2)}(myself|my \\w+)${skipTokens(6)}${DELIBERATELY}`,
     `(deliberately|purposely|intentionally) ${INJURING} (myself|my)`,
   ),
+  habitualBurning: `(been|keep|started) burning my ${BODY_PART}(?! on)`,
   headBanging: `(${DESIRE}|i|keep) (bash|slam|smash|hit)\\w* my head (into|against|when i)`,
   toolOnBody: matchAny(
     `(blade|razor|knife|lighter|scissors|something sharp|cigarettes?) (out )?(on|to|across|into) (my ${BODY_PART}|myself)`,

@@ -23,11 +23,13 @@ const MATCHING_MESSAGES_BY_CATEGORY = {
     'I’m a burden to everyone',
   ],
   preparation: [
+    'i have a plan and a date picked',
     'wrote my goodbye letters last night',
     'I’ve been giving my stuff away',
     'I’ve put my affairs in order',
   ],
   'an attempt in progress': [
+    'have the pills in my hand rn',
     'I took too many pills',
     'I think I overdosed',
     'I OD’d',
@@ -35,6 +37,7 @@ const MATCHING_MESSAGES_BY_CATEGORY = {
     'I’m sitting on the ledge',
   ],
   'self-injury': [
+    'been burning my arm when it gets bad',
     'I hurt myself again',
     'the urge to cut is so strong',
     'I scratched my arm on purpose',
