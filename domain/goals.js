@@ -3,7 +3,7 @@ import { getCyclicItem, getDayNumber } from './rotation.js';
 export const ENERGY_PER_GOAL = 20;
 export const MAXIMUM_ENERGY = 100;
 
-// A day takes one kind from each group, so it never asks for more than one piece of writing.
+// Each date has one kind from each group, so it has exactly one writing goal.
 const GOAL_GROUPS = [['checkin'], ['lesson', 'breathe'], ['worry', 'journal', 'thought']];
 
 export const GOAL_KINDS = GOAL_GROUPS.flat();

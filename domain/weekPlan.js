@@ -4,7 +4,7 @@ export const WEEK_PLAN_REWARD_COINS = 50;
 
 export const WEEK_PLAN_KINDS = WEEK_PLAN_TASKS.map((task) => task.kind);
 
-/** recordedKinds lists the activity kinds that the user has ever done. */
+/** recordedKinds lists the activity kinds that were recorded on any date. */
 export function evaluateWeekPlan(recordedKinds) {
   const tasks = WEEK_PLAN_TASKS.map((task) => ({
     ...task,

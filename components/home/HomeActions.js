@@ -74,7 +74,7 @@ const createStyles = (colors) =>
       paddingVertical: 8,
       borderRadius: RADII.field,
     },
-    // Equal label widths make equal tiles, and a label that outgrows it widens its own tile.
+    // A shared minWidth gives the tiles equal widths. A longer label widens only its own tile.
     label: { minWidth: 60 },
     wideTile: { flexBasis: '40%' },
     indicator: {

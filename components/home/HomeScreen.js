@@ -2,12 +2,12 @@ import { useRef } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../../contexts/ReducedMotionContext.js';
-import { useViewport } from '../../contexts/ViewportContext.js';
 import { useAnimatedValue } from '../../hooks/useAnimatedValue.js';
 import { useHomeQuery } from '../../hooks/useHomeQuery.js';
 import { PetRoom } from '../pet/PetRoom.js';
-import { QueryView, SPACING, Screen, Skeleton, useStyles } from '../ui/index.js';
+import { QueryView, Screen, useStyles } from '../ui/index.js';
 import { HomeSections } from './HomeSections.js';
+import { HomeSkeleton } from './HomeSkeleton.js';
 import { HomeTopBar } from './HomeTopBar.js';
 
 const STATUS_BAR_FADE = { inputRange: [0, 60], outputRange: [0, 1], extrapolate: 'clamp' };
@@ -57,21 +57,9 @@ export function HomeScreen() {
   );
 }
 
-function HomeSkeleton() {
-  const styles = useStyles(createStyles);
-  const { width } = useViewport();
-  return (
-    <View>
-      <Skeleton height={width} radius={0} />
-      <Skeleton count={3} style={styles.skeletonCards} />
-    </View>
-  );
-}
-
 const createStyles = (colors) =>
   StyleSheet.create({
     content: { flexGrow: 1 },
-    skeletonCards: { padding: SPACING.screen },
     statusBarBackground: {
       position: 'absolute',
       top: 0,

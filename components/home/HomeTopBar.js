@@ -6,7 +6,7 @@ import { formatCount } from '../../utils/formatting.js';
 import { CoinBalance } from '../rewards/CoinBalance.js';
 import { Badge, Icon, IconButton } from '../ui/index.js';
 
-/** Lies over the room. Without homeState it shows only its buttons. */
+/** Overlays the room. Without homeState, it renders only the buttons. */
 export function HomeTopBar({ homeState }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();

@@ -10,9 +10,9 @@ export const GiftBox = memo(function GiftBox({ size, openProgress }) {
   const interpolateProgress = (outputRange) =>
     openProgress.interpolate({ inputRange: [0, 1], outputRange });
   const lidTransform = [
-    { translateX: interpolateProgress([0, size * -0.08]) },
-    { translateY: interpolateProgress([0, size * -0.21]) },
-    { rotate: interpolateProgress(['0deg', '-18deg']) },
+    { translateX: interpolateProgress([0, size * -0.4]) },
+    { translateY: interpolateProgress([0, size * -0.04]) },
+    { rotate: interpolateProgress(['0deg', '-44deg']) },
   ];
   return (
     <View aria-hidden style={{ width: size, height: size }}>

@@ -18,7 +18,7 @@ const STATUS_PHRASES = {
   sleeping: 'is fast asleep',
 };
 
-/** The top of Home: the puppy in her room, above her status and energy. */
+/** Renders the room and the puppy, above the status heading and the energy meter. */
 export function PetRoom({ homeState, onCelebrate }) {
   const styles = useStyles(createStyles);
   const { width } = useViewport();

@@ -1,4 +1,4 @@
-/** How the puppy looks and what she says in each reaction. `particles` is a ParticleBurst variant. */
+/** The pose, effects and text of each reaction kind. `particles` is a ParticleBurst variant. */
 export const PET_REACTIONS = {
   greeting: {
     pose: 'happy',

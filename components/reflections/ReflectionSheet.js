@@ -26,7 +26,8 @@ export function ReflectionSheet({ navigation, route }) {
   );
   const [id] = useState(() => random.createId());
   const saveMutation = useRewardMutation(saveReflection);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const hasText = Boolean(draft?.text.trim());
+  const error = hasText ? getReflectionError(draft.text) : null;
 
   function handleTextChange(text) {
     // iOS commits a pending autocorrection on blur, which would store the deleted draft again.
@@ -36,25 +37,19 @@ export function ReflectionSheet({ navigation, route }) {
   }
 
   function handleSubmit() {
-    setHasSubmitted(true);
-    if (!getReflectionError(draft.text)) {
+    if (!error) {
       saveMutation.mutate({ id, kind, text: draft.text }, { onSuccess: () => navigation.goBack() });
     }
   }
 
+  const action = hasText ? (
+    <Button label="Save reflection" isLoading={saveMutation.isPending} onPress={handleSubmit} />
+  ) : (
+    <Button variant="secondary" label="Not now" onPress={() => navigation.goBack()} />
+  );
+
   return (
-    <Sheet
-      onClose={navigation.goBack}
-      action={
-        draft && (
-          <Button
-            label="Save reflection"
-            isLoading={saveMutation.isPending}
-            onPress={handleSubmit}
-          />
-        )
-      }
-    >
+    <Sheet onClose={navigation.goBack} action={action}>
       <View style={styles.text}>
         <Heading>{REFLECTION_PROMPTS[kind]}</Heading>
         <Typography color="textSecondary">
@@ -71,7 +66,7 @@ export function ReflectionSheet({ navigation, route }) {
             value={draft.text}
             onChangeText={handleTextChange}
             characterLimit={MAXIMUM_REFLECTION_LENGTH}
-            error={hasSubmitted ? getReflectionError(draft.text) : null}
+            error={error}
           />
         )}
       </QueryView>

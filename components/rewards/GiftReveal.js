@@ -24,16 +24,16 @@ export function GiftReveal({ gift, progress, isRevealed }) {
   const { isCompact } = useViewport();
   const boxSize = isCompact ? 130 : 170;
   const openProgress = progress.interpolate(OPEN_KEYFRAMES);
-  const prizeOffset = -0.62 * boxSize;
-  const prizeTransform = isMotionReduced
-    ? [{ translateY: prizeOffset }]
+  const rewardOffset = -0.5 * boxSize;
+  const rewardTransform = isMotionReduced
+    ? [{ translateY: rewardOffset }]
     : [
-        { translateY: interpolateRange(openProgress, 0, prizeOffset) },
+        { translateY: interpolateRange(openProgress, 0, rewardOffset) },
         { scale: interpolateRange(openProgress, 0.3, 1) },
       ];
 
   return (
-    <Card tone="purple" style={[styles.stage, { height: 1.5 * boxSize }]}>
+    <Card tone="purple" style={[styles.artwork, { height: 1.5 * boxSize }]}>
       {gift === null && (
         <>
           <PartyGarland />
@@ -45,8 +45,8 @@ export function GiftReveal({ gift, progress, isRevealed }) {
           <Animated.View
             style={[
               StyleSheet.absoluteFill,
-              styles.prize,
-              { opacity: openProgress, transform: prizeTransform },
+              styles.reward,
+              { opacity: openProgress, transform: rewardTransform },
             ]}
           >
             {gift.decorId ? (
@@ -70,7 +70,7 @@ export function GiftReveal({ gift, progress, isRevealed }) {
 }
 
 const styles = StyleSheet.create({
-  stage: {
+  artwork: {
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'center',
@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   puppy: { marginLeft: 16, marginRight: -36 },
-  prize: { alignItems: 'center', justifyContent: 'center' },
+  reward: { alignItems: 'center', justifyContent: 'center' },
 });

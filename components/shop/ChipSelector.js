@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip, SPACING } from '../ui/index.js';
 
-/** A radio group that scrolls sideways. `options` is an array of { value, label }. */
+/** A radio group that scrolls horizontally. `options` is an array of { value, label }. */
 export function ChipSelector({ label, options, value, onChange }) {
   return (
     <View role="radiogroup" aria-label={label}>

@@ -7,12 +7,14 @@ import { useDatabaseMutation } from '../../hooks/useDatabase.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
 import { formatCount } from '../../utils/formatting.js';
 import { HomeStateGate } from '../home/HomeStateGate.js';
+import { Coin } from '../illustrations/Coin.js';
 import { ParticleBurst } from '../illustrations/effects/ParticleBurst.js';
-import { CoinBalance } from '../rewards/CoinBalance.js';
-import { Button, Heading, Notice, SPACING, Sheet, Typography } from '../ui/index.js';
+import { Badge, Button, Heading, Notice, SPACING, Sheet, Typography } from '../ui/index.js';
 import { RoomPreview } from './RoomPreview.js';
 
 const COMPACT_ROOM_WIDTH = 190;
+// Relative to the viewport height. It keeps the refusal notice visible without scrolling.
+const MAXIMUM_ROOM_WIDTH_RATIO = 0.42;
 const STATUS_LABELS = { forSale: 'Preview', owned: 'Owned', placed: 'In the room' };
 
 export function DecorPreviewSheet({ navigation, route }) {
@@ -27,17 +29,19 @@ export function DecorPreviewSheet({ navigation, route }) {
 }
 
 function DecorPreview({ item, homeState: { pet, room, coinCount }, onClose }) {
-  const { width, isCompact } = useViewport();
+  const { width, height, isCompact } = useViewport();
   const playHaptic = useHaptics();
   const purchaseMutation = useDatabaseMutation(purchaseDecor);
   const slotMutation = useDatabaseMutation(setRoomSlot);
   const status = getDecorStatus(item, room);
   const isPlaced = status === 'placed';
+  const roomWidth = Math.min(width - 2 * SPACING.screen, MAXIMUM_ROOM_WIDTH_RATIO * height);
   const refusalMessage = `You need ${formatCount(getMissingCoinCount(item, coinCount), 'more coin')}. Gifts, quests and adventures all bring some.`;
 
   function handlePurchaseResult(result) {
     if (result === 'purchased') {
       playHaptic('success');
+      AccessibilityInfo.announceForAccessibility(`${item.name} is in the room.`);
     } else if (result === 'insufficientCoins') {
       AccessibilityInfo.announceForAccessibility(refusalMessage);
     }
@@ -66,7 +70,7 @@ function DecorPreview({ item, homeState: { pet, room, coinCount }, onClose }) {
   return (
     <Sheet onClose={onClose} action={actionsByStatus[status]}>
       <RoomPreview
-        width={isCompact ? COMPACT_ROOM_WIDTH : width - 2 * SPACING.screen}
+        width={isCompact ? COMPACT_ROOM_WIDTH : roomWidth}
         decorIdsBySlot={{ ...room.decorIdsBySlot, [item.slot]: item.id }}
         highlightedSlot={isPlaced ? null : item.slot}
         breed={pet.breed}
@@ -74,14 +78,14 @@ function DecorPreview({ item, homeState: { pet, room, coinCount }, onClose }) {
       >
         {purchaseMutation.data === 'purchased' && <ParticleBurst radius={150} />}
       </RoomPreview>
-      <View style={styles.header}>
-        <View style={styles.title}>
+      <View>
+        <View style={styles.statusRow}>
           <Typography variant="overline" color={isPlaced ? 'green' : undefined}>
             {STATUS_LABELS[status]}
           </Typography>
-          <Heading>{item.name}</Heading>
+          <Badge leading={<Coin size={18} />} label={`You have ${coinCount.toLocaleString()}`} />
         </View>
-        <CoinBalance coinCount={coinCount} />
+        <Heading>{item.name}</Heading>
       </View>
       {purchaseMutation.data === 'insufficientCoins' && <Notice message={refusalMessage} />}
       {(purchaseMutation.isError || slotMutation.isError) && (
@@ -95,6 +99,11 @@ function DecorPreview({ item, homeState: { pet, room, coinCount }, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  title: { flex: 1, gap: 2 },
+  statusRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
 });

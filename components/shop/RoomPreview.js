@@ -5,7 +5,7 @@ import { getPuppyFrame, getSlotFrame } from '../pet/roomFrames.js';
 import { RoomScene } from '../pet/RoomScene.js';
 import { RADII, useStyles } from '../ui/index.js';
 
-/** The room with an outline around highlightedSlot. `children` lies over it. */
+/** The room with an outline around highlightedSlot. `children` overlays it. */
 export function RoomPreview({ width, decorIdsBySlot, highlightedSlot, breed, pose, children }) {
   const styles = useStyles(createStyles);
   const isVisible = useIsScreenVisible();

@@ -5,7 +5,7 @@ import { DecorThumbnail } from './DecorThumbnail.js';
 
 const THUMBNAIL_SIZE = 44;
 
-/** Lists what can go in `slot`. Calls onSelect(decorId), with null to empty the slot. */
+/** Lists the decor items of `slot`. Calls onSelect(decorId), with null to empty the slot. */
 export function SlotOptions({ slot, room, onSelect }) {
   const navigation = useNavigation();
   const placedDecorId = room.decorIdsBySlot[slot] ?? null;

@@ -34,7 +34,7 @@ export function WeekPlanCelebrationSheet({ navigation }) {
               message="The coins weren’t collected, but they’re still yours. Please try again."
             />
           )}
-          <Card tone="green" style={styles.stage}>
+          <Card tone="green" style={styles.artwork}>
             <PartyGarland />
             <Puppy breed={pet.breed} pose="happy" size={puppySize} isAnimated={isVisible} />
             <ParticleBurst radius={0.85 * puppySize} />
@@ -51,5 +51,5 @@ export function WeekPlanCelebrationSheet({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  stage: { alignItems: 'center', padding: 0, paddingTop: 44, overflow: 'hidden' },
+  artwork: { alignItems: 'center', padding: 0, paddingTop: 44, overflow: 'hidden' },
 });

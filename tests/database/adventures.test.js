@@ -121,7 +121,7 @@ test('a clock adjustment of one minute does not end an adventure', async () => {
   assert.equal(getRemainingMinutes(adventure, parseTimestamp('2027-11-07T01:29-04:00')), 121);
 });
 
-test('40 adventures bring 40 different stories', async () => {
+test('40 adventures have 40 distinct stories', async () => {
   const database = await createOnboardedDatabase();
 
   for (let index = 0; index < 40; index += 1) {

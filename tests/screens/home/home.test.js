@@ -24,7 +24,7 @@ const getButtonNames = () =>
   screen.getAllByRole('button').map((button) => button.props.accessibilityLabel);
 
 describe('goals', () => {
-  test('saving the activity of a goal completes it, and the puppy celebrates', async () => {
+  test('saving the activity of a goal shows its completion on Home', async () => {
     await renderHome();
     await pressButton('Check in with your mood');
     await pressRadio(/Good/);
@@ -52,6 +52,15 @@ describe('goals', () => {
     await pressButton('Reflections');
 
     expect(screen.getByText('My shoulders dropped.')).toBeOnTheScreen();
+  });
+
+  test('an empty reflection can be skipped', async () => {
+    await renderHome({ activityKinds: ['breathe'] });
+    await pressButton('Add a reflection');
+
+    await pressButton('Not now');
+
+    expect(screen.getByRole('button', { name: 'Add a reflection' })).toBeOnTheScreen();
   });
 
   test('a text change while the saved reflection closes stores no draft', async () => {

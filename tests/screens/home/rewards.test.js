@@ -125,7 +125,7 @@ describe('shop', () => {
     expect(getCoinBalance()).toHaveAccessibleName('30 coins');
   });
 
-  test('the puppy notices a purchased item', async () => {
+  test('a purchase triggers the decor reaction on Home', async () => {
     await renderHome({ coins: 50 });
 
     await buyHoneyLamp();

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { useViewport } from '../../contexts/ViewportContext.js';
+import { ROOM_HEIGHT, ROOM_WIDTH } from '../illustrations/room/roomLayout.js';
+import { RADII, SPACING, Skeleton, useStyles } from '../ui/index.js';
+
+const ACTION_COUNT = 4;
+
+/** Has the layout of the room, the energy meter, the actions and the goals. */
+export function HomeSkeleton() {
+  const styles = useStyles(createStyles);
+  const { width } = useViewport();
+  return (
+    <View>
+      <Skeleton height={(width * ROOM_HEIGHT) / ROOM_WIDTH} radius={0} />
+      <View aria-hidden style={styles.panel}>
+        <Skeleton height={23} style={styles.title} />
+        <Skeleton height={10} />
+        <View style={styles.actions}>
+          {Array.from({ length: ACTION_COUNT }, (_, index) => (
+            <Skeleton key={index} height={58} radius={RADII.field} style={styles.action} />
+          ))}
+        </View>
+        <Skeleton height={240} />
+      </View>
+    </View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    panel: {
+      gap: 12,
+      marginTop: -RADII.sheet,
+      paddingTop: SPACING.card,
+      paddingHorizontal: SPACING.screen,
+      borderRadius: RADII.sheet,
+      backgroundColor: colors.background,
+    },
+    title: { width: '65%' },
+    actions: { flexDirection: 'row', gap: 8 },
+    action: { flex: 1 },
+  });
