@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { detectPetReaction, getPetStatus } from '../../domain/petBehavior.js';
 import { getCyclicItem, getDayNumber } from '../../domain/rotation.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
-import { useIsInForeground } from '../../hooks/useAppState.js';
+import { useForegroundEffect, useIsInForeground } from '../../hooks/useAppState.js';
 import { useClockValue } from '../../hooks/useClockValue.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
 import { PET_REACTIONS } from './petReactions.js';
@@ -41,9 +41,10 @@ export function usePetBehavior(homeState, { isVisible, onCelebrate }) {
     setEvent(({ sequenceNumber }) => ({ kind, sequenceNumber: sequenceNumber + 1 }));
   }
 
+  useForegroundEffect(() => setIsAwakened(false));
+
   if (!isInForeground && !isGreetingPending) {
     setIsGreetingPending(true);
-    setIsAwakened(false);
   }
 
   // State that is set during render applies before the children render, so they render only once.

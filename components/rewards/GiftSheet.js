@@ -11,9 +11,10 @@ import { useGiftOpening } from './useGiftOpening.js';
 /** nextGiftDate is later than tomorrow after westward travel or a clock correction. */
 function getAlreadyClaimedText(homeState) {
   if (homeState && countCalendarDays(homeState.localDate, homeState.nextGiftDate) > 1) {
+    const dateLabel = formatLocalDate(homeState.nextGiftDate, 'medium');
     return {
-      title: `Come back on ${formatLocalDate(homeState.nextGiftDate, 'medium')}`,
-      message: 'Your phone’s date moved back, so the next gift is a little further away.',
+      title: 'Already opened',
+      message: `Your phone’s date moved back, so the next gift arrives on ${dateLabel}.`,
     };
   }
   return {
@@ -40,32 +41,24 @@ export function GiftSheet({ navigation }) {
   const homeState = useHomeQuery().data;
   const { title, message } = getGiftText({ gift, isRevealed, homeState });
   useAnnouncement(title, isRevealed || gift === null);
-  const action =
-    isRevealed && gift.decorId ? (
-      <Button
-        label="See it in the room"
-        onPress={() => navigation.replace('DecorPreview', { decorId: gift.decorId })}
-      />
-    ) : (
-      <Button
-        variant={isRevealed ? 'primary' : 'secondary'}
-        label="Done"
-        onPress={() => navigation.goBack()}
-      />
-    );
+
+  function renderAction() {
+    if (hasError) {
+      return <Button label="Try again" onPress={openGift} />;
+    }
+    if (isRevealed && gift.decorId) {
+      const openPreview = () => navigation.replace('DecorPreview', { decorId: gift.decorId });
+      return <Button label="See it in the room" onPress={openPreview} />;
+    }
+    const variant = isRevealed ? 'primary' : 'secondary';
+    return <Button variant={variant} label="Done" onPress={() => navigation.goBack()} />;
+  }
 
   return (
-    <Sheet onClose={navigation.goBack} action={action}>
+    <Sheet onClose={navigation.goBack} action={renderAction()}>
       <GiftReveal gift={gift} progress={progress} isRevealed={isRevealed} />
       <SheetIntro overline="Daily gift" title={title} message={message} />
-      {hasError && (
-        <Notice
-          tone="red"
-          message="The gift didn’t open, but it’s still yours."
-          actionLabel="Try again"
-          onAction={openGift}
-        />
-      )}
+      {hasError && <Notice tone="red" message="The gift didn’t open, but it’s still yours." />}
     </Sheet>
   );
 }

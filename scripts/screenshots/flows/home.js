@@ -172,12 +172,23 @@ export async function captureLoadFailure({ app, captureState }) {
   await app.pressButton('Close');
   await app.pressButton('Adventure');
   await app.advanceClock({ days: 1 });
+  await app.waitForText('This didn’t load');
   await captureState('sheet-error');
   await app.pressButton('Close');
   await captureState('home-error');
-  await app.page.evaluate(() => {
-    globalThis.services.databaseConnection.getDatabase = () => new Promise(() => {});
+}
+
+export async function captureLoading({ app, captureState }) {
+  await app.launchApp({ scenario: 'onboarded' });
+  await app.pressButton('Settings');
+  await app.pressControl('switch', 'Pause mode');
+  await app.waitForText('End pause');
+  // Only the first-week plan uses selectNoFrom, so only the Home query stays pending.
+  await app.page.evaluate(async () => {
+    const database = await globalThis.services.databaseConnection.getDatabase();
+    database.selectNoFrom = () => ({ executeTakeFirst: () => new Promise(() => {}) });
   });
-  await app.pressButton('Try again');
+  await app.pressButton('End pause');
+  await app.getControl('tab', 'Home').waitFor();
   await captureState('home-loading');
 }
