@@ -76,4 +76,6 @@ function SaveStatus({ form }) {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: 10, paddingHorizontal: SPACING.screen } });
+const styles = StyleSheet.create({
+  content: { gap: 10, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.gap },
+});

@@ -1,6 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { deleteMoodCheckIn } from '../../database/moodRepository.js';
+import { getCreationTimestamp } from '../../domain/entryFields.js';
 import { MOOD_NOTE_LIMIT } from '../../domain/mood.js';
+import { useLocalDate } from '../../hooks/useClockValue.js';
+import { formatDayName, formatLocalTime } from '../../utils/formatting.js';
 import { DeleteButton } from '../tools/DeleteButton.js';
 import { DeletionErrorNotice } from '../tools/ErrorNotices.js';
 import { FormScreen } from '../tools/FormScreen.js';
@@ -38,6 +41,7 @@ export function MoodCheckInScreen({ navigation, route }) {
       <DeletionErrorNotice deletion={deletion} />
       {checkInId ? <UnsavedEditsNotice form={form} /> : <RestoredCheckInNotice form={form} />}
       <Card style={styles.scaleCard}>
+        {form.values.createdAt !== undefined && <CheckInTime checkIn={form.values} />}
         <Heading variant="section">
           {checkInId ? 'How were you feeling?' : 'How are you right now?'}
         </Heading>
@@ -60,6 +64,12 @@ export function MoodCheckInScreen({ navigation, route }) {
       />
     </FormScreen>
   );
+}
+
+function CheckInTime({ checkIn }) {
+  const dayName = formatDayName(checkIn.localDate, useLocalDate());
+  const time = formatLocalTime(getCreationTimestamp(checkIn));
+  return <Typography variant="overline">{`${dayName} · ${time}`}</Typography>;
 }
 
 const styles = StyleSheet.create({ scaleCard: { gap: 10 }, note: { minHeight: 88 } });

@@ -49,7 +49,7 @@ export function MoodTrendCard() {
           ) : (
             <EmptyState
               title={dailyAverages.length === 0 ? 'No moods here yet' : 'One day so far'}
-              message="Check in on two days, and your trend starts to show."
+              message="Check in on two days to see your trend."
               actionLabel="Check in now"
               onAction={() => navigation.navigate('MoodCheckIn')}
             />

@@ -9,7 +9,7 @@ import {
   Button,
   Card,
   Heading,
-  IconButton,
+  Notice,
   Screen,
   ScreenHeader,
   Skeleton,
@@ -29,7 +29,7 @@ const createCallContact = ({ text, phoneNumber }) => ({
  * Uses no navigation, so that the SOS overlay can render it. The crisis lines need no database and
  * are present in every state.
  */
-export function SafetyPlanView({ onClose, onEdit, ...screenProps }) {
+export function SafetyPlanView({ onClose, onEdit }) {
   const country = useCrisisCountry();
   const { isCompact } = useViewport();
   const query = useSafetyPlan();
@@ -40,22 +40,7 @@ export function SafetyPlanView({ onClose, onEdit, ...screenProps }) {
 
   return (
     <Screen
-      header={
-        <ScreenHeader
-          title="My safety plan"
-          onClose={onClose}
-          trailing={
-            query.isError && (
-              <IconButton
-                icon="refresh-cw"
-                iconSize={18}
-                label="Try again"
-                onPress={() => query.refetch()}
-              />
-            )
-          }
-        />
-      }
+      header={<ScreenHeader title="My safety plan" onClose={onClose} />}
       action={
         onEdit &&
         query.isSuccess && (
@@ -67,11 +52,20 @@ export function SafetyPlanView({ onClose, onEdit, ...screenProps }) {
           />
         )
       }
-      {...screenProps}
     >
+      {query.isError && (
+        <Notice
+          message="Your plan didn’t load, but help is still here."
+          actionLabel="Try again"
+          onAction={() => query.refetch()}
+        />
+      )}
+      {query.isSuccess && !hasPlan && (
+        <Typography color="textSecondary">No plan yet, but help is still here.</Typography>
+      )}
       {areCrisisLinesFirst && <CrisisContacts country={country} />}
       {query.isPending && <Skeleton height={160} />}
-      {!query.isPending && !hasPlan && <ImmediateSteps hasLoadError={query.isError} />}
+      {!query.isPending && !hasPlan && <ImmediateSteps />}
       {sections.map((section) => (
         <SectionCard key={section.id} section={section}>
           {section.id === 'contacts' ? (
@@ -88,18 +82,11 @@ export function SafetyPlanView({ onClose, onEdit, ...screenProps }) {
   );
 }
 
-function ImmediateSteps({ hasLoadError }) {
+function ImmediateSteps() {
   return (
-    <>
-      <Typography color="textSecondary">
-        {hasLoadError
-          ? 'It didn’t load, but help is still here.'
-          : 'No plan yet, but help is still here.'}
-      </Typography>
-      <Card tone="green">
-        <Heading variant="section">If it’s hard right now</Heading>
-        <BulletList texts={CONTENT.immediateSteps} bulletColor="green" />
-      </Card>
-    </>
+    <Card tone="green">
+      <Heading variant="section">If it’s hard right now</Heading>
+      <BulletList texts={CONTENT.immediateSteps} bulletColor="green" />
+    </Card>
   );
 }

@@ -4,6 +4,7 @@ import { BulletList } from '../tools/BulletList.js';
 import { FormTextField } from '../tools/FormTextField.js';
 import { LabeledText } from '../tools/LabeledText.js';
 import { Card, Heading, Typography } from '../ui/index.js';
+import { AnswerList } from './AnswerList.js';
 import { ExampleDisclosure } from './ExampleDisclosure.js';
 
 /** A step with `questions` is about the thought, so it shows the thought instead of a prompt. */
@@ -35,6 +36,9 @@ export function TextStep({ form, step }) {
         autoFocus={!questions && form.values[fieldName] === ''}
         characterLimit={THOUGHT_TEXT_LIMIT}
       />
+      {fieldName === 'balancedThought' && (
+        <AnswerList record={form.values} fieldNames={['evidenceFor', 'evidenceAgainst']} />
+      )}
       {questions && (
         <>
           <Heading variant="overline" style={styles.questionsTitle}>

@@ -1,4 +1,3 @@
-import { StyleSheet, View } from 'react-native';
 import { deleteThoughtRecord, getThoughtRecord } from '../../database/thoughtRecordRepository.js';
 import { getCreationDate } from '../../domain/entryFields.js';
 import { useDatabaseQuery } from '../../hooks/useDatabase.js';
@@ -7,7 +6,8 @@ import { DeleteButton } from '../tools/DeleteButton.js';
 import { DeletionErrorNotice } from '../tools/ErrorNotices.js';
 import { LabeledText } from '../tools/LabeledText.js';
 import { useEntryDeletion } from '../tools/useEntryDeletion.js';
-import { Button, Card, ListGroup, QueryView, Screen, ScreenHeader } from '../ui/index.js';
+import { Button, Card, QueryView, Screen, ScreenHeader } from '../ui/index.js';
+import { AnswerList } from './AnswerList.js';
 import { IntensityChangeRow } from './IntensityChangeRow.js';
 import { ThoughtComparisonCard } from './ThoughtComparisonCard.js';
 
@@ -48,27 +48,13 @@ export function ThoughtRecordDetailScreen({ navigation, route }) {
 }
 
 function RecordDetails({ record }) {
-  const answers = [
-    { label: 'What happened', text: record.situation },
-    { label: 'Evidence for', text: record.evidenceFor },
-    { label: 'Evidence against', text: record.evidenceAgainst },
-  ].filter(({ text }) => text !== '');
-
   return (
     <>
       <ThoughtComparisonCard record={record} />
       <Card>
         <IntensityChangeRow record={record} />
       </Card>
-      <ListGroup>
-        {answers.map(({ label, text }) => (
-          <View key={label} style={styles.answer}>
-            <LabeledText label={label}>{text}</LabeledText>
-          </View>
-        ))}
-      </ListGroup>
+      <AnswerList record={record} fieldNames={['situation', 'evidenceFor', 'evidenceAgainst']} />
     </>
   );
 }
-
-const styles = StyleSheet.create({ answer: { paddingVertical: 14, paddingHorizontal: 2 } });

@@ -10,6 +10,7 @@ export function FormScreen({
   actionLabel,
   isActionGuarded = false,
   onAction,
+  onRetry = onAction,
   children,
   ...screenProps
 }) {
@@ -19,7 +20,7 @@ export function FormScreen({
       header={
         <>
           {header}
-          <SaveErrorNotice form={form} onRetry={onAction} style={styles.notice} />
+          <SaveErrorNotice form={form} onRetry={onRetry} style={styles.notice} />
         </>
       }
       action={

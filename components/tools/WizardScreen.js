@@ -36,9 +36,11 @@ export function WizardScreen({
   const showPreviousStep = () => form.updateValues({ stepIndex: stepIndex - 1 });
   useHardwareBack(showPreviousStep, isScreenVisible && !isFirstStep);
 
+  const submitForm = () => form.submitForm(onSaved);
+
   function handleAction() {
     if (isLastStep) {
-      form.submitForm(onSaved);
+      submitForm();
     } else if (form.validateFields(fieldNames)) {
       form.updateValues({ stepIndex: stepIndex + 1 });
     }
@@ -46,8 +48,8 @@ export function WizardScreen({
 
   // A stored entry has every field, so it can be saved from any step.
   const exitButtonProps =
-    form.isStoredEntry && form.isValid
-      ? { icon: 'check', label: 'Save changes', onPress: () => form.submitForm(onSaved) }
+    form.isStoredEntry && form.isValid && !isLastStep
+      ? { icon: 'check', label: 'Save changes', onPress: submitForm }
       : { icon: 'x', label: 'Finish later', onPress: () => navigation.goBack() };
 
   // The key resets the scroll position and the screen reader's focus on each step.
@@ -66,6 +68,7 @@ export function WizardScreen({
       actionLabel={isLastStep ? submitLabel : 'Next'}
       isActionGuarded={isLastStep}
       onAction={handleAction}
+      onRetry={submitForm}
     >
       <FadeIn style={styles.step}>
         <UnsavedEditsNotice form={form} />

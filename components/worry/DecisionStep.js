@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useViewport } from '../../contexts/ViewportContext.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
 import { ForkedTree } from '../illustrations/tools/ForkedTree.js';
-import { OptionCard, Typography } from '../ui/index.js';
+import { Notice, OptionCard, Typography } from '../ui/index.js';
 
 const OPTIONS = [
   { isActionable: true, branch: 'yes', label: 'Yes', hint: 'There’s a step that I can take' },
@@ -21,7 +21,7 @@ export function DecisionStep({ form }) {
 
   return (
     <>
-      <Typography color="textSecondary" numberOfLines={isCompact ? 2 : 4}>
+      <Typography color="textSecondary" numberOfLines={isCompact ? 3 : 4}>
         {`“${form.values.text.trim()}”`}
       </Typography>
       <View style={styles.tree}>
@@ -31,6 +31,9 @@ export function DecisionStep({ form }) {
         <Typography role="alert" variant="secondary" color="red" align="center">
           {form.errors.isActionable}
         </Typography>
+      )}
+      {form.values.isActionable === false && Boolean(form.values.plan) && (
+        <Notice message="Letting it go also clears the step you wrote." />
       )}
       <View role="radiogroup" aria-label="Can I act on it?" style={styles.options}>
         {OPTIONS.map((option) => (

@@ -12,7 +12,7 @@ export function LetGoStep({ form }) {
   return (
     <>
       <Animated.View style={{ opacity: worryOpacity }}>
-        <Typography color="textSecondary" numberOfLines={2}>
+        <Typography color="textSecondary" numberOfLines={3}>
           {`“${form.values.text.trim()}”`}
         </Typography>
       </Animated.View>

@@ -1,36 +1,36 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { Notice } from '../ui/index.js';
 
-const SUCCESS_BY_STATUS = {
+const RESULTS_BY_STATUS = {
   done: { message: 'You took that step. It’s under Done now.', previousStatus: 'open' },
   open: { message: 'That one is back under Open.', previousStatus: 'done' },
 };
 
 /** Reports the result of statusMutation, a useDatabaseMutation over setWorryStatus. */
 export function StatusChangeNotice({ statusMutation }) {
-  const { variables, isError, isSuccess, mutate: changeStatus, reset } = statusMutation;
-  if (isError) {
+  if (statusMutation.isError) {
     return (
       <Notice
         tone="red"
         message="Couldn’t save that just now."
         actionLabel="Try again"
-        onAction={() => changeStatus(variables)}
+        onAction={() => statusMutation.mutate(statusMutation.variables)}
       />
     );
   }
-  if (!isSuccess) {
-    return null;
+  return statusMutation.isSuccess && <UndoNotice statusMutation={statusMutation} />;
+}
+
+function UndoNotice({ statusMutation }) {
+  const { id, status } = statusMutation.variables;
+  const { message, previousStatus } = RESULTS_BY_STATUS[status];
+  useAnnouncement(message);
+
+  function undoChange() {
+    statusMutation.mutate({ id, status: previousStatus }, { onSuccess: statusMutation.reset });
   }
-  const { message, previousStatus } = SUCCESS_BY_STATUS[variables.status];
+
   return (
-    <Notice
-      tone="green"
-      icon="check"
-      message={message}
-      actionLabel="Undo"
-      onAction={() =>
-        changeStatus({ id: variables.id, status: previousStatus }, { onSuccess: reset })
-      }
-    />
+    <Notice tone="green" icon="check" message={message} actionLabel="Undo" onAction={undoChange} />
   );
 }

@@ -6,7 +6,7 @@ async function openTools(app, scenario) {
 async function setSlider(app, label, percentage) {
   const slider = app.getControl('slider', label);
   const { width, height } = await slider.boundingBox();
-  await slider.click({ position: { x: 10 + ((width - 20) * percentage) / 100, y: height / 2 } });
+  await slider.click({ position: { x: 16 + ((width - 32) * percentage) / 100, y: height / 2 } });
 }
 
 /** Makes every later read and write of the table fail. */
@@ -37,9 +37,6 @@ export async function captureMonth({ app, captureState }) {
   await captureState('thought-delete');
   await app.pressButton('Delete');
   await app.getControl('button', 'New thought record').waitFor();
-  await app.pressButton('Back');
-  await app.pressButton('Worry Tree');
-  await captureState('worry-list');
   await app.pressButton('Back');
   await app.pressButton('Journal');
   await captureState('journal-list');
@@ -80,7 +77,9 @@ export async function captureThoughtRecord({ app, captureState }) {
   await app.pressButton('Finish later');
   await captureState('thought-draft');
   await app.pressButton('Continue your record');
+  await app.enterText('Evidence against', 'Nobody mentioned it last time.');
   await app.pressButton('Next');
+  await captureState('thought-balanced');
   await app.enterText(
     'Balanced thought',
     'I’ve lost my place before and found it again. One pause won’t undo my work.',
@@ -120,6 +119,16 @@ export async function captureWorryTree({ app, captureState }) {
   await app.pressButton('Let it go');
   await app.getControl('button', 'Sort a worry').waitFor();
   await captureState('worry-let-go-list');
+}
+
+export async function captureWorryList({ app, captureState }) {
+  await openTools(app, 'day30');
+  await app.pressButton('Worry Tree');
+  await captureState('worry-list');
+  await app.getControl('button', 'Mark as done').first().click();
+  await captureState('worry-marked-done');
+  await app.pressRadio('Done');
+  await captureState('worry-done-list');
 }
 
 export async function captureFirstEntries({ app, captureState }) {
@@ -177,4 +186,36 @@ export async function captureLoadError({ app, captureState }) {
   await dropTable(app, 'safetyPlan');
   await app.pressButton('My safety plan');
   await captureState('safety-plan-error');
+  await app.pressButton('Close');
+  await dropTable(app, 'worries');
+  await app.pressButton('Worry Tree');
+  await captureState('worry-list-error');
+  await app.pressButton('Back');
+  await app.page.evaluate(() => {
+    globalThis.services.databaseConnection.getDatabase = () => new Promise(() => {});
+  });
+  await app.pressButton('Journal');
+  await captureState('journal-loading');
+}
+
+export async function captureUnsavedInput({ app, captureState }) {
+  await openTools(app, 'onboarded');
+  await app.pressRadio('Low');
+  await app.enterText('Note (optional)', 'Tense before the call.');
+  await app.pressButton('Back');
+  await app.pressRadio('Good');
+  await captureState('mood-restored');
+  await app.pressButton('Save');
+  await app.waitForText('Checked in at');
+  await captureState('tools-checked-in');
+  await app.pressButton('Journal');
+  await app.pressButton('New entry');
+  await app.enterText('Journal entry', 'A long day. '.repeat(4200));
+  await app.pressButton('Done');
+  await captureState('journal-too-long');
+  await dropTable(app, 'drafts');
+  await app.enterText('Journal entry', 'A long day.');
+  await app.waitForText('Not saved yet');
+  await app.pressButton('Back');
+  await captureState('journal-exit-confirmation');
 }
