@@ -4,7 +4,7 @@ import { getCreationTimestamp } from '../../domain/entryFields.js';
 import { useLocalDate } from '../../hooks/useClockValue.js';
 import { useDatabaseQuery } from '../../hooks/useDatabase.js';
 import { formatLocalTime } from '../../utils/formatting.js';
-import { Icon, Typography } from '../ui/index.js';
+import { Icon, MAXIMUM_FONT_SCALES, Typography } from '../ui/index.js';
 import { MOOD_LABELS } from './moodLabels.js';
 
 /** Renders nothing without a check-in today, or after a failed query, which the history reports. */
@@ -20,7 +20,11 @@ export function TodayCheckInRow() {
   return (
     <View style={styles.row}>
       <Icon name="check" size={15} color="green" />
-      <Typography variant="secondary" style={styles.text}>
+      <Typography
+        variant="secondary"
+        maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}
+        style={styles.text}
+      >
         {`Checked in at ${time} · ${MOOD_LABELS[checkIn.score]}`}
       </Typography>
     </View>

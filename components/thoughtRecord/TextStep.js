@@ -36,9 +36,6 @@ export function TextStep({ form, step }) {
         autoFocus={!questions && form.values[fieldName] === ''}
         characterLimit={THOUGHT_TEXT_LIMIT}
       />
-      {fieldName === 'balancedThought' && (
-        <AnswerList record={form.values} fieldNames={['evidenceFor', 'evidenceAgainst']} />
-      )}
       {questions && (
         <>
           <Heading variant="overline" style={styles.questionsTitle}>
@@ -48,6 +45,9 @@ export function TextStep({ form, step }) {
         </>
       )}
       <ExampleDisclosure example={example} />
+      {fieldName === 'balancedThought' && (
+        <AnswerList record={form.values} fieldNames={['evidenceFor', 'evidenceAgainst']} />
+      )}
     </>
   );
 }

@@ -19,6 +19,7 @@ import {
   renderTools,
   renderToolsWithDraft,
   renderToolsWithEntry,
+  setDatabaseReadOnly,
 } from './support.js';
 
 const DOUBLE_TAP_INTERVAL_MS = 500;
@@ -38,9 +39,10 @@ describe('thought record', () => {
   }
 
   async function openRecord() {
-    await renderToolsWithEntry(saveThoughtRecord, THOUGHT_RECORD);
+    const services = await renderToolsWithEntry(saveThoughtRecord, THOUGHT_RECORD);
     await pressButton('Thought Record');
     await pressButton(/Anxiety/);
+    return services;
   }
 
   test('a record rated 80 and then 40 is listed with a 40-point drop', async () => {
@@ -102,6 +104,21 @@ describe('thought record', () => {
     await pressButton('Save changes');
 
     expect(screen.getByText('An interview')).toBeOnTheScreen();
+  });
+
+  test('Try again on the first step repeats a failed save', async () => {
+    const services = await openRecord();
+    await pressButton('Edit');
+    await enterText('Situation', 'An interview');
+    await setDatabaseReadOnly(services, true);
+    await pressButton('Save changes');
+    await setDatabaseReadOnly(services, false);
+
+    await pressButton('Try again');
+
+    expect(await readTable(services, 'thoughtRecords')).toMatchObject([
+      { situation: 'An interview' },
+    ]);
   });
 
   test('a confirmed deletion returns to the list without the record', async () => {
