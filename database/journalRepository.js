@@ -29,15 +29,19 @@ export async function saveJournalEntry(database, { id, draftKey = id, timestamp,
   });
 }
 
-/** Saves the edits that a kill or a failed save left in drafts. An invalid edit stays a draft. */
-export async function commitJournalEdits(database, { timestamp }) {
-  const editedEntries = await database
+/** Returns each stored entry that has a draft, with the draft applied. */
+export async function getUncommittedJournalEdits(database) {
+  const rows = await database
     .selectFrom('drafts')
     .innerJoin('journalEntries', 'journalEntries.id', 'drafts.key')
     .select(['id', 'title', 'body', 'json'])
     .execute();
-  for (const { json, ...storedEntry } of editedEntries) {
-    const entry = { ...storedEntry, ...JSON.parse(json) };
+  return rows.map(({ json, ...storedEntry }) => ({ ...storedEntry, ...JSON.parse(json) }));
+}
+
+/** Saves the edits that a kill or a failed save left in drafts. An invalid edit stays a draft. */
+export async function commitJournalEdits(database, { timestamp }) {
+  for (const entry of await getUncommittedJournalEdits(database)) {
     if (v.is(journalEntrySchema, entry)) {
       await saveJournalEntry(database, { ...entry, timestamp });
     }

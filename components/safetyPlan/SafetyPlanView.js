@@ -5,16 +5,7 @@ import { ContactButtons } from '../crisis/ContactButtons.js';
 import { CrisisContacts } from '../crisis/CrisisContacts.js';
 import { useCrisisCountry } from '../crisis/useCrisisCountry.js';
 import { BulletList } from '../tools/BulletList.js';
-import {
-  Button,
-  Card,
-  Heading,
-  Notice,
-  Screen,
-  ScreenHeader,
-  Skeleton,
-  Typography,
-} from '../ui/index.js';
+import { Button, Card, Heading, Screen, ScreenHeader, Skeleton, Typography } from '../ui/index.js';
 import { SectionCard } from './SectionCard.js';
 import { useSafetyPlan } from './useSafetyPlan.js';
 
@@ -35,37 +26,25 @@ export function SafetyPlanView({ onClose, onEdit }) {
   const query = useSafetyPlan();
   const sections = query.data?.filter((section) => section.items.length > 0) ?? [];
   const hasPlan = sections.length > 0;
+  const isPlanMissing = !query.isPending && !hasPlan;
   // Without a plan, a small screen shows the call buttons first, so that they need no scrolling.
-  const areCrisisLinesFirst = isCompact && !query.isPending && !hasPlan;
+  const areCrisisLinesFirst = isCompact && isPlanMissing;
 
   return (
     <Screen
       header={<ScreenHeader title="My safety plan" onClose={onClose} />}
-      action={
-        onEdit &&
-        query.isSuccess && (
-          <Button
-            variant="secondary"
-            icon="edit-3"
-            label={hasPlan ? 'Edit my plan' : 'Make my plan'}
-            onPress={onEdit}
-          />
-        )
-      }
+      action={<PlanAction query={query} hasPlan={hasPlan} onEdit={onEdit} />}
     >
-      {query.isError && (
-        <Notice
-          message="Your plan didn’t load, but help is still here."
-          actionLabel="Try again"
-          onAction={() => query.refetch()}
-        />
-      )}
-      {query.isSuccess && !hasPlan && (
-        <Typography color="textSecondary">No plan yet, but help is still here.</Typography>
+      {isPlanMissing && (
+        <Typography color="textSecondary">
+          {query.isError
+            ? 'It didn’t load, but help is still here.'
+            : 'No plan yet, but help is still here.'}
+        </Typography>
       )}
       {areCrisisLinesFirst && <CrisisContacts country={country} />}
       {query.isPending && <Skeleton height={160} />}
-      {!query.isPending && !hasPlan && <ImmediateSteps />}
+      {isPlanMissing && <ImmediateSteps />}
       {sections.map((section) => (
         <SectionCard key={section.id} section={section}>
           {section.id === 'contacts' ? (
@@ -80,6 +59,24 @@ export function SafetyPlanView({ onClose, onEdit }) {
       {!areCrisisLinesFirst && <CrisisContacts country={country} />}
     </Screen>
   );
+}
+
+function PlanAction({ query, hasPlan, onEdit }) {
+  if (query.isError) {
+    return (
+      <Button
+        variant="secondary"
+        icon="refresh-cw"
+        label="Try again"
+        onPress={() => query.refetch()}
+      />
+    );
+  }
+  if (query.isPending || !onEdit) {
+    return null;
+  }
+  const label = hasPlan ? 'Edit my plan' : 'Make my plan';
+  return <Button variant="secondary" icon="edit-3" label={label} onPress={onEdit} />;
 }
 
 function ImmediateSteps() {

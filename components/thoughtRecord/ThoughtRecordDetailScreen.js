@@ -4,7 +4,6 @@ import { useDatabaseQuery } from '../../hooks/useDatabase.js';
 import { formatLocalDate } from '../../utils/formatting.js';
 import { DeleteButton } from '../tools/DeleteButton.js';
 import { DeletionErrorNotice } from '../tools/ErrorNotices.js';
-import { LabeledText } from '../tools/LabeledText.js';
 import { useEntryDeletion } from '../tools/useEntryDeletion.js';
 import { Button, Card, QueryView, Screen, ScreenHeader } from '../ui/index.js';
 import { AnswerList } from './AnswerList.js';

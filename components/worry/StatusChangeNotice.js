@@ -18,17 +18,15 @@ export function StatusChangeNotice({ statusMutation }) {
       />
     );
   }
-  return statusMutation.isSuccess && <UndoNotice statusMutation={statusMutation} />;
+  // The card leaves the list while the mutation is still pending, so the notice does not wait.
+  return !statusMutation.isIdle && <UndoNotice statusMutation={statusMutation} />;
 }
 
 function UndoNotice({ statusMutation }) {
   const { id, status } = statusMutation.variables;
   const { message, previousStatus } = RESULTS_BY_STATUS[status];
   useAnnouncement(message);
-
-  function undoChange() {
-    statusMutation.mutate({ id, status: previousStatus }, { onSuccess: statusMutation.reset });
-  }
+  const undoChange = () => statusMutation.mutate({ id, status: previousStatus });
 
   return (
     <Notice tone="green" icon="check" message={message} actionLabel="Undo" onAction={undoChange} />
