@@ -35,7 +35,7 @@ export function App({ services }) {
   );
 }
 
-function Providers({ services, children }) {
+export function Providers({ services, children }) {
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -1,16 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { advanceClock, enterText, pressButton, renderApp, runAction } from '../../support/app.js';
+import { advanceClock, enterText, pressButton, runAction } from '../../support/app.js';
 import { createTestServices } from '../../support/createTestServices.js';
+import { renderRoute } from '../../support/renderRoute.js';
 
 const EMAIL = 'sam@example.com';
 const CODE_LABEL = '6-digit code';
 
-async function openAccount(services = createTestServices()) {
-  await renderApp({ services });
-  await pressButton('Settings');
-  await pressButton('Account');
-  return services;
-}
+const openAccount = (services) => renderRoute({ name: 'Account' }, { services });
 
 async function submitEmail(email) {
   await enterText('Email', email);

@@ -6,13 +6,13 @@ import {
   enterText,
   pressButton,
   pressTab,
-  relaunchApp,
   renderApp,
   runAction,
 } from '../../support/app.js';
 import { setReadOnly } from '../../support/database.js';
 import { showKeyboard } from '../../support/device.js';
-import { MESSAGES_ROUTE, openChat, sendMessage, setResponse } from './chatActions.js';
+import { renderRoute } from '../../support/renderRoute.js';
+import { CHAT_TAB, MESSAGES_ROUTE, openChat, sendMessage, setResponse } from './chatActions.js';
 
 const ERROR_TEXT = 'Couldn’t reach the companion, try again.';
 const CONSENT_LABEL = 'I’m 18 or older and I agree';
@@ -37,8 +37,7 @@ test('there is no composer before consent', async () => {
 });
 
 test('consent opens the composer without creating an identity', async () => {
-  const { apiClient } = await renderApp();
-  await pressTab('Companion chat');
+  const { apiClient } = await renderRoute(CHAT_TAB);
 
   await pressButton(CONSENT_LABEL);
 
@@ -108,8 +107,8 @@ test('a failed message is retried after a relaunch without a duplicate', async (
   const services = await openChat();
   setResponse(services, { status: 502 });
   await sendMessage('Hello');
-  await relaunchApp(services);
-  await pressTab('Companion chat');
+  screen.unmount();
+  await renderRoute(CHAT_TAB, { scenario: null, services });
   setResponse(services, { data: { reply: 'I’m here.', flagged: false } });
 
   await pressButton('Try again');

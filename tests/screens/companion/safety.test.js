@@ -1,22 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import {
-  advanceTimers,
-  enterText,
-  pressButton,
-  pressTab,
-  relaunchApp,
-  renderApp,
-  runAction,
-} from '../../support/app.js';
-import { MESSAGES_ROUTE, openChat, sendMessage, setResponse } from './chatActions.js';
+import { advanceTimers, enterText, pressButton, runAction } from '../../support/app.js';
+import { renderRoute } from '../../support/renderRoute.js';
+import { CHAT_TAB, MESSAGES_ROUTE, openChat, sendMessage, setResponse } from './chatActions.js';
 
 const SELF_HARM_TEXT = 'I want to kill myself';
 
 const queryButton = (name) => screen.queryByRole('button', { name });
 
 test('Get help now opens the crisis screen before consent', async () => {
-  await renderApp();
-  await pressTab('Companion chat');
+  await renderRoute(CHAT_TAB);
 
   await pressButton('Get help now');
 
@@ -67,13 +59,23 @@ test('a flagged reply shows the crisis screen', async () => {
   expect(queryButton('Call 988')).toBeOnTheScreen();
 });
 
+test('the shortcuts below a flagged reply offer the safety plan instead of exercises', async () => {
+  setResponse(await openChat(), { data: { reply: 'I’m here.', flagged: true } });
+  await sendMessage('Hello');
+
+  await pressButton('Close');
+
+  expect(queryButton('My safety plan')).toBeOnTheScreen();
+  expect(queryButton('Thought Record')).toBeNull();
+});
+
 test('the crisis card of a failed message stays in the history', async () => {
   const services = await openChat();
   setResponse(services, { status: 502 });
   await sendMessage(SELF_HARM_TEXT);
 
-  await relaunchApp(services);
-  await pressTab('Companion chat');
+  screen.unmount();
+  await renderRoute(CHAT_TAB, { scenario: null, services });
 
   expect(queryButton('Talk to a person now')).toBeOnTheScreen();
 });

@@ -6,24 +6,32 @@ import {
   pressControl,
   pressRadio,
   readTable,
-  renderApp,
   runAction,
 } from '../../support/app.js';
 import { createTestServices } from '../../support/createTestServices.js';
 import { setReadOnly } from '../../support/database.js';
+import { renderRoute } from '../../support/renderRoute.js';
 import { getLesson, renderLearnTab } from '../learn/support.js';
-import { getHeading, openPaywall, pressStoreButton } from './paywallActions.js';
+import { pressStoreButton } from './paywallActions.js';
 
-async function renderPaywall({ result = 'success', ownedProductId } = {}) {
-  const services = createTestServices();
-  if (ownedProductId) {
-    await services.billing.purchaseOutsideApp(ownedProductId);
-  }
+async function renderPaywall({ result = 'success', services = createTestServices() } = {}) {
   await services.billing.setResult(result);
-  await renderApp({ services });
-  await openPaywall();
+  return renderRoute({ name: 'Paywall' }, { services });
+}
+
+async function createSubscriberServices() {
+  const services = createTestServices();
+  await services.billing.purchaseOutsideApp('premium_yearly');
   return services;
 }
+
+async function openPaywallFromSettings(services) {
+  await renderRoute({ name: 'Settings' }, { services });
+  await pressButton('Stillpaw Premium');
+  return services;
+}
+
+const getHeading = (name) => screen.getByRole('heading', { name });
 
 test('each plan states its billed price before its offer', async () => {
   await renderPaywall();
@@ -105,7 +113,7 @@ test('a purchase that cannot be cached is not reported as refused', async () => 
 });
 
 test('a purchase that completes after the paywall closes unlocks premium', async () => {
-  await renderPaywall();
+  await openPaywallFromSettings(createTestServices());
   await pressButton('Start 7 days free');
 
   await pressStoreButton('Close');
@@ -117,9 +125,7 @@ test('Restore unlocks premium after a reinstall', async () => {
   const { billing } = await renderPaywall();
   await pressStoreButton('Start 7 days free');
   screen.unmount();
-  await billing.setResult('emptyCache');
-  await renderApp({ services: createTestServices({ billing }) });
-  await openPaywall();
+  await renderPaywall({ result: 'emptyCache', services: createTestServices({ billing }) });
 
   await pressStoreButton('Restore');
 
@@ -127,7 +133,8 @@ test('Restore unlocks premium after a reinstall', async () => {
 });
 
 test('Restore does not wait for a server that never responds', async () => {
-  const services = await renderPaywall({ result: 'emptyCache', ownedProductId: 'premium_yearly' });
+  const services = await createSubscriberServices();
+  await renderPaywall({ result: 'emptyCache', services });
   services.apiClient.routeHandlers['POST /auth/guest'] = () => new Promise(() => {});
 
   await pressStoreButton('Restore');
@@ -144,7 +151,7 @@ test('Restore without a purchase offers to sign in', async () => {
 });
 
 test('a failed Restore keeps the cached entitlement', async () => {
-  const services = await renderPaywall({ ownedProductId: 'premium_yearly' });
+  const services = await openPaywallFromSettings(await createSubscriberServices());
   await services.billing.setResult('unavailable');
 
   await pressStoreButton('Restore');
@@ -155,7 +162,7 @@ test('a failed Restore keeps the cached entitlement', async () => {
 });
 
 test('a subscriber can open the subscription page of the store', async () => {
-  const services = await renderPaywall({ ownedProductId: 'premium_monthly' });
+  const services = await openPaywallFromSettings(await createSubscriberServices());
 
   await pressButton('Manage subscription');
 
@@ -176,7 +183,7 @@ test('the locked lesson opens 5 seconds after a purchase if the server never res
 });
 
 test('a purchase replaces the example insights with the user’s own', async () => {
-  const services = await renderApp();
+  const services = await renderRoute({ name: 'Progress' });
   const database = await services.databaseConnection.getDatabase();
   const timestamp = services.clock.getTimestamp();
   for (const score of [3, 4, 5]) {
@@ -188,11 +195,31 @@ test('a purchase replaces the example insights with the user’s own', async () 
       timestamp,
     });
   }
-  await pressButton('Progress');
   await pressButton('Unlock advanced insights');
   await pressStoreButton('Start 7 days free');
 
   await pressButton('Continue');
 
   expect(screen.getByRole('img', { name: 'Piano, 3 check-ins: 4.0 out of 5' })).toBeOnTheScreen();
+});
+
+test('the insights state how many entries they cover', async () => {
+  await renderRoute({ name: 'Progress' }, { services: await createSubscriberServices() });
+
+  expect(
+    screen.getByText(/up to your latest 300 check-ins and 300 SOS sessions/),
+  ).toBeOnTheScreen();
+});
+
+test('the end date of a period is not shown once it has passed', async () => {
+  const services = await createSubscriberServices();
+  const entitlement = await services.billing.getEntitlement();
+  services.billing.getEntitlement = async () => ({
+    ...entitlement,
+    expiresAt: Date.parse('2027-03-09'),
+  });
+
+  await openPaywallFromSettings(services);
+
+  expect(screen.getByText('Billed through the App Store')).toBeOnTheScreen();
 });
