@@ -7,7 +7,7 @@ import { Heading, Screen, ScreenHeader, Typography, useBottomBarLayout } from '.
 /** The frame of each account view. The keyboard takes the artwork's space. */
 export function AccountLayout({ title, message, isSignedIn = false, action, children }) {
   const navigation = useNavigation();
-  const { isCompact } = useViewport();
+  const { isCompact, hasLargeText } = useViewport();
   const { isKeyboardVisible } = useBottomBarLayout();
   return (
     <Screen header={<ScreenHeader title="Account" onBack={navigation.goBack} />} action={action}>
@@ -16,7 +16,12 @@ export function AccountLayout({ title, message, isSignedIn = false, action, chil
         <Heading variant="section" align="center">
           {title}
         </Heading>
-        <Typography color="textSecondary" align="center" style={styles.message}>
+        <Typography
+          variant={hasLargeText ? 'secondary' : 'body'}
+          color="textSecondary"
+          align="center"
+          style={styles.message}
+        >
           {message}
         </Typography>
       </View>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import * as v from 'valibot';
 import { emailSchema } from '../../domain/account.js';
-import { Button, TextField } from '../ui/index.js';
+import { Button, MAXIMUM_FONT_SCALES, TextField } from '../ui/index.js';
 import { AccountLayout } from './AccountLayout.js';
 import { getSignInErrorMessage } from './signInErrors.js';
 import { useCodeRequestMutation } from './useAccountMutations.js';
@@ -38,6 +38,7 @@ export function EmailStep({ text, notice, onChangeText, onCodeSent }) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
+        maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}
         error={isSubmitted && !isValid ? 'Enter an address like you@example.com.' : requestError}
         onChangeText={onChangeText}
         onSubmitEditing={handleSubmit}

@@ -34,13 +34,13 @@ export function SignedInView({ email, deletionMutation }) {
           icon="smartphone"
           tone="gold"
           title="Premium comes with you"
-          subtitle="If you have it, sign in on another phone to restore it there."
+          subtitle="Sign in on another phone to restore a purchase."
         />
         <ListRow
           icon="lock"
           tone="green"
           title="Your entries stay here"
-          subtitle="Your journal, moods and sessions are never part of your account."
+          subtitle="They’re never part of your account."
         />
       </ListGroup>
       {signOutMutation.isError && <Notice tone="red" message="Couldn’t sign out, try again." />}

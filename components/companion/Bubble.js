@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useViewport } from '../../contexts/ViewportContext.js';
 import { useStyles } from '../ui/index.js';
 
 const RADIUS = 22;
@@ -7,12 +8,17 @@ const TAIL_RADIUS = 6;
 /** Screen readers announce `label` instead of the children. */
 export function Bubble({ isUser = false, label, children }) {
   const styles = useStyles(createStyles);
+  const { hasLargeText } = useViewport();
   return (
     <View
       accessible
       role="article"
       aria-label={label}
-      style={[styles.bubble, isUser ? styles.user : styles.companion]}
+      style={[
+        styles.bubble,
+        hasLargeText && styles.wideBubble,
+        isUser ? styles.user : styles.companion,
+      ]}
     >
       {children}
     </View>
@@ -22,6 +28,7 @@ export function Bubble({ isUser = false, label, children }) {
 const createStyles = (colors) =>
   StyleSheet.create({
     bubble: { maxWidth: '84%', paddingHorizontal: 16, paddingVertical: 12, borderRadius: RADIUS },
+    wideBubble: { maxWidth: '96%' },
     user: {
       alignSelf: 'flex-end',
       borderBottomRightRadius: TAIL_RADIUS,

@@ -16,6 +16,9 @@ import {
 
 const PLACEHOLDER = 'What’s on your mind?';
 
+// Keeps the frame clear of the gradient that the tab bar draws over the content above it.
+const TAB_BAR_FADE_MARGIN = 8;
+
 /** The keyboard hides the tab bar, and the composer then takes its row beside the SOS button. */
 export function Composer({ text, canSend, onChangeText, onSend }) {
   const colors = useColors();
@@ -26,7 +29,7 @@ export function Composer({ text, canSend, onChangeText, onSend }) {
   const [isFocused, setIsFocused] = useState(false);
   const margins = isKeyboardVisible
     ? { marginLeft: margin, marginRight: rightOffset, marginBottom: bottomOffset }
-    : { marginLeft: margin, marginRight: margin };
+    : { marginLeft: margin, marginRight: margin, marginBottom: TAB_BAR_FADE_MARGIN };
 
   return (
     <View testID="composer" style={[styles.row, margins]}>

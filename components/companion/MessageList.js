@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
+import { hasRecentCrisisCard } from '../../domain/companion.js';
 import { getLocalDate } from '../../utils/dates.js';
 import { Notice, PagedList, useStyles } from '../ui/index.js';
 import { MessageRow } from './MessageRow.js';
@@ -42,15 +43,16 @@ export function MessageList({ query, isSending, onRetry }) {
       style={styles.list}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <ReplyStatus latestMessage={latestMessage} isSending={isSending} onRetry={onRetry} />
+        <ReplyStatus messages={messages} isSending={isSending} onRetry={onRetry} />
       }
     />
   );
 }
 
-function ReplyStatus({ latestMessage, isSending, onRetry }) {
+function ReplyStatus({ messages, isSending, onRetry }) {
+  const [latestMessage] = messages;
   if (latestMessage.role === 'assistant') {
-    return <ToolShortcuts />;
+    return <ToolShortcuts isCrisis={hasRecentCrisisCard(messages)} />;
   }
   if (isSending) {
     return <TypingIndicator />;

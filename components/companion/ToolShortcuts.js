@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Chip, SPACING } from '../ui/index.js';
 import { useOpenScreen } from './useOpenScreen.js';
 
-const SHORTCUTS = [
+const EXERCISE_SHORTCUTS = [
   { label: 'Thought Record', icon: 'edit-3', tone: 'purple', routeName: 'ThoughtRecord' },
   {
     label: 'Breathe',
@@ -14,8 +14,14 @@ const SHORTCUTS = [
   { label: 'Worry Tree', icon: 'git-branch', tone: 'gold', routeName: 'WorryTree' },
 ];
 
-export function ToolShortcuts() {
+const CRISIS_SHORTCUTS = [
+  { label: 'Crisis lines', icon: 'phone-call', tone: 'red', routeName: 'Crisis' },
+  { label: 'My safety plan', icon: 'shield', tone: 'green', routeName: 'SafetyPlan' },
+];
+
+export function ToolShortcuts({ isCrisis }) {
   const openScreen = useOpenScreen();
+  const shortcuts = isCrisis ? CRISIS_SHORTCUTS : EXERCISE_SHORTCUTS;
   return (
     <ScrollView
       horizontal
@@ -24,7 +30,7 @@ export function ToolShortcuts() {
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
-      {SHORTCUTS.map(({ routeName, params, ...chipProps }) => (
+      {shortcuts.map(({ routeName, params, ...chipProps }) => (
         <Chip key={routeName} {...chipProps} onPress={() => openScreen(routeName, params)} />
       ))}
     </ScrollView>

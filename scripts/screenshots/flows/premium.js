@@ -59,7 +59,7 @@ export function captureInsights({ app, captureState }) {
     await app.pressButton('Progress');
     await app.scrollToText('Average mood out of 5');
     await captureState('insights-mood');
-    await app.scrollToText('SOS by skill');
+    await app.scrollToText('These patterns cover');
     await captureState('insights-sos');
   });
 }
