@@ -18,6 +18,7 @@ export function useConfirmationRequest() {
 /**
  * Returns requestConfirmation({ title, message, confirmLabel, cancelLabel, isDestructive }), which
  * resolves to a boolean. It replaces Alert.alert, whose native dialog would cover the SOS button.
+ * With hasTapGuard, the confirm button ignores the second half of a double tap on the caller.
  */
 export function useConfirmation() {
   const navigation = useNavigation();

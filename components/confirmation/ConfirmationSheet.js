@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useConfirmationRequest } from '../../contexts/ConfirmationContext.js';
+import { useTapGuard } from '../../hooks/useTapGuard.js';
 import { Button, Heading, Sheet, Typography } from '../ui/index.js';
 
 export function ConfirmationSheet({ navigation }) {
   // A later request can arrive during the closing animation; this sheet keeps its own.
   const [request] = useState(useConfirmationRequest());
   const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, resolve } = request;
+  const isGuarded = useTapGuard({ isGuardedOnMount: Boolean(request.hasTapGuard) });
 
   // Covers the backdrop, the swipe and Android back. It has no effect on a settled promise.
   useEffect(() => () => resolve(false), [resolve]);
@@ -30,6 +32,7 @@ export function ConfirmationSheet({ navigation }) {
       <Button
         variant={isDestructive ? 'danger' : 'primary'}
         label={confirmLabel}
+        disabled={isGuarded}
         onPress={() => submitAnswer(true)}
       />
     </Sheet>

@@ -13,6 +13,8 @@ const DELETION_CONFIRMATION = {
   confirmLabel: 'Delete everything',
   cancelLabel: 'Keep my data',
   isDestructive: true,
+  // Depending on the scroll position, the confirm button appears exactly over the row.
+  hasTapGuard: true,
 };
 
 function TaskRow({ isPending, ...rowProps }) {
@@ -53,7 +55,7 @@ export function DataSettings() {
       ) : (
         <Typography variant="secondary" style={styles.message}>
           Your entries live only here. They stay out of phone backups and transfers, so an export is
-          your backup. Anyone with the file can read it. Keep it private.
+          your backup. Keep that file somewhere private, because anyone who has it can read it.
         </Typography>
       )}
       <TaskRow

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useLocalDate } from '../../hooks/useClockValue.js';
-import { Heading, OptionCard, SelectionMark, Typography } from '../ui/index.js';
+import { Heading, Notice, OptionCard, SelectionMark, Typography } from '../ui/index.js';
 import { PetOverview, describeProfile } from './PetOverview.js';
 
 function PetOption({ caption, state, isSelected, onPress }) {
@@ -41,6 +41,11 @@ export function PetChoice({ storedState, importedState, shouldReplacePet, onChan
           onPress={() => onChange(true)}
         />
       </View>
+      {shouldReplacePet && (
+        <Notice
+          message={`This replaces ${storedState.pet.name} and the coins and streak on this phone. It can’t be undone.`}
+        />
+      )}
     </View>
   );
 }

@@ -80,7 +80,7 @@ export function SummaryOverview({ today, weekCount, selectedRecordCount, onWeekC
         <Typography variant="secondary">
           {selectedRecordCount === 0
             ? `Only if you want to. Pick up to ${MAXIMUM_SUMMARY_RECORD_COUNT}.`
-            : `${selectedRecordCount} of ${MAXIMUM_SUMMARY_RECORD_COUNT} picked. Long answers are shortened to fit.`}
+            : `${selectedRecordCount} of ${MAXIMUM_SUMMARY_RECORD_COUNT} picked. Every step is included, and long answers are shortened to fit.`}
         </Typography>
       </View>
     </View>

@@ -11,6 +11,7 @@ import {
   runAction,
 } from '../../support/app.js';
 import { createTestServices } from '../../support/createTestServices.js';
+import { confirmDeletion } from '../../support/dataDeletion.js';
 import { setAppState } from '../../support/device.js';
 import { renderPausedApp } from '../../support/pausedApp.js';
 
@@ -106,8 +107,7 @@ test('turning a switch off and on during a slow reconciliation keeps the insight
 test('nothing is scheduled on a return to the app after data deletion', async () => {
   const services = await renderWithPermission('granted');
   await pressButton('Settings');
-  await pressButton('Delete my data');
-  await pressButton('Delete everything');
+  await confirmDeletion();
   await setAppState('background');
 
   await setAppState('active');
