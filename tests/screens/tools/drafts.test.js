@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { setImmediate } from 'node:timers/promises';
 import { saveJournalEntry } from '../../../database/journalRepository.js';
 import { saveMoodCheckIn } from '../../../database/moodRepository.js';
 import {
@@ -90,10 +91,13 @@ describe('on leaving', () => {
   test('a text change directly after Save stores no draft', async () => {
     const services = await renderTools();
     await pressRadio('Low');
+    const noteInput = screen.getByLabelText('Note (optional)');
 
-    await runAction(() => {
+    await runAction(async () => {
       fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-      fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'Autocorrected');
+      // setImmediate is not faked, so the transaction commits before the next render.
+      await setImmediate();
+      fireEvent.changeText(noteInput, 'Autocorrected');
     });
 
     expect(await readTable(services, 'drafts')).toEqual([]);
