@@ -91,14 +91,16 @@ describe('on leaving', () => {
   test('a text change directly after Save stores no draft', async () => {
     const services = await renderTools();
     await pressRadio('Low');
-    const noteInput = screen.getByLabelText('Note (optional)');
+    const database = await services.databaseConnection.getDatabase();
 
-    await runAction(async () => {
-      fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-      // setImmediate is not faked, so the transaction commits before the next render.
-      await setImmediate();
-      fireEvent.changeText(noteInput, 'Autocorrected');
-    });
+    // Holding the connection queues the save first, and setImmediate yields without a render.
+    await runAction(() =>
+      database.connection().execute(async () => {
+        fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+        await setImmediate();
+        fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'Autocorrected');
+      }),
+    );
 
     expect(await readTable(services, 'drafts')).toEqual([]);
   });
