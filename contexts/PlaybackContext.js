@@ -37,8 +37,8 @@ export function PlaybackProvider({ children }) {
  * Returns stable functions: playItem(item), pausePlayback(), resumePlayback(), stopPlayback(),
  * seekToPosition(positionMs), seekByOffset(offsetMs) and setSleepTimer(durationMinutes or null).
  *
- * `item` is { id, title, uri or asset, durationMs, route: { name, params } }, optionally with
- * subtitle, isLooping and isSleepItem. The mini player opens `route`. playItem starts at position
+ * `item` is { id, title, subtitle, uri or asset, durationMs, route: { name, params } }, optionally
+ * with isLooping and isSleepItem. The mini player opens `route`. playItem starts at position
  * 0; while SOS is open it leaves the item paused. resumePlayback also replays a finished item and
  * retries a failed one.
  */

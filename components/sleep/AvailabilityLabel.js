@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, RADII, Skeleton, Typography } from '../ui/index.js';
+import { Icon, MAXIMUM_FONT_SCALES, RADII, Skeleton, Typography } from '../ui/index.js';
 import { AVAILABILITY_LABELS } from './sleepLabels.js';
 
 const ICON_NAMES = {
@@ -19,7 +19,12 @@ export function AvailabilityLabel({ availability }) {
   return (
     <View style={styles.row}>
       {iconName && <Icon name={iconName} size={13} color={color} />}
-      <Typography variant="secondary" color={color} style={styles.label}>
+      <Typography
+        variant="secondary"
+        color={color}
+        maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}
+        style={styles.label}
+      >
         {AVAILABILITY_LABELS[availability]}
       </Typography>
     </View>

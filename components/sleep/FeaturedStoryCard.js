@@ -19,10 +19,11 @@ import { useSleepItem } from './useSleepItem.js';
 const COVER_ASPECT_RATIO = 350 / 200;
 const SCRIM_COLORS = ['transparent', PALETTES.night.scrim, PALETTES.night.scrim];
 
+/** The caption overlays the cover. With large text it would hide the drawing, so it is below. */
 export function FeaturedStoryCard({ item }) {
   const { availability, openItem } = useSleepItem(item);
-  const { width, isNarrow } = useViewport();
-  const coverWidth = width - 2 * SPACING.screen;
+  const { width, hasLargeText } = useViewport();
+  const coverHeight = (width - 2 * SPACING.screen) / COVER_ASPECT_RATIO;
 
   return (
     <ColorSchemeProvider scheme="night">
@@ -31,46 +32,57 @@ export function FeaturedStoryCard({ item }) {
         accessibilityHint={formatItemHint(item, availability)}
         onPress={openItem}
       >
-        <CoverFrame
-          itemId={item.id}
-          style={[styles.cover, { minHeight: coverWidth / COVER_ASPECT_RATIO }]}
-        >
-          <LinearGradient
-            colors={SCRIM_COLORS}
-            style={[styles.caption, isNarrow && styles.narrowCaption]}
-          >
-            <View style={styles.text}>
-              <Typography
-                variant="overline"
-                color="gold"
-                maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}
-              >
-                {formatKindAndDuration(item)}
-              </Typography>
-              <Typography variant={isNarrow ? 'cardTitle' : 'section'}>{item.title}</Typography>
-            </View>
-            <View style={styles.playMark}>
-              <Icon name="play" color="onPrimary" style={styles.playIcon} />
-            </View>
-          </LinearGradient>
-        </CoverFrame>
+        {hasLargeText ? (
+          <View style={styles.stackedCard}>
+            <CoverFrame itemId={item.id} style={[styles.stackedCover, { height: coverHeight }]} />
+            <StoryCaption item={item} />
+          </View>
+        ) : (
+          <CoverFrame itemId={item.id} style={[styles.cover, { minHeight: coverHeight }]}>
+            <LinearGradient colors={SCRIM_COLORS} style={styles.scrim}>
+              <StoryCaption item={item} />
+            </LinearGradient>
+          </CoverFrame>
+        )}
       </Touchable>
     </ColorSchemeProvider>
   );
 }
 
+function StoryCaption({ item }) {
+  const { isNarrow } = useViewport();
+  return (
+    <View style={[styles.caption, isNarrow && styles.narrowCaption]}>
+      <View style={styles.text}>
+        <Typography
+          variant="overline"
+          color="gold"
+          maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}
+        >
+          {formatKindAndDuration(item)}
+        </Typography>
+        <Typography variant={isNarrow ? 'cardTitle' : 'section'}>{item.title}</Typography>
+      </View>
+      <View style={styles.playBadge}>
+        <Icon name="play" color="onPrimary" style={styles.playIcon} />
+      </View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   cover: { justifyContent: 'flex-end' },
-  caption: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: 4,
-    padding: 16,
-    paddingTop: 28,
+  scrim: { paddingTop: 12 },
+  stackedCard: {
+    borderRadius: RADII.card,
+    overflow: 'hidden',
+    backgroundColor: PALETTES.dark.surface,
   },
+  stackedCover: { borderRadius: 0 },
+  caption: { flexDirection: 'row', alignItems: 'flex-end', gap: 4, padding: 16 },
   narrowCaption: { paddingHorizontal: 12, paddingBottom: 10 },
   text: { flex: 1, gap: 1 },
-  playMark: {
+  playBadge: {
     width: SIZES.touchTarget,
     height: SIZES.touchTarget,
     alignItems: 'center',

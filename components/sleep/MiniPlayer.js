@@ -21,6 +21,7 @@ import {
   useStyles,
 } from '../ui/index.js';
 import { CoverFrame } from './CoverFrame.js';
+import { formatSleepTimer } from './sleepLabels.js';
 import { useSleepTimer } from './useSleepTimer.js';
 
 const STATUS_LABELS = { paused: 'Paused', failed: 'That didn’t play' };
@@ -37,7 +38,8 @@ export function MiniPlayer({ isInBottomBar = false }) {
   if (item === null || status === 'finished') {
     return null;
   }
-  const subtitle = STATUS_LABELS[status] ?? sleepTimer?.label ?? item.subtitle ?? 'Playing';
+  const playingLabel = sleepTimer ? formatSleepTimer(sleepTimer, item.isLooping) : item.subtitle;
+  const subtitle = STATUS_LABELS[status] ?? playingLabel;
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAXIMUM_FONT_SCALES.fixed };
 
   return (

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useViewport } from '../../contexts/ViewportContext.js';
-import { RADII, Touchable, Typography } from '../ui/index.js';
+import { MAXIMUM_FONT_SCALES, RADII, Touchable, Typography } from '../ui/index.js';
 import { AvailabilityLabel } from './AvailabilityLabel.js';
 import { CoverThumbnail } from './CoverThumbnail.js';
 import { formatItemHint } from './sleepLabels.js';
@@ -19,7 +19,9 @@ export function SleepItemTile({ item }) {
       style={isWide ? styles.wideTile : styles.tile}
     >
       <CoverThumbnail item={item} style={styles.cover} />
-      <Typography variant="bodyStrong">{item.title}</Typography>
+      <Typography variant="bodyStrong" maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.heading}>
+        {item.title}
+      </Typography>
       <AvailabilityLabel availability={availability} />
     </Touchable>
   );

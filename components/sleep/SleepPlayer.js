@@ -25,7 +25,7 @@ export function SleepPlayer({ item, shouldAutoplay }) {
         item={item}
         icon="cloud-off"
         title={AVAILABILITY_LABELS.unavailable}
-        message="It couldn’t download just now. Once it does, it plays anywhere."
+        message="Check your connection. Once downloaded, it plays anywhere."
         action={<Button label="Try again" isLoading={isDownloading} onPress={startPlayback} />}
       />
     );

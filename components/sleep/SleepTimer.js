@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePlaybackActions } from '../../contexts/PlaybackContext.js';
 import { SLEEP_TIMER_DURATIONS_MINUTES } from '../../domain/sleepTimer.js';
 import { Icon, MAXIMUM_FONT_SCALES, SegmentedControl, Typography } from '../ui/index.js';
+import { formatSleepTimer } from './sleepLabels.js';
 import { useSleepTimer } from './useSleepTimer.js';
 
 const OPTIONS = [
@@ -33,7 +34,7 @@ export function SleepTimerStatus({ isLooping }) {
         maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}
         style={styles.label}
       >
-        {sleepTimer?.label ?? defaultLabel}
+        {sleepTimer ? formatSleepTimer(sleepTimer, isLooping) : defaultLabel}
       </Typography>
     </View>
   );

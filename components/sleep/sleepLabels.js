@@ -42,3 +42,8 @@ export const AVAILABILITY_LABELS = {
 export function formatItemHint(item, availability) {
   return `${formatKindAndDuration(item)}. ${AVAILABILITY_LABELS[availability]}. ${item.description}`;
 }
+
+/** An item that does not loop can end before the timer does. */
+export function formatSleepTimer({ endTimeText }, isItemLooping) {
+  return `${isItemLooping ? 'Fades out at' : 'Stops by'} ${endTimeText}`;
+}

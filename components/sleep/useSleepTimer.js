@@ -4,7 +4,7 @@ import { isSleepTimerExpired } from '../../domain/sleepTimer.js';
 import { useClockValue } from '../../hooks/useClockValue.js';
 import { formatLocalTime } from '../../utils/formatting.js';
 
-/** Returns { durationMinutes, label }, or null without a timer or when it expired during a pause. */
+/** Returns { durationMinutes, endTimeText }, or null without a timer or after it has expired. */
 export function useSleepTimer() {
   const { clock } = useServices();
   const { sleepTimer } = usePlaybackState();
@@ -13,9 +13,9 @@ export function useSleepTimer() {
     return null;
   }
   const { durationMinutes, endsAt } = sleepTimer;
-  const endTime = formatLocalTime({
+  const endTimeText = formatLocalTime({
     epochMs: endsAt,
     utcOffsetMinutes: clock.getUtcOffsetMinutes(endsAt),
   });
-  return { durationMinutes, label: `Fades out at ${endTime}` };
+  return { durationMinutes, endTimeText };
 }

@@ -10,6 +10,11 @@ import {
 import { setAppState } from '../../support/device.js';
 import { getPlayingUris, renderSleepTab } from './sleepActions.js';
 
+// The covers are decorative, and rendering their SVG elements is slow.
+jest.mock('../../../components/illustrations/sleep/SleepCover.js', () => ({
+  SleepCover: () => null,
+}));
+
 async function renderPlayer(title) {
   const services = await renderSleepTab();
   await pressButton(title);
@@ -57,6 +62,17 @@ test('a screen reader moves the seek bar by 15 seconds', async () => {
   );
 
   expect(getSeekBar()).toHaveAccessibilityValue({ text: /^0:15 of/ });
+});
+
+test.each([
+  ['Soft rain', 'Fades out at 12:05 AM'],
+  ['Settling In', 'Stops by 12:05 AM'],
+])('the sleep timer of %s shows "%s"', async (title, expectedText) => {
+  await renderPlayer(title);
+
+  await pressRadio('15 min');
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('the sleep timer stops playback in the background', async () => {
