@@ -3,7 +3,15 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { ColorSchemeProvider } from '../../contexts/ColorSchemeContext.js';
 import { getReadingMinutes, getSuggestedLesson } from '../../domain/lessons.js';
-import { GRADIENTS, Icon, PALETTES, RADII, Touchable, Typography } from '../ui/index.js';
+import {
+  GRADIENTS,
+  Icon,
+  MAXIMUM_FONT_SCALES,
+  PALETTES,
+  RADII,
+  Touchable,
+  Typography,
+} from '../ui/index.js';
 import { formatLessonPosition } from './lessonLabels.js';
 import { openLesson } from './lessonNavigation.js';
 
@@ -33,11 +41,17 @@ export function ContinueCard({ library }) {
           style={styles.card}
         >
           <View style={styles.text}>
-            <Typography variant="overline" color="gold">
+            <Typography
+              variant="overline"
+              color="gold"
+              maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}
+            >
               {`${prompt} · ${getReadingMinutes(lesson)} min`}
             </Typography>
             <Typography variant="section">{lesson.title}</Typography>
-            <Typography variant="secondary">{formatLessonPosition(lesson)}</Typography>
+            <Typography variant="secondary" maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}>
+              {formatLessonPosition(lesson)}
+            </Typography>
           </View>
           <View style={styles.arrow}>
             <Icon name="arrow-right" size={22} color="onPrimary" />

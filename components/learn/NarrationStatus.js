@@ -28,7 +28,7 @@ export function NarrationStatus({ lesson, style }) {
       <Notice
         tone="red"
         icon="wifi-off"
-        message="Not available offline. Try Listen again later."
+        message="Not available offline. Connect to listen."
         style={style}
       />
     );

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { createSearchIndex, searchLessons } from '../../domain/lessonSearch.js';
@@ -6,21 +5,16 @@ import { detectSelfHarm } from '../../domain/selfHarm.js';
 import { formatCount } from '../../utils/formatting.js';
 import { Card, EmptyState, SCROLL_CONTENT_STYLE, ScrollContent, Typography } from '../ui/index.js';
 import { LessonPreviewRow } from './LessonPreviewRow.js';
+import { SearchCrisisCard } from './SearchCrisisCard.js';
 
 export function SearchResults({ library, searchText, onClear }) {
-  const navigation = useNavigation();
   const searchIndex = useMemo(() => createSearchIndex(library.lessons), [library.lessons]);
 
   // The matches are omitted, because most of them would lead to the paywall.
   if (detectSelfHarm(searchText)) {
     return (
       <ScrollContent>
-        <EmptyState
-          title="You deserve a person for this"
-          message="If you’re thinking about hurting yourself, someone is there to talk right now."
-          actionLabel="Get help now"
-          onAction={() => navigation.navigate('Crisis')}
-        />
+        <SearchCrisisCard />
       </ScrollContent>
     );
   }

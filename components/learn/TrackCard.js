@@ -46,7 +46,9 @@ export function TrackCard({ track, progress }) {
         >
           {track.title}
         </Typography>
-        <Typography variant="secondary">{formatProgress(progress)}</Typography>
+        <Typography variant="secondary" maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}>
+          {formatProgress(progress)}
+        </Typography>
         <View aria-hidden style={styles.progress}>
           <ProgressBar value={progress.completedCount} maximum={progress.lessonCount} height={5} />
         </View>

@@ -109,6 +109,8 @@ export async function captureRemovedLesson({ app, captureState }) {
   await app.pressTab('Learn');
   await resolveManifestRequest(app, { lessons: [lesson] });
   await app.pressButton('Panic attacks, 0 of 13 lessons');
+  await app.scrollToText(lesson.title);
+  await captureState('track-added-lesson');
   await expireManifest(app);
   await app.pressButton('Back');
   await app.pressButton(/^Panic attacks/);

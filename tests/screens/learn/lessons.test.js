@@ -14,6 +14,12 @@ import {
   renderLearnTab,
 } from './support.js';
 
+// The artwork is decorative, and rendering its SVG elements is slow.
+jest.mock('../../../components/illustrations/tracks/TrackArtwork.js', () => ({
+  TrackArtwork: () => null,
+  hasDarkArtwork: () => false,
+}));
+
 const CRISIS_HEADING = 'You don’t have to get through this alone.';
 
 async function renderAddedLesson(overrides) {
@@ -78,6 +84,14 @@ describe('reader', () => {
 });
 
 describe('exercise', () => {
+  test('a journal exercise opens the editor', async () => {
+    await renderFirstLesson();
+
+    await pressButton('Open your journal');
+
+    expect(screen.getByLabelText('Journal entry')).toBeOnTheScreen();
+  });
+
   test('closing a tool returns to the lesson', async () => {
     await renderExercise('pacedBreathing');
     await pressButton('Start slow breathing');
@@ -159,6 +173,15 @@ describe('premium', () => {
   test('a locked search result opens the paywall', async () => {
     await renderLearnTab();
     await enterSearch(PREMIUM_TITLE);
+
+    await pressButton(`${PREMIUM_TITLE}, locked`);
+
+    expect(queryButton('Restore')).toBeOnTheScreen();
+  });
+
+  test('a locked next lesson opens the paywall', async () => {
+    await renderFirstLesson();
+    await pressButton(getLesson('panic-02').title);
 
     await pressButton(`${PREMIUM_TITLE}, locked`);
 
