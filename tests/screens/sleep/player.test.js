@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceClock,
+  advanceTimers,
   pressButton,
   pressControl,
   pressRadio,
@@ -14,6 +15,8 @@ import { getPlayingUris, renderSleepTab } from './sleepActions.js';
 jest.mock('../../../components/illustrations/sleep/SleepCover.js', () => ({
   SleepCover: () => null,
 }));
+
+const TAP_GUARD_MS = 500;
 
 async function renderPlayer(title) {
   const services = await renderSleepTab();
@@ -125,6 +128,7 @@ test('pause mode stops playback', async () => {
 test('deleting all data stops playback', async () => {
   const services = await renderSettingsDuringPlayback();
   await pressButton('Delete my data');
+  await advanceTimers(TAP_GUARD_MS);
 
   await pressButton('Delete everything');
 
