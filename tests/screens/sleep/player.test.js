@@ -1,13 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceClock,
-  advanceTimers,
   pressButton,
   pressControl,
   pressRadio,
   pressTab,
   runAction,
 } from '../../support/app.js';
+import { confirmDeletion } from '../../support/dataDeletion.js';
 import { setAppState } from '../../support/device.js';
 import { getPlayingUris, renderSleepTab } from './sleepActions.js';
 
@@ -15,8 +15,6 @@ import { getPlayingUris, renderSleepTab } from './sleepActions.js';
 jest.mock('../../../components/illustrations/sleep/SleepCover.js', () => ({
   SleepCover: () => null,
 }));
-
-const TAP_GUARD_MS = 500;
 
 async function renderPlayer(title) {
   const services = await renderSleepTab();
@@ -127,10 +125,8 @@ test('pause mode stops playback', async () => {
 
 test('deleting all data stops playback', async () => {
   const services = await renderSettingsDuringPlayback();
-  await pressButton('Delete my data');
-  await advanceTimers(TAP_GUARD_MS);
 
-  await pressButton('Delete everything');
+  await confirmDeletion();
 
   expect(getPlayingUris(services)).toEqual([]);
 });
