@@ -25,6 +25,11 @@ function compileValidator({ schema, httpPart }) {
   };
 }
 
+/** The HTTP cache of iOS would write tokens and replies to disk. A route can replace the header. */
+async function disableCaching(request, reply) {
+  reply.header('cache-control', 'no-store');
+}
+
 /**
  * `dependencies` is { database, clock, mailer, companionModel, purchaseVerifier, configuration },
  * and `configuration` is { hashSecret, trustProxy, logger }. Every route plugin receives them.
@@ -35,6 +40,7 @@ export function buildApp(dependencies) {
 
   app.setValidatorCompiler(compileValidator);
   app.setErrorHandler(handleError);
+  app.addHook('onRequest', disableCaching);
   addAuthentication(app, dependencies);
   addRateLimiting(app, dependencies);
 

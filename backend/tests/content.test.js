@@ -90,6 +90,17 @@ test('premium media is served with an entitlement', async () => {
   assert.equal(response.statusCode, 200);
 });
 
+for (const [path, expectedHeader] of [
+  ['/content/manifest', 'no-cache'],
+  [FREE_MEDIA_PATH, 'public, max-age=86400'],
+]) {
+  test(`the Cache-Control header of ${path} is ${expectedHeader}`, async () => {
+    const response = await createTestBackend().sendRequest('GET', path);
+
+    assert.equal(response.headers['cache-control'], expectedHeader);
+  });
+}
+
 test('premium media is excluded from shared caches', async () => {
   const backend = createTestBackend();
   const token = await createPremiumToken(backend);

@@ -54,3 +54,23 @@ for (const { name, body = VALID_BODY, modelStatus = 200, modelBody, expectedStat
     assert.doesNotMatch(logLines.join('') + (await backend.dumpDatabase()), new RegExp(MARKER));
   });
 }
+
+test('a response with a token is not cacheable', async () => {
+  const response = await createTestBackend().sendRequest('POST', '/auth/guest');
+
+  assert.equal(response.headers['cache-control'], 'no-store');
+});
+
+test('a companion reply is not cacheable', async () => {
+  const backend = createTestBackend();
+
+  const response = await backend.sendMessage(await backend.createGuestToken());
+
+  assert.equal(response.headers['cache-control'], 'no-store');
+});
+
+test('an error response is not cacheable', async () => {
+  const response = await createTestBackend().sendRequest('GET', '/media/slow-waves');
+
+  assert.equal(response.headers['cache-control'], 'no-store');
+});
