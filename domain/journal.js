@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import PROMPTS from '../content/journalPrompts.json' with { type: 'json' };
-import { createTextSchema } from './entryFields.js';
+import { createTextSchema } from './validation.js';
 
 export const JOURNAL_BODY_LIMIT = 50_000;
 const JOURNAL_TITLE_LIMIT = 200;

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { createTextSchema } from './entryFields.js';
+import { createTextSchema } from './validation.js';
 
 export const MAXIMUM_REFLECTION_LENGTH = 280;
 

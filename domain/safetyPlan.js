@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { createTextSchema } from './entryFields.js';
+import { createTextSchema } from './validation.js';
 
 export const SAFETY_PLAN_TEXT_LIMIT = 1000;
 export const CONTACT_NAME_LIMIT = 80;

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { createTextSchema } from './entryFields.js';
+import { createTextSchema } from './validation.js';
 
 export const THOUGHT_TEXT_LIMIT = 5000;
 export const EMOTION_LIMIT = 60;

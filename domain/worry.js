@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { HOUR_MS, addCalendarDays, getLocalDate, resolveLocalTime } from '../utils/dates.js';
-import { createTextSchema } from './entryFields.js';
+import { createTextSchema } from './validation.js';
 
 export const WORRY_TEXT_LIMIT = 5000;
 

@@ -1,11 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
-import { useServices } from '../contexts/ServicesContext.js';
-import { getContent, getManifestEtag, saveManifest } from '../database/manifestRepository.js';
+import { getContent } from '../database/manifestRepository.js';
 import { BUNDLED_CONTENT } from '../domain/bundledContent.js';
-import { fetchManifest } from '../services/manifestApi.js';
-import { HOUR_MS } from '../utils/dates.js';
-import { useDatabaseMutation, useDatabaseQuery } from './useDatabase.js';
+import { useDatabaseQuery } from './useDatabase.js';
 
 /**
  * Returns { lessons, sleepItems, insights }: the bundled items, then the stored additions of the
@@ -14,30 +9,4 @@ import { useDatabaseMutation, useDatabaseQuery } from './useDatabase.js';
 export function useContent() {
   const { data: content = BUNDLED_CONTENT, isPending } = useDatabaseQuery(['content'], getContent);
   return { ...content, isLoading: isPending };
-}
-
-/**
- * Fetches the manifest, without a token, when the calling screen gains focus and the last success
- * is over an hour old. A failure is not shown, since the stored content remains usable.
- */
-export function useManifestRefresh() {
-  const { apiClient, databaseConnection } = useServices();
-  const { mutateAsync: storeManifest } = useDatabaseMutation(saveManifest);
-
-  async function refreshManifest() {
-    const storedEtag = await getManifestEtag(await databaseConnection.getDatabase());
-    const manifest = await fetchManifest(apiClient, storedEtag);
-    if (manifest) {
-      await storeManifest(manifest);
-    }
-    return manifest;
-  }
-
-  useQuery({
-    queryKey: ['manifestRefresh'],
-    queryFn: refreshManifest,
-    enabled: useIsFocused(),
-    staleTime: HOUR_MS,
-    notifyOnChangeProps: [],
-  });
 }

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { ADVENTURE_DURATION_MINUTES, getAdventureStory } from '../../domain/adventures.js';
-import { SheetIntro } from '../home/SheetIntro.js';
-import { Button, Card, ProgressBar, Sheet, Typography } from '../ui/index.js';
+import { Button, Card, ProgressBar, Sheet, SheetIntro, Typography } from '../ui/index.js';
 import { AdventureBanner } from './AdventureBanner.js';
 import { useReturnTime } from './useReturnTime.js';
 

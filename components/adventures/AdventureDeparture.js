@@ -9,10 +9,9 @@ import {
   getMissingEnergy,
 } from '../../domain/adventures.js';
 import { ENERGY_PER_GOAL } from '../../domain/goals.js';
-import { SheetIntro } from '../home/SheetIntro.js';
+import { useRewardMutation } from '../../hooks/useRewardMutation.js';
 import { EnergyMeter } from '../pet/EnergyMeter.js';
-import { useRewardMutation } from '../rewards/useRewardMutation.js';
-import { Button, Card, Notice, Sheet, Typography } from '../ui/index.js';
+import { Button, Card, Notice, Sheet, SheetIntro, Typography } from '../ui/index.js';
 import { AdventureBanner } from './AdventureBanner.js';
 
 const DESCRIPTION = `A trip takes ${ADVENTURE_ENERGY_COST} energy and ${ADVENTURE_DURATION_MINUTES / 60} hours. She brings back a story and ${ADVENTURE_COIN_RANGE.minimum} to ${ADVENTURE_COIN_RANGE.maximum} coins.`;

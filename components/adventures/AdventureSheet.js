@@ -1,9 +1,9 @@
 import { claimAdventure } from '../../database/adventureRepository.js';
 import { getRemainingMinutes } from '../../domain/adventures.js';
 import { useClockValue } from '../../hooks/useClockValue.js';
+import { useRewardMutation } from '../../hooks/useRewardMutation.js';
 import { SECOND_MS } from '../../utils/dates.js';
 import { HomeStateGate } from '../home/HomeStateGate.js';
-import { useRewardMutation } from '../rewards/useRewardMutation.js';
 import { AdventureCountdown } from './AdventureCountdown.js';
 import { AdventureDeparture } from './AdventureDeparture.js';
 import { AdventureResult } from './AdventureResult.js';

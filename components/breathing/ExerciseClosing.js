@@ -1,6 +1,12 @@
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
-import { PuppyMessage } from '../sos/PuppyMessage.js';
-import { BottomBar, Button, Notice, ScreenHeader, ScrollContent } from '../ui/index.js';
+import {
+  BottomBar,
+  Button,
+  Notice,
+  PuppyMessage,
+  ScreenHeader,
+  ScrollContent,
+} from '../ui/index.js';
 
 const TITLE = 'Nicely done.';
 

@@ -6,9 +6,9 @@ import { useViewport } from '../../contexts/ViewportContext.js';
 import { countExerciseCycles, getCueSheet } from '../../domain/cueSheets.js';
 import { useWakeLock } from '../../hooks/useWakeLock.js';
 import { formatMinutesAndSeconds } from '../../utils/formatting.js';
-import { GuardedButton } from '../sos/GuardedButton.js';
 import {
   BottomBar,
+  GuardedButton,
   Heading,
   ProgressBar,
   ScreenHeader,

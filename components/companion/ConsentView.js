@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useViewport } from '../../contexts/ViewportContext.js';
-import { SpeechBubbles } from '../illustrations/SpeechBubbles.js';
+import { ChatBubbles } from '../illustrations/ChatBubbles.js';
 import { Button, Heading, Notice, ScrollContent, Typography } from '../ui/index.js';
 import { CompanionDisclosure } from './CompanionDisclosure.js';
 import { useConsentMutation } from './useCompanion.js';
@@ -19,7 +19,7 @@ export function ConsentView() {
           <Heading variant="section">Talk it through, at any hour</Heading>
           <Typography variant="secondary">Three things to know before you start.</Typography>
         </View>
-        <SpeechBubbles width={isCompact ? 110 : 170} />
+        <ChatBubbles width={isCompact ? 110 : 170} />
       </View>
       <CompanionDisclosure />
       {consentMutation.isError && (

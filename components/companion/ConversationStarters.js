@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useViewport } from '../../contexts/ViewportContext.js';
-import { SpeechBubbles } from '../illustrations/SpeechBubbles.js';
+import { ChatBubbles } from '../illustrations/ChatBubbles.js';
 import { Chip, EmptyState, ScrollContent, useBottomBarLayout } from '../ui/index.js';
 
 const STARTERS = [
@@ -17,7 +17,7 @@ export function ConversationStarters({ hasDraft, onStarterPress }) {
   return (
     <ScrollContent contentStyle={styles.content}>
       <EmptyState
-        artwork={<SpeechBubbles width={isCompact || isKeyboardVisible ? 100 : 240} />}
+        artwork={<ChatBubbles width={isCompact || isKeyboardVisible ? 100 : 240} />}
         title="Start wherever you are"
         message="A few words are enough."
         style={styles.emptyState}

@@ -1,7 +1,7 @@
 import { useSettings } from '../../contexts/SettingsContext.js';
 import { CRISIS_COUNTRIES } from '../../domain/crisis.js';
+import { useCrisisCountry } from '../../hooks/useCrisisCountry.js';
 import { ListGroup, ListRow, Screen, ScreenHeader, SelectionMark } from '../ui/index.js';
-import { useCrisisCountry } from './useCrisisCountry.js';
 
 export function CountryListView({ onClose }) {
   const { updateSettings } = useSettings();

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useViewport } from '../../contexts/ViewportContext.js';
 import { UNLISTED_COUNTRY_CODE } from '../../domain/crisis.js';
+import { useCrisisCountry } from '../../hooks/useCrisisCountry.js';
 import {
   Button,
   Heading,
@@ -12,7 +13,6 @@ import {
   Typography,
 } from '../ui/index.js';
 import { CrisisContacts } from './CrisisContacts.js';
-import { useCrisisCountry } from './useCrisisCountry.js';
 
 function formatCountryCaption({ code, name, hasArticle }) {
   if (code === UNLISTED_COUNTRY_CODE) {

@@ -1,7 +1,7 @@
 import { findScheduleEntry } from '../../domain/gad7Schedule.js';
+import { useGad7Schedule } from '../../hooks/useGad7Schedule.js';
 import { ListGroup } from '../ui/index.js';
 import { MissedCheckpointLink } from './MissedCheckpointLink.js';
-import { useGad7Schedule } from './useGad7Schedule.js';
 
 /** Home offers one check at a time, so a due checkpoint hides the missed one. */
 export function Gad7MissedRow() {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { findScheduleEntry } from '../../domain/gad7Schedule.js';
+import { useGad7Schedule } from '../../hooks/useGad7Schedule.js';
 import { Button, Card, Heading, Typography } from '../ui/index.js';
 import { GAD7_CHECKPOINT_LABELS, GAD7_START_LABELS } from './gad7Labels.js';
-import { useGad7Schedule } from './useGad7Schedule.js';
 
 const PROMPTS = {
   day1: { title: 'How have you been?', message: 'Seven questions give you a starting point.' },

@@ -1,9 +1,16 @@
 import { GAD7_ITEM_COUNT } from '../../domain/gad7.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
-import { Button, IconButton, Notice, Screen, ScrollContent, StepIndicator } from '../ui/index.js';
+import {
+  Button,
+  IconButton,
+  Notice,
+  Screen,
+  ScrollContent,
+  StepHeader,
+  StepIndicator,
+} from '../ui/index.js';
 import { Gad7Item } from './Gad7Item.js';
 import { GAD7_UNANSWERED_HINT } from './gad7Labels.js';
-import { StepHeader } from './StepHeader.js';
 
 /** One item a screen. onChange receives { answers } or { itemIndex }. Back on item 0 calls onExit. */
 export function Gad7Questionnaire({

@@ -1,9 +1,9 @@
 import { getGad7Comparison } from '../../database/gad7Repository.js';
 import { useDatabaseQuery } from '../../hooks/useDatabase.js';
+import { useGad7Schedule } from '../../hooks/useGad7Schedule.js';
 import { Button, QueryView, Screen, ScreenHeader, Skeleton } from '../ui/index.js';
 import { Gad7NextSteps } from './Gad7NextSteps.js';
 import { Gad7ResultView } from './Gad7ResultView.js';
-import { useGad7Schedule } from './useGad7Schedule.js';
 
 const SKELETON = (
   <>

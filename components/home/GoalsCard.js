@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 import { ENERGY_PER_GOAL } from '../../domain/goals.js';
-import { Button, Divider } from '../ui/index.js';
+import { Button, Divider, SectionCard } from '../ui/index.js';
 import { ACTIVITIES } from './activities.js';
 import { ActivityRow } from './ActivityRow.js';
-import { SectionCard } from './SectionCard.js';
 
 const ENERGY_LABEL = `+${ENERGY_PER_GOAL} energy`;
 

@@ -6,9 +6,9 @@ import { Gad7Prompt } from '../gad7/Gad7Prompt.js';
 import { SpecialQuestCard } from '../quests/SpecialQuestCard.js';
 import { ListGroup, ListRow, SPACING } from '../ui/index.js';
 import { WeekPlanCard } from '../weekPlan/WeekPlanCard.js';
+import { DailyInsightCard } from './DailyInsightCard.js';
 import { GoalsCard } from './GoalsCard.js';
 import { HomeActions } from './HomeActions.js';
-import { InsightCard } from './InsightCard.js';
 
 export function HomeSections({ homeState }) {
   // False on the first render, so the first frame does not wait for the off-screen sections.
@@ -27,7 +27,7 @@ function DeferredSections({ homeState: { localDate, pet, weekPlan, questBoard } 
   const navigation = useNavigation();
   return (
     <>
-      <InsightCard localDate={localDate} />
+      <DailyInsightCard localDate={localDate} />
       {weekPlan && <WeekPlanCard weekPlan={weekPlan} />}
       <SpecialQuestCard quests={questBoard.quests} localDate={localDate} />
       <Gad7MissedRow />

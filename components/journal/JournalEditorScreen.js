@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
-import { getCreationDate } from '../../domain/entryFields.js';
+import { getCreationDate } from '../../domain/entries.js';
 import { JOURNAL_BODY_LIMIT, isJournalEntryEmpty } from '../../domain/journal.js';
 import { useLocalDate } from '../../hooks/useClockValue.js';
 import { formatDayName } from '../../utils/formatting.js';
 import { countCodePoints } from '../../utils/text.js';
-import { DeleteButton } from '../tools/DeleteButton.js';
-import { DeletionErrorNotice } from '../tools/ErrorNotices.js';
-import { FormScreen } from '../tools/FormScreen.js';
+import { DeleteButton } from '../entries/DeleteButton.js';
+import { DeletionErrorNotice } from '../entries/DeletionErrorNotice.js';
+import { FormScreen } from '../entries/FormScreen.js';
 import { Heading, MAXIMUM_FONT_SCALES, SPACING, ScreenHeader, Typography } from '../ui/index.js';
 import { JournalInputs } from './JournalInputs.js';
 import { JournalPrompts } from './JournalPrompts.js';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { getCreationDate, getCreationTimestamp } from '../../domain/entryFields.js';
+import { getCreationDate, getCreationTimestamp } from '../../domain/entries.js';
 import { getWallClockDate } from '../../utils/dates.js';
 import { formatLocalDate } from '../../utils/formatting.js';
 import { Card, MAXIMUM_FONT_SCALES, RADII, Typography, useStyles } from '../ui/index.js';

@@ -3,19 +3,19 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { getJournalPage } from '../../database/journalRepository.js';
 import { usePagedDatabaseQuery } from '../../hooks/useDatabase.js';
+import { useUnfinishedDraft } from '../../hooks/useUnfinishedDraft.js';
+import { GroupedEntryList } from '../entries/GroupedEntryList.js';
+import { UnfinishedDraftCard } from '../entries/UnfinishedDraftCard.js';
 import { Notebook } from '../illustrations/tools/Notebook.js';
-import { ArtworkDisc } from '../tools/ArtworkDisc.js';
-import { GroupedEntryList } from '../tools/GroupedEntryList.js';
-import { UnfinishedDraftCard } from '../tools/UnfinishedDraftCard.js';
-import { useUnfinishedDraft } from '../tools/useUnfinishedDraft.js';
 import {
+  ArtworkDisc,
   Button,
   EmptyState,
   IconButton,
-  SPACING,
   Screen,
   ScreenHeader,
   Skeleton,
+  SPACING,
   TextField,
 } from '../ui/index.js';
 import { JournalEntryCard } from './JournalEntryCard.js';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { getJournalSummary } from '../../database/journalRepository.js';
-import { getCreationDate } from '../../domain/entryFields.js';
+import { getCreationDate } from '../../domain/entries.js';
 import { useLocalDate } from '../../hooks/useClockValue.js';
 import { useDatabaseQuery } from '../../hooks/useDatabase.js';
 import { countCalendarDays } from '../../utils/dates.js';

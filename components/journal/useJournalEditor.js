@@ -6,9 +6,9 @@ import {
   saveJournalEntry,
 } from '../../database/journalRepository.js';
 import { isJournalEntryEmpty, journalEntrySchema } from '../../domain/journal.js';
-import { useBeforeRemove } from '../tools/useBeforeRemove.js';
-import { useEntryDeletion } from '../tools/useEntryDeletion.js';
-import { useEntryForm } from '../tools/useEntryForm.js';
+import { useBeforeRemove } from '../../hooks/useBeforeRemove.js';
+import { useEntryDeletion } from '../../hooks/useEntryDeletion.js';
+import { useEntryForm } from '../../hooks/useEntryForm.js';
 
 export const JOURNAL_DRAFT_KEY = 'journalEntry';
 

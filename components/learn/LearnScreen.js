@@ -1,4 +1,4 @@
-import { useManifestRefresh } from '../../hooks/useContent.js';
+import { useManifestRefresh } from '../../hooks/useManifestRefresh.js';
 import { IconButton, QueryView, Screen, ScreenHeader } from '../ui/index.js';
 import { ContinueCard } from './ContinueCard.js';
 import { LearnSkeleton } from './LearnSkeleton.js';

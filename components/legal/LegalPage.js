@@ -1,6 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { BulletList } from '../tools/BulletList.js';
-import { Heading, ListGroup, ListRow, Screen, ScreenHeader, Typography } from '../ui/index.js';
+import {
+  BulletList,
+  Heading,
+  ListGroup,
+  ListRow,
+  Screen,
+  ScreenHeader,
+  Typography,
+} from '../ui/index.js';
 
 /** `page` is { title, highlights, sections }, as in content/legal. */
 export function LegalPage({ page, action, onBack }) {

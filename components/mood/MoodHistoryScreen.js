@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { getMoodCheckInPage } from '../../database/moodRepository.js';
-import { getCreationTimestamp } from '../../domain/entryFields.js';
+import { getCreationTimestamp } from '../../domain/entries.js';
 import { useLocalDate } from '../../hooks/useClockValue.js';
 import { usePagedDatabaseQuery } from '../../hooks/useDatabase.js';
 import { formatDayName, formatLocalTime } from '../../utils/formatting.js';
+import { GroupedEntryList } from '../entries/GroupedEntryList.js';
 import { MoodFace } from '../illustrations/MoodFace.js';
-import { GroupedEntryList } from '../tools/GroupedEntryList.js';
 import {
   Button,
   Card,

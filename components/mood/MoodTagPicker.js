@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { MOOD_TAG_LIMIT } from '../../domain/mood.js';
-import { ChipGroup } from '../tools/ChipGroup.js';
-import { FormTextField } from '../tools/FormTextField.js';
-import { Chip, Heading, IconButton } from '../ui/index.js';
+import { FormTextField } from '../entries/FormTextField.js';
+import { Chip, ChipGroup, Heading, IconButton } from '../ui/index.js';
 
 /** `form` is the result of useMoodCheckInForm. */
 export function MoodTagPicker({ form }) {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getDailyMoodAverages } from '../../database/moodRepository.js';
-import { calculateMeanMood } from '../../domain/mood.js';
+import { calculateMeanMood } from '../../domain/moodTrend.js';
 import { useLocalDate } from '../../hooks/useClockValue.js';
 import { useDatabaseQuery } from '../../hooks/useDatabase.js';
 import { addCalendarDays } from '../../utils/dates.js';

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Path } from 'react-native-svg';
-import { MOOD_SCORES, smoothDailyAverages, splitAtMissingDays } from '../../domain/mood.js';
+import { MOOD_SCORES } from '../../domain/mood.js';
+import { smoothDailyAverages, splitAtMissingDays } from '../../domain/moodTrend.js';
 import { addCalendarDays, countCalendarDays } from '../../utils/dates.js';
 import { formatLocalDate } from '../../utils/formatting.js';
 import { MoodFace } from '../illustrations/MoodFace.js';

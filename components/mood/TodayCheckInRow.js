@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { getLatestMoodCheckIn } from '../../database/moodRepository.js';
-import { getCreationTimestamp } from '../../domain/entryFields.js';
+import { getCreationTimestamp } from '../../domain/entries.js';
 import { useLocalDate } from '../../hooks/useClockValue.js';
 import { useDatabaseQuery } from '../../hooks/useDatabase.js';
 import { formatLocalTime } from '../../utils/formatting.js';

@@ -7,7 +7,7 @@ import {
 } from '../../database/moodRepository.js';
 import { addMoodTag, moodCheckInSchema } from '../../domain/mood.js';
 import { useDatabaseQuery } from '../../hooks/useDatabase.js';
-import { useEntryForm } from '../tools/useEntryForm.js';
+import { useEntryForm } from '../../hooks/useEntryForm.js';
 
 /** initialScore, the face that was pressed to open the form, replaces the score of a stored draft. */
 export function useMoodCheckInForm({ checkInId, initialScore }) {

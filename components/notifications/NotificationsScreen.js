@@ -1,8 +1,7 @@
 import { useSettings } from '../../contexts/SettingsContext.js';
-import { Footnote } from '../settings/Footnote.js';
 import { SettingsHeader } from '../settings/SettingsHeader.js';
 import { DateTimeField } from '../ui/DateTimeField.js';
-import { ListGroup, Notice, Screen, SwitchRow } from '../ui/index.js';
+import { Footnote, ListGroup, Notice, Screen, SwitchRow } from '../ui/index.js';
 import { PRACTICE_SWITCH, REMINDER_SWITCHES } from './notificationSwitches.js';
 import { PermissionNotice } from './PermissionNotice.js';
 import { useNotificationReconciliation } from './useNotificationReconciliation.js';

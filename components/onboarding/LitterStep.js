@@ -1,8 +1,7 @@
 import { useRef, useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { MAXIMUM_PET_NAME_LENGTH, getPetNameError, parsePetName } from '../../domain/petName.js';
-import { StepHeader } from '../gad7/StepHeader.js';
-import { Button, Heading, Screen, TextField } from '../ui/index.js';
+import { Button, Heading, Screen, StepHeader, TextField } from '../ui/index.js';
 import { BreedPicker } from './BreedPicker.js';
 
 export function LitterStep({ breed, petName, onChange, onBack, onContinue }) {

@@ -1,8 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useTapGuard } from '../../hooks/useTapGuard.js';
-import { StepHeader } from '../gad7/StepHeader.js';
-import { Button, Heading, ListGroup, ListRow, Notice, Screen, Typography } from '../ui/index.js';
+import {
+  Button,
+  Heading,
+  ListGroup,
+  ListRow,
+  Notice,
+  Screen,
+  StepHeader,
+  Typography,
+} from '../ui/index.js';
 import { NotificationPreview } from './NotificationPreview.js';
 
 export function NotificationStep({ breed, petName, isSaving, hasSaveError, onBack, onFinish }) {

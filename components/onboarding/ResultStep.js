@@ -1,8 +1,7 @@
 import { calculateGad7Score } from '../../domain/gad7.js';
 import { useTapGuard } from '../../hooks/useTapGuard.js';
 import { Gad7ResultView } from '../gad7/Gad7ResultView.js';
-import { StepHeader } from '../gad7/StepHeader.js';
-import { Button, ListGroup, ListRow, Screen } from '../ui/index.js';
+import { Button, ListGroup, ListRow, Screen, StepHeader } from '../ui/index.js';
 
 export function ResultStep({ answers, onBack, onContinue }) {
   // A double tap on "Next" would otherwise skip the score and its crisis link.

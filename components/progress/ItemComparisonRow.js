@@ -5,8 +5,7 @@ import {
   GAD7_CHECKPOINT_LABELS,
   GAD7_ITEM_LABELS,
 } from '../gad7/gad7Labels.js';
-import { Icon, MAXIMUM_FONT_SCALES, Typography } from '../ui/index.js';
-import { FractionRing } from './FractionRing.js';
+import { FractionRing, Icon, MAXIMUM_FONT_SCALES, Typography } from '../ui/index.js';
 
 const RING_SIZE = 34;
 

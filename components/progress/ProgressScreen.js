@@ -1,6 +1,6 @@
 import { findScheduleEntry } from '../../domain/gad7Schedule.js';
+import { useGad7Schedule } from '../../hooks/useGad7Schedule.js';
 import { GAD7_START_LABELS } from '../gad7/gad7Labels.js';
-import { useGad7Schedule } from '../gad7/useGad7Schedule.js';
 import { AdvancedInsights } from '../insights/AdvancedInsights.js';
 import { MoodTrendCard } from '../mood/MoodTrendCard.js';
 import { ShareSummaryButton } from '../summary/ShareSummaryButton.js';

@@ -4,8 +4,15 @@ import { getSosOutcomeCounts } from '../../database/sosRepository.js';
 import { calculateBetterRate } from '../../domain/sos.js';
 import { useDatabaseQuery } from '../../hooks/useDatabase.js';
 import { formatBetterRecord } from '../sos/sosLabels.js';
-import { Card, Icon, MAXIMUM_FONT_SCALES, QueryView, Skeleton, Typography } from '../ui/index.js';
-import { FractionRing } from './FractionRing.js';
+import {
+  Card,
+  FractionRing,
+  Icon,
+  MAXIMUM_FONT_SCALES,
+  QueryView,
+  Skeleton,
+  Typography,
+} from '../ui/index.js';
 import { describeMissingRate } from './sosRecordLabels.js';
 
 export function SosRecordCard() {

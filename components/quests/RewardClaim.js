@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useRewardMutation } from '../../hooks/useRewardMutation.js';
 import { ParticleBurst } from '../illustrations/effects/ParticleBurst.js';
-import { useRewardMutation } from '../rewards/useRewardMutation.js';
 import { Button, Notice } from '../ui/index.js';
 
 /** While isClaimable, shows a button that runs the mutation claimReward with `variables`. */

@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { countCalendarDays } from '../../utils/dates.js';
-import { SectionCard } from '../home/SectionCard.js';
-import { Typography } from '../ui/index.js';
+import { SectionCard, Typography } from '../ui/index.js';
 import { QuestRow } from './QuestRow.js';
 
 export function SpecialQuestCard({ quests, localDate }) {

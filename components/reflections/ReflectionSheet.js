@@ -4,7 +4,7 @@ import { useServices } from '../../contexts/ServicesContext.js';
 import { getReflectionDraftKey, saveReflection } from '../../database/reflectionRepository.js';
 import { MAXIMUM_REFLECTION_LENGTH, getReflectionError } from '../../domain/reflections.js';
 import { useDraft } from '../../hooks/useDraft.js';
-import { useRewardMutation } from '../rewards/useRewardMutation.js';
+import { useRewardMutation } from '../../hooks/useRewardMutation.js';
 import {
   Button,
   Heading,

@@ -3,8 +3,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useHomeQuery } from '../../hooks/useHomeQuery.js';
 import { countCalendarDays } from '../../utils/dates.js';
 import { formatLocalDate } from '../../utils/formatting.js';
-import { SheetIntro } from '../home/SheetIntro.js';
-import { Button, Notice, Sheet } from '../ui/index.js';
+import { Button, Notice, Sheet, SheetIntro } from '../ui/index.js';
 import { GiftReveal } from './GiftReveal.js';
 import { useGiftOpening } from './useGiftOpening.js';
 

@@ -9,7 +9,7 @@ import {
   Skeleton,
   Typography,
 } from '../ui/index.js';
-import { SectionCard } from './SectionCard.js';
+import { PlanSectionCard } from './PlanSectionCard.js';
 import { useSafetyPlan } from './useSafetyPlan.js';
 
 export function SafetyPlanEditorScreen({ navigation }) {
@@ -41,7 +41,7 @@ export function SafetyPlanEditorScreen({ navigation }) {
 
 function EditableSection({ section, onOpenItem }) {
   return (
-    <SectionCard section={section}>
+    <PlanSectionCard section={section}>
       {section.items.length === 0 ? (
         <Typography variant="secondary">{section.question}</Typography>
       ) : (
@@ -65,6 +65,6 @@ function EditableSection({ section, onOpenItem }) {
         label={section.addLabel}
         onPress={() => onOpenItem()}
       />
-    </SectionCard>
+    </PlanSectionCard>
   );
 }

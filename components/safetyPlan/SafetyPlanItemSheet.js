@@ -10,14 +10,23 @@ import {
   SAFETY_PLAN_TEXT_LIMIT,
   safetyPlanItemSchema,
 } from '../../domain/safetyPlan.js';
-import { ChipGroup } from '../tools/ChipGroup.js';
-import { DeleteButton } from '../tools/DeleteButton.js';
-import { DeletionErrorNotice, SaveErrorNotice } from '../tools/ErrorNotices.js';
-import { FormTextField } from '../tools/FormTextField.js';
-import { UnsavedEditsNotice } from '../tools/UnsavedEditsNotice.js';
-import { useEntryDeletion } from '../tools/useEntryDeletion.js';
-import { useEntryForm } from '../tools/useEntryForm.js';
-import { Button, Chip, Heading, QueryView, Sheet, Skeleton, Typography } from '../ui/index.js';
+import { useEntryDeletion } from '../../hooks/useEntryDeletion.js';
+import { useEntryForm } from '../../hooks/useEntryForm.js';
+import { DeleteButton } from '../entries/DeleteButton.js';
+import { DeletionErrorNotice } from '../entries/DeletionErrorNotice.js';
+import { FormTextField } from '../entries/FormTextField.js';
+import { SaveErrorNotice } from '../entries/SaveErrorNotice.js';
+import { UnsavedEditsNotice } from '../entries/UnsavedEditsNotice.js';
+import {
+  Button,
+  Chip,
+  ChipGroup,
+  Heading,
+  QueryView,
+  Sheet,
+  Skeleton,
+  Typography,
+} from '../ui/index.js';
 
 export function SafetyPlanItemSheet({ navigation, route }) {
   const { section, itemId } = route.params;

@@ -1,12 +1,20 @@
 import CONTENT from '../../content/safetyPlan.json' with { type: 'json' };
 import { useViewport } from '../../contexts/ViewportContext.js';
+import { useCrisisCountry } from '../../hooks/useCrisisCountry.js';
 import { createCallUrl } from '../../utils/phoneUrls.js';
 import { ContactButtons } from '../crisis/ContactButtons.js';
 import { CrisisContacts } from '../crisis/CrisisContacts.js';
-import { useCrisisCountry } from '../crisis/useCrisisCountry.js';
-import { BulletList } from '../tools/BulletList.js';
-import { Button, Card, Heading, Screen, ScreenHeader, Skeleton, Typography } from '../ui/index.js';
-import { SectionCard } from './SectionCard.js';
+import {
+  BulletList,
+  Button,
+  Card,
+  Heading,
+  Screen,
+  ScreenHeader,
+  Skeleton,
+  Typography,
+} from '../ui/index.js';
+import { PlanSectionCard } from './PlanSectionCard.js';
 import { useSafetyPlan } from './useSafetyPlan.js';
 
 const createCallContact = ({ text, phoneNumber }) => ({
@@ -46,7 +54,7 @@ export function SafetyPlanView({ onClose, onEdit }) {
       {query.isPending && <Skeleton height={160} />}
       {isPlanMissing && <ImmediateSteps />}
       {sections.map((section) => (
-        <SectionCard key={section.id} section={section}>
+        <PlanSectionCard key={section.id} section={section}>
           {section.id === 'contacts' ? (
             section.items.map((item) => (
               <ContactButtons key={item.id} contacts={[createCallContact(item)]} />
@@ -54,7 +62,7 @@ export function SafetyPlanView({ onClose, onEdit }) {
           ) : (
             <BulletList texts={section.items.map((item) => item.text)} bulletColor={section.tone} />
           )}
-        </SectionCard>
+        </PlanSectionCard>
       ))}
       {!areCrisisLinesFirst && <CrisisContacts country={country} />}
     </Screen>

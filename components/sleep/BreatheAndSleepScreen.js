@@ -1,7 +1,8 @@
 import { selectFeaturedStory } from '../../domain/sleepLibrary.js';
 import { useLocalDate } from '../../hooks/useClockValue.js';
-import { useContent, useManifestRefresh } from '../../hooks/useContent.js';
+import { useContent } from '../../hooks/useContent.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useManifestRefresh } from '../../hooks/useManifestRefresh.js';
 import { usePremium } from '../../hooks/usePremium.js';
 import { BreathingExerciseCards } from '../breathing/BreathingExerciseCards.js';
 import { Screen, ScreenHeader } from '../ui/index.js';

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useConfirmation } from '../../contexts/ConfirmationContext.js';
 import { usePlaybackActions, usePlaybackState } from '../../contexts/PlaybackContext.js';
-import { FractionRing } from '../progress/FractionRing.js';
-import { IconButton, SIZES } from '../ui/index.js';
+import { FractionRing, IconButton, SIZES } from '../ui/index.js';
 
 /** Downloads the item, shows the progress or removes the file, which a locked item can also have. */
 export function DownloadButton({ item, availability, mediaFile }) {

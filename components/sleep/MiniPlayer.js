@@ -5,9 +5,9 @@ import {
   usePlaybackPositionMs,
   usePlaybackState,
 } from '../../contexts/PlaybackContext.js';
-import { FractionRing } from '../progress/FractionRing.js';
 import {
   FadeIn,
+  FractionRing,
   Icon,
   IconButton,
   IconTile,

@@ -3,9 +3,15 @@ import { getSosOutcomeCounts } from '../../database/sosRepository.js';
 import { calculateBetterRate } from '../../domain/sos.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useDatabaseQuery } from '../../hooks/useDatabase.js';
-import { Card, FadeIn, ListRow, Notice, ScrollContent } from '../ui/index.js';
-import { GuardedButton } from './GuardedButton.js';
-import { PuppyMessage } from './PuppyMessage.js';
+import {
+  Card,
+  FadeIn,
+  GuardedButton,
+  ListRow,
+  Notice,
+  PuppyMessage,
+  ScrollContent,
+} from '../ui/index.js';
 import { SosFooter } from './SosFooter.js';
 import { formatBetterRecord } from './sosLabels.js';
 

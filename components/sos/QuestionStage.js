@@ -4,9 +4,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { MINUTE_MS } from '../../utils/dates.js';
 import { formatCount } from '../../utils/formatting.js';
 import { MoodFace } from '../illustrations/MoodFace.js';
-import { Card, ScrollContent, Typography } from '../ui/index.js';
-import { GuardedButton } from './GuardedButton.js';
-import { PuppyMessage } from './PuppyMessage.js';
+import { Card, GuardedButton, PuppyMessage, ScrollContent, Typography } from '../ui/index.js';
 import { SosFooter } from './SosFooter.js';
 import { SOS_OUTCOME_LABELS, SOS_OUTCOME_MOOD_SCORES } from './sosLabels.js';
 

@@ -1,6 +1,5 @@
 import { SOS_TOOLS } from '../../domain/sos.js';
-import { SegmentedControl } from '../ui/index.js';
-import { GuardedButton } from './GuardedButton.js';
+import { GuardedButton, SegmentedControl } from '../ui/index.js';
 import { HumanHelpOffer } from './HumanHelpOffer.js';
 import { BreatheSkill } from './skills/BreatheSkill.js';
 import { SteppedSkill } from './skills/SteppedSkill.js';

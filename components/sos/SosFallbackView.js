@@ -4,8 +4,14 @@ import { useServices } from '../../contexts/ServicesContext.js';
 import { useSosActions } from '../../contexts/SosContext.js';
 import { useWakeLock } from '../../hooks/useWakeLock.js';
 import { VOICE_ASSETS } from '../breathing/voiceAssets.js';
-import { Card, Heading, NightScreen, ScrollContent, Typography } from '../ui/index.js';
-import { GuardedButton } from './GuardedButton.js';
+import {
+  Card,
+  GuardedButton,
+  Heading,
+  NightScreen,
+  ScrollContent,
+  Typography,
+} from '../ui/index.js';
 import { SOS_LOOP_OPTIONS } from './skills/useSosGuide.js';
 import { SosBackHandler } from './SosBackHandler.js';
 import { SosFooter } from './SosFooter.js';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSettings } from '../../contexts/SettingsContext.js';
-import { useCrisisCountry } from '../crisis/useCrisisCountry.js';
+import { useCrisisCountry } from '../../hooks/useCrisisCountry.js';
 import { ListGroup, ListRow, SwitchRow } from '../ui/index.js';
 
 export function SosSettings() {

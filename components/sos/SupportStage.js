@@ -1,9 +1,7 @@
 import { useViewport } from '../../contexts/ViewportContext.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useTapGuard } from '../../hooks/useTapGuard.js';
-import { ListGroup, ListRow, ScrollContent } from '../ui/index.js';
-import { GuardedButton } from './GuardedButton.js';
-import { PuppyMessage } from './PuppyMessage.js';
+import { GuardedButton, ListGroup, ListRow, PuppyMessage, ScrollContent } from '../ui/index.js';
 import { SosFooter } from './SosFooter.js';
 
 const TITLE = 'That’s okay.\nI’m still here.';

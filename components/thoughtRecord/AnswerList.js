@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { LabeledText } from '../tools/LabeledText.js';
-import { ListGroup } from '../ui/index.js';
+import { LabeledText, ListGroup } from '../ui/index.js';
 
 const LABELS_BY_FIELD_NAME = {
   situation: 'What happened',

@@ -1,7 +1,6 @@
 import CONTENT from '../../content/thoughtRecord.json' with { type: 'json' };
 import { EMOTION_LIMIT } from '../../domain/thoughtRecord.js';
-import { ChipGroup } from '../tools/ChipGroup.js';
-import { Chip, TextField, Typography } from '../ui/index.js';
+import { Chip, ChipGroup, TextField, Typography } from '../ui/index.js';
 import { ExampleDisclosure } from './ExampleDisclosure.js';
 import { IntensitySlider } from './IntensitySlider.js';
 

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
-import { LabeledText } from '../tools/LabeledText.js';
-import { Card, Chip, FadeIn } from '../ui/index.js';
+import { Card, Chip, FadeIn, LabeledText } from '../ui/index.js';
 
 export function ExampleDisclosure({ example }) {
   const [isExpanded, setIsExpanded] = useState(false);

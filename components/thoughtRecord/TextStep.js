@@ -1,9 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { THOUGHT_TEXT_LIMIT } from '../../domain/thoughtRecord.js';
-import { BulletList } from '../tools/BulletList.js';
-import { FormTextField } from '../tools/FormTextField.js';
-import { LabeledText } from '../tools/LabeledText.js';
-import { Card, Heading, Typography } from '../ui/index.js';
+import { FormTextField } from '../entries/FormTextField.js';
+import { BulletList, Card, Heading, LabeledText, Typography } from '../ui/index.js';
 import { AnswerList } from './AnswerList.js';
 import { ExampleDisclosure } from './ExampleDisclosure.js';
 

@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { LabeledText } from '../tools/LabeledText.js';
-import { Card, Divider } from '../ui/index.js';
+import { Card, Divider, LabeledText } from '../ui/index.js';
 
 export function ThoughtComparisonCard({ record }) {
   return (

@@ -1,10 +1,10 @@
 import { deleteThoughtRecord, getThoughtRecord } from '../../database/thoughtRecordRepository.js';
-import { getCreationDate } from '../../domain/entryFields.js';
+import { getCreationDate } from '../../domain/entries.js';
 import { useDatabaseQuery } from '../../hooks/useDatabase.js';
+import { useEntryDeletion } from '../../hooks/useEntryDeletion.js';
 import { formatLocalDate } from '../../utils/formatting.js';
-import { DeleteButton } from '../tools/DeleteButton.js';
-import { DeletionErrorNotice } from '../tools/ErrorNotices.js';
-import { useEntryDeletion } from '../tools/useEntryDeletion.js';
+import { DeleteButton } from '../entries/DeleteButton.js';
+import { DeletionErrorNotice } from '../entries/DeletionErrorNotice.js';
 import { Button, Card, QueryView, Screen, ScreenHeader } from '../ui/index.js';
 import { AnswerList } from './AnswerList.js';
 import { IntensityChangeRow } from './IntensityChangeRow.js';

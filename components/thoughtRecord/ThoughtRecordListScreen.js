@@ -1,14 +1,14 @@
 import { StyleSheet } from 'react-native';
 import { getThoughtRecordPage } from '../../database/thoughtRecordRepository.js';
-import { getCreationDate } from '../../domain/entryFields.js';
+import { getCreationDate } from '../../domain/entries.js';
 import { usePagedDatabaseQuery } from '../../hooks/useDatabase.js';
+import { useUnfinishedDraft } from '../../hooks/useUnfinishedDraft.js';
 import { formatLocalDate } from '../../utils/formatting.js';
+import { GroupedEntryList } from '../entries/GroupedEntryList.js';
+import { UnfinishedDraftCard } from '../entries/UnfinishedDraftCard.js';
 import { BalanceScale } from '../illustrations/tools/BalanceScale.js';
-import { ArtworkDisc } from '../tools/ArtworkDisc.js';
-import { GroupedEntryList } from '../tools/GroupedEntryList.js';
-import { UnfinishedDraftCard } from '../tools/UnfinishedDraftCard.js';
-import { useUnfinishedDraft } from '../tools/useUnfinishedDraft.js';
 import {
+  ArtworkDisc,
   Button,
   Card,
   Divider,

@@ -1,5 +1,5 @@
 import CONTENT from '../../content/thoughtRecord.json' with { type: 'json' };
-import { WizardScreen } from '../tools/WizardScreen.js';
+import { WizardScreen } from '../entries/WizardScreen.js';
 import { EmotionStep } from './EmotionStep.js';
 import { FinalRatingStep } from './FinalRatingStep.js';
 import { TextStep } from './TextStep.js';

@@ -1,6 +1,6 @@
 import { getThoughtRecord, saveThoughtRecord } from '../../database/thoughtRecordRepository.js';
 import { thoughtRecordSchema } from '../../domain/thoughtRecord.js';
-import { useEntryForm } from '../tools/useEntryForm.js';
+import { useEntryForm } from '../../hooks/useEntryForm.js';
 
 export const THOUGHT_RECORD_DRAFT_KEY = 'thoughtRecord';
 

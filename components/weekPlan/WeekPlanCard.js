@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { ActivityRow } from '../home/ActivityRow.js';
-import { SectionCard } from '../home/SectionCard.js';
-import { Button, Divider } from '../ui/index.js';
+import { Button, Divider, SectionCard } from '../ui/index.js';
 import { WeekPlanProgress } from './WeekPlanProgress.js';
 
 export function WeekPlanCard({ weekPlan }) {

@@ -3,13 +3,12 @@ import { useViewport } from '../../contexts/ViewportContext.js';
 import { claimWeekPlanReward } from '../../database/weekPlanRepository.js';
 import { WEEK_PLAN_REWARD_COINS } from '../../domain/weekPlan.js';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
+import { useRewardMutation } from '../../hooks/useRewardMutation.js';
 import { HomeStateGate } from '../home/HomeStateGate.js';
-import { SheetIntro } from '../home/SheetIntro.js';
 import { ParticleBurst } from '../illustrations/effects/ParticleBurst.js';
 import { PartyGarland } from '../illustrations/PartyGarland.js';
 import { Puppy } from '../illustrations/puppy/Puppy.js';
-import { useRewardMutation } from '../rewards/useRewardMutation.js';
-import { Button, Card, Notice, Sheet } from '../ui/index.js';
+import { Button, Card, Notice, Sheet, SheetIntro } from '../ui/index.js';
 
 export function WeekPlanCelebrationSheet({ navigation }) {
   const { isCompact } = useViewport();

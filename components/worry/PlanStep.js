@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { WORRY_TEXT_LIMIT } from '../../domain/worry.js';
+import { FormTextField } from '../entries/FormTextField.js';
 import { ForkedTree } from '../illustrations/tools/ForkedTree.js';
-import { FormTextField } from '../tools/FormTextField.js';
 import { Card, Typography } from '../ui/index.js';
 import { PlanTimePicker } from './PlanTimePicker.js';
 

@@ -4,8 +4,7 @@ import { useServices } from '../../contexts/ServicesContext.js';
 import { getSuggestedPlanTimes } from '../../domain/worry.js';
 import { useClockValue } from '../../hooks/useClockValue.js';
 import { MINUTE_MS } from '../../utils/dates.js';
-import { ChipGroup } from '../tools/ChipGroup.js';
-import { Chip, Heading, Notice } from '../ui/index.js';
+import { Chip, ChipGroup, Heading, Notice } from '../ui/index.js';
 import { PlanScheduleFields } from './PlanScheduleFields.js';
 
 const LABELS_BY_OPTION_ID = {

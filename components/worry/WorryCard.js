@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { deleteWorry } from '../../database/worryRepository.js';
-import { getCreationDate } from '../../domain/entryFields.js';
+import { getCreationDate } from '../../domain/entries.js';
+import { useEntryDeletion } from '../../hooks/useEntryDeletion.js';
 import { getLocalDate } from '../../utils/dates.js';
 import { formatDayName, formatLocalTime } from '../../utils/formatting.js';
-import { DeleteButton } from '../tools/DeleteButton.js';
-import { DeletionErrorNotice } from '../tools/ErrorNotices.js';
-import { LabeledText } from '../tools/LabeledText.js';
-import { useEntryDeletion } from '../tools/useEntryDeletion.js';
-import { Button, Card, Divider, Icon, IconButton, Typography } from '../ui/index.js';
+import { DeleteButton } from '../entries/DeleteButton.js';
+import { DeletionErrorNotice } from '../entries/DeletionErrorNotice.js';
+import { Button, Card, Divider, Icon, IconButton, LabeledText, Typography } from '../ui/index.js';
 
 const STATUS_ACTIONS = {
   open: {

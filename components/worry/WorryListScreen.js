@@ -3,19 +3,19 @@ import { getWorryPage, setWorryStatus } from '../../database/worryRepository.js'
 import { useLocalDate } from '../../hooks/useClockValue.js';
 import { useDatabaseMutation, usePagedDatabaseQuery } from '../../hooks/useDatabase.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
+import { useUnfinishedDraft } from '../../hooks/useUnfinishedDraft.js';
+import { UnfinishedDraftCard } from '../entries/UnfinishedDraftCard.js';
 import { SmallTree } from '../illustrations/tools/SmallTree.js';
-import { ArtworkDisc } from '../tools/ArtworkDisc.js';
-import { UnfinishedDraftCard } from '../tools/UnfinishedDraftCard.js';
-import { useUnfinishedDraft } from '../tools/useUnfinishedDraft.js';
 import {
+  ArtworkDisc,
   Button,
   EmptyState,
   PagedList,
-  SPACING,
   Screen,
   ScreenHeader,
   SegmentedControl,
   Skeleton,
+  SPACING,
 } from '../ui/index.js';
 import { StatusChangeNotice } from './StatusChangeNotice.js';
 import { WORRY_DRAFT_KEY } from './useWorryForm.js';

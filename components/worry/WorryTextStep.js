@@ -1,7 +1,7 @@
 import { useViewport } from '../../contexts/ViewportContext.js';
 import { WORRY_TEXT_LIMIT } from '../../domain/worry.js';
+import { FormTextField } from '../entries/FormTextField.js';
 import { ForkedTree } from '../illustrations/tools/ForkedTree.js';
-import { FormTextField } from '../tools/FormTextField.js';
 import { Typography } from '../ui/index.js';
 
 export function WorryTextStep({ form }) {

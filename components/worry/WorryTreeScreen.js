@@ -1,5 +1,5 @@
 import { getInitialWorryStatus } from '../../domain/worry.js';
-import { WizardScreen } from '../tools/WizardScreen.js';
+import { WizardScreen } from '../entries/WizardScreen.js';
 import { DecisionStep } from './DecisionStep.js';
 import { LetGoStep } from './LetGoStep.js';
 import { PlanStep } from './PlanStep.js';

@@ -1,6 +1,6 @@
 import { getWorry, saveWorry } from '../../database/worryRepository.js';
 import { normalizeWorry, worrySchema } from '../../domain/worry.js';
-import { useEntryForm } from '../tools/useEntryForm.js';
+import { useEntryForm } from '../../hooks/useEntryForm.js';
 
 export const WORRY_DRAFT_KEY = 'worry';
 

@@ -3,7 +3,7 @@ import { saveMoodCheckIn } from '../../database/moodRepository.js';
 import { saveSafetyPlanItem } from '../../database/safetyPlanRepository.js';
 import { saveThoughtRecord } from '../../database/thoughtRecordRepository.js';
 import { saveWorry, setWorryStatus } from '../../database/worryRepository.js';
-import { getCreationDate } from '../../domain/entryFields.js';
+import { getCreationDate } from '../../domain/entries.js';
 import { getCyclicItem } from '../../domain/rotation.js';
 import { HOUR_MS } from '../../utils/dates.js';
 import ENTRIES from './toolsEntries.json' with { type: 'json' };

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { ExerciseArtwork } from './ExerciseArtwork.js';
+import { IntenseExerciseArtwork } from './IntenseExerciseArtwork.js';
 import { ObserveArtwork } from './ObserveArtwork.js';
 import { ProceedArtwork } from './ProceedArtwork.js';
 import { StepBackArtwork } from './StepBackArtwork.js';
@@ -9,7 +9,7 @@ import { TemperatureArtwork } from './TemperatureArtwork.js';
 
 const ARTWORK_BY_STEP_ID = {
   'tipp-temperature': TemperatureArtwork,
-  'tipp-exercise': ExerciseArtwork,
+  'tipp-exercise': IntenseExerciseArtwork,
   'stop-stop': StopArtwork,
   'stop-step-back': StepBackArtwork,
   'stop-observe': ObserveArtwork,

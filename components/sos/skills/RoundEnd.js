@@ -1,6 +1,5 @@
 import { useViewport } from '../../../contexts/ViewportContext.js';
-import { Button } from '../../ui/index.js';
-import { PuppyMessage } from '../PuppyMessage.js';
+import { Button, PuppyMessage } from '../../ui/index.js';
 import { SpokenStep } from './SpokenStep.js';
 
 const TITLE = 'You went through every step.';

@@ -1,9 +1,9 @@
+import { MOOD_SCORES } from '../../../domain/mood.js';
 import {
-  MOOD_SCORES,
   calculateMeanMood,
   smoothDailyAverages,
   splitAtMissingDays,
-} from '../../../domain/mood.js';
+} from '../../../domain/moodTrend.js';
 import { countCalendarDays } from '../../../utils/dates.js';
 import { formatCount, formatLocalDate } from '../../../utils/formatting.js';
 import { buildHtml } from '../../../utils/html.js';

@@ -1,4 +1,4 @@
-import { getCreationDate } from '../../../domain/entryFields.js';
+import { getCreationDate } from '../../../domain/entries.js';
 import { MAXIMUM_INTENSITY } from '../../../domain/thoughtRecord.js';
 import { formatLocalDate } from '../../../utils/formatting.js';
 import { buildHtml } from '../../../utils/html.js';

@@ -3,7 +3,7 @@ import { getDailyInsight } from '../../domain/insights.js';
 import { useContent } from '../../hooks/useContent.js';
 import { Card, Heading, Icon, Typography } from '../ui/index.js';
 
-export function InsightCard({ localDate }) {
+export function DailyInsightCard({ localDate }) {
   const { insights } = useContent();
   return (
     <Card tone="gold">

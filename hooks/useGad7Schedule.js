@@ -1,7 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { getGad7Schedule } from '../../database/gad7Repository.js';
-import { useLocalDate } from '../../hooks/useClockValue.js';
-import { useDatabaseQuery } from '../../hooks/useDatabase.js';
+import { getGad7Schedule } from '../database/gad7Repository.js';
+import { useLocalDate } from './useClockValue.js';
+import { useDatabaseQuery } from './useDatabase.js';
 
 /** `schedule` is empty until `query` succeeds, and is read again at local midnight. */
 export function useGad7Schedule() {

@@ -1,6 +1,6 @@
 import { useHardwareBack } from '../../hooks/useHardwareBack.js';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
-import { ScreenHeader } from '../ui/index.js';
+import { ScreenHeader } from './ScreenHeader.js';
 
 /** The header of one step within a route. Android's back button also calls onBack. */
 export function StepHeader({ onBack, ...headerProps }) {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useConfirmation } from '../../contexts/ConfirmationContext.js';
+import { useConfirmation } from '../contexts/ConfirmationContext.js';
 import { useBeforeRemove } from './useBeforeRemove.js';
 
 /** Requires confirmation to close the screen when hasUnsavedInput() returns true. */

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Card, Heading, Typography } from '../ui/index.js';
+import { Card } from './Card.js';
+import { Heading, Typography } from './Typography.js';
 
 /** A card of rows under an overline, with `detail` at the end of the overline's row. */
 export function SectionCard({ title, detail, children }) {

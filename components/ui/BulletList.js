@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Typography } from '../ui/index.js';
+import { Typography } from './Typography.js';
 
 export function BulletList({ texts, variant, bulletColor }) {
   return (

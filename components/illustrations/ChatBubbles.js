@@ -6,7 +6,7 @@ import { Sparkle } from './shapes/Sparkle.js';
 const VIEW_WIDTH = 240;
 const VIEW_HEIGHT = 190;
 
-export function SpeechBubbles({ width }) {
+export function ChatBubbles({ width }) {
   const colors = useColors();
   return (
     <Svg

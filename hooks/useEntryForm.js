@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useServices } from '../../contexts/ServicesContext.js';
-import { useDatabaseMutation, useDatabaseQuery } from '../../hooks/useDatabase.js';
-import { useDraft } from '../../hooks/useDraft.js';
-import { useHaptics } from '../../hooks/useHaptics.js';
+import { useServices } from '../contexts/ServicesContext.js';
+import { useDatabaseMutation, useDatabaseQuery } from './useDatabase.js';
+import { useDraft } from './useDraft.js';
 import { useFieldValidation } from './useFieldValidation.js';
+import { useHaptics } from './useHaptics.js';
 import { useUnsavedInputGuard } from './useUnsavedInputGuard.js';
 
 function hasEntryEdits(draft, entry) {

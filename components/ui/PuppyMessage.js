@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSettings } from '../../contexts/SettingsContext.js';
 import { useViewport } from '../../contexts/ViewportContext.js';
 import { Puppy } from '../illustrations/puppy/Puppy.js';
-import { Heading, Typography } from '../ui/index.js';
+import { Heading, Typography } from './Typography.js';
 
 /** The puppy above a centered heading. With isSpacious, she is larger. */
 export function PuppyMessage({ pose = 'idle', overline, title, message, isSpacious = false }) {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { getFieldErrors } from '../../domain/entryFields.js';
+import { getFieldErrors } from '../domain/validation.js';
 
 /** `errors` has the current message of each field that the last validateFields call rejected. */
 export function useFieldValidation(schema, fields) {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as v from 'valibot';
-import { createTextSchema, getFieldErrors } from '../../domain/entryFields.js';
+import { createTextSchema, getFieldErrors } from '../../domain/validation.js';
 
 const schema = v.object({ name: createTextSchema(3, 'Required'), note: createTextSchema(3) });
 

@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import { getLocalDate } from '../utils/dates.js';
 import { countCodePoints } from '../utils/text.js';
 
 /** Trimmed text of at most characterLimit code points. With requiredMessage, it cannot be empty. */
@@ -22,12 +21,4 @@ export function getFieldErrors(schema, values) {
     fieldErrors[issue.path[0].key] ??= issue.message;
   }
   return fieldErrors;
-}
-
-export function getCreationTimestamp({ createdAt, utcOffsetMinutes }) {
-  return { epochMs: createdAt, utcOffsetMinutes };
-}
-
-export function getCreationDate(entry) {
-  return getLocalDate(getCreationTimestamp(entry));
 }

@@ -1,6 +1,6 @@
 import { G, Path } from 'react-native-svg';
 
-export function ExerciseArtwork() {
+export function IntenseExerciseArtwork() {
   return (
     <>
       <Path

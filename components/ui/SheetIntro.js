@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Heading, Typography } from '../ui/index.js';
+import { Heading, Typography } from './Typography.js';
 
 /** The text under a sheet's artwork. */
 export function SheetIntro({ overline, title, message }) {

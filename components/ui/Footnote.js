@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, Typography } from '../ui/index.js';
+import { Icon } from './Icon.js';
+import { Typography } from './Typography.js';
 
 /** A remark on the ListGroup above it. */
 export function Footnote({ icon, text }) {

@@ -16,18 +16,3 @@ export function SaveErrorNotice({ form, onRetry, style }) {
     />
   );
 }
-
-/** `deletion` is the result of useEntryDeletion. */
-export function DeletionErrorNotice({ deletion }) {
-  if (!deletion.hasError) {
-    return null;
-  }
-  return (
-    <Notice
-      tone="red"
-      message="Couldn’t delete that just now."
-      actionLabel="Try again"
-      onAction={deletion.retryDeletion}
-    />
-  );
-}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useViewport } from '../../contexts/ViewportContext.js';
-import { RADII, useColors } from '../ui/index.js';
+import { RADII } from './theme.js';
+import { useColors } from './useTheme.js';
 
 /** Centers `Drawing`, a square illustration with a `size` prop, on a tinted circle. */
 export function ArtworkDisc({ Drawing, tone }) {

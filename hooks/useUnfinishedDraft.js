@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { getDraft } from '../../database/draftRepository.js';
-import { useDatabaseQuery } from '../../hooks/useDatabase.js';
+import { getDraft } from '../database/draftRepository.js';
+import { useDatabaseQuery } from './useDatabase.js';
 
 /** Returns { draftKey, previewText } when one of textFieldNames has text in the draft, else null. */
 export function useUnfinishedDraft(draftKey, textFieldNames) {

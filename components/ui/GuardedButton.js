@@ -1,5 +1,5 @@
 import { useTapGuard } from '../../hooks/useTapGuard.js';
-import { Button } from '../ui/index.js';
+import { Button } from './Button.js';
 
 /** A Button that ignores taps while useTapGuard({ guardMs, resetKey }) is true. */
 export function GuardedButton({ guardMs, resetKey, ...buttonProps }) {

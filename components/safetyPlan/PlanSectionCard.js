@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Card, Heading, IconTile } from '../ui/index.js';
 
-export function SectionCard({ section, children }) {
+export function PlanSectionCard({ section, children }) {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>

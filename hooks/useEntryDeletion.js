@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useConfirmation } from '../../contexts/ConfirmationContext.js';
-import { useDatabaseMutation } from '../../hooks/useDatabase.js';
+import { useConfirmation } from '../contexts/ConfirmationContext.js';
+import { useDatabaseMutation } from './useDatabase.js';
 
 /**
  * requestDeletion(id) asks for confirmation, then runs deleteEntry(database, { id }). It calls

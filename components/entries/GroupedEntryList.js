@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { getCreationDate } from '../../domain/entryFields.js';
+import { getCreationDate } from '../../domain/entries.js';
 import { formatLocalDate } from '../../utils/formatting.js';
 import { Heading, PagedList } from '../ui/index.js';
 

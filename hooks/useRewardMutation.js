@@ -1,5 +1,5 @@
-import { useDatabaseMutation } from '../../hooks/useDatabase.js';
-import { useHaptics } from '../../hooks/useHaptics.js';
+import { useDatabaseMutation } from './useDatabase.js';
+import { useHaptics } from './useHaptics.js';
 
 /** A database mutation that plays the success haptic once it is saved. */
 export function useRewardMutation(writeData) {

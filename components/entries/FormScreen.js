@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { GuardedButton } from '../sos/GuardedButton.js';
-import { Button, QueryView, SPACING, Screen } from '../ui/index.js';
-import { SaveErrorNotice } from './ErrorNotices.js';
+import { Button, GuardedButton, QueryView, Screen, SPACING } from '../ui/index.js';
+import { SaveErrorNotice } from './SaveErrorNotice.js';
 
 /** The Screen of a useEntryForm `form`. A save error stays fixed under the header. */
 export function FormScreen({

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { useColors } from '../ui/index.js';
+import { useColors } from './useTheme.js';
 
 /** A ring around `children`, filled clockwise from the top by `fraction`, which is in [0, 1]. */
 export function FractionRing({ fraction, size, strokeWidth, color = 'green', children }) {

@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { deleteDraft } from '../../database/draftRepository.js';
-import { Card, SIZES, Touchable } from '../ui/index.js';
+import { useEntryDeletion } from '../../hooks/useEntryDeletion.js';
+import { Card, LabeledText, SIZES, Touchable } from '../ui/index.js';
 import { DeleteButton } from './DeleteButton.js';
-import { DeletionErrorNotice } from './ErrorNotices.js';
-import { LabeledText } from './LabeledText.js';
-import { useEntryDeletion } from './useEntryDeletion.js';
+import { DeletionErrorNotice } from './DeletionErrorNotice.js';
 
 /** `draft` is the result of useUnfinishedDraft. */
 export function UnfinishedDraftCard({ draft, onPress }) {
