@@ -48,12 +48,15 @@ export function getPetStatus(homeState, { timestamp, isAwakened }) {
 
 const countDoneGoals = ({ goals }) => goals.filter((goal) => goal.isDone).length;
 
-/** Returns the reaction to a change of the home state: 'allGoals', 'goal', 'decor' or null. */
+/** Returns the reaction to a change of state: 'allGoals', 'goal', 'reflection', 'decor' or null. */
 export function detectPetReaction(previousState, nextState) {
   const isLaterDay = nextState.localDate > previousState.localDate;
   const previousDoneCount = isLaterDay ? 0 : countDoneGoals(previousState);
   if (countDoneGoals(nextState) > previousDoneCount) {
     return nextState.goals.every((goal) => goal.isDone) ? 'allGoals' : 'goal';
+  }
+  if (nextState.reflectedGoalKinds.length > previousState.reflectedGoalKinds.length) {
+    return 'reflection';
   }
   const hasNewDecor = Object.entries(nextState.room.decorIdsBySlot).some(
     ([slot, decorId]) => previousState.room.decorIdsBySlot[slot] !== decorId,

@@ -52,6 +52,10 @@ export const PET_REACTIONS = {
     haptic: 'light',
     lines: ['That took something. I’m right here.'],
   },
+  reflection: {
+    pose: 'nuzzling',
+    lines: ['Saved. I’ll keep it safe.'],
+  },
   decor: {
     pose: 'curious',
     particles: 'hearts',

@@ -16,6 +16,7 @@ function createHomeState({
     pet: { energy: 0 },
     adventure: null,
     goals: [0, 1, 2].map((index) => ({ isDone: index < doneGoalCount })),
+    reflectedGoalKinds: [],
     room: { decorIdsBySlot },
     ...overrides,
   };
@@ -91,6 +92,12 @@ test('a goal causes a reaction when the previous state has more goals on an earl
   const nextState = createHomeState({ localDate: '2027-03-11', doneGoalCount: 1 });
 
   assert.equal(detectPetReaction(createHomeState({ doneGoalCount: 2 }), nextState), 'goal');
+});
+
+test('a saved reflection causes a reaction', () => {
+  const nextState = createHomeState({ reflectedGoalKinds: ['checkin'] });
+
+  assert.equal(detectPetReaction(createHomeState(), nextState), 'reflection');
 });
 
 test('swapped decor causes a reaction', () => {
