@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { detectPetReaction, getPetStatus } from '../../domain/petBehavior.js';
+import { detectPetReaction, getPetStatus, getTimeOfDay } from '../../domain/petBehavior.js';
 import { getCyclicItem, getDayNumber } from '../../domain/rotation.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useForegroundEffect, useIsInForeground } from '../../hooks/useAppState.js';
@@ -34,6 +34,7 @@ export function usePetBehavior(homeState, { isVisible, onCelebrate }) {
   const [observedState, setObservedState] = useState(homeState);
   const [event, setEvent] = useState({ kind: null, sequenceNumber: 0 });
   const [isAwakened, setIsAwakened] = useState(false);
+  const timeOfDay = useClockValue(getTimeOfDay);
   const status = useClockValue((timestamp) => getPetStatus(homeState, { timestamp, isAwakened }));
   const reaction = selectReaction(event, { status, localDate: homeState.localDate });
 
@@ -42,6 +43,10 @@ export function usePetBehavior(homeState, { isVisible, onCelebrate }) {
   }
 
   useForegroundEffect(() => setIsAwakened(false));
+
+  if (isAwakened && timeOfDay !== 'night') {
+    setIsAwakened(false);
+  }
 
   if (!isInForeground && !isGreetingPending) {
     setIsGreetingPending(true);

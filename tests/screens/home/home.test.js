@@ -94,6 +94,15 @@ describe('puppy', () => {
     expect(screen.getByRole('heading', { name: 'Maple is glad you’re here' })).toBeOnTheScreen();
   });
 
+  test('a tap before night does not prevent the sleeping status', async () => {
+    const { services } = await renderHome({ now: '2027-03-10T20:00:00-05:00' });
+    await pressButton('Pet Maple');
+
+    await advanceClock(services, { hours: 2 });
+
+    expect(screen.getByRole('heading', { name: 'Maple is fast asleep' })).toBeOnTheScreen();
+  });
+
   test('the reaction to a tap is announced', async () => {
     await renderHome();
 
