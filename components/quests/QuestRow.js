@@ -17,7 +17,7 @@ export function QuestRow({ quest }) {
           <ProgressBar label={title} value={progress} maximum={target} color={tone} />
           <View style={styles.details}>
             <Typography variant="secondary" style={styles.status}>
-              {isClaimed ? 'Claimed' : `${progress} of ${target}`}
+              {isClaimed ? 'Collected' : `${progress} of ${target}`}
             </Typography>
             <Coin size={16} />
             <Typography variant="secondaryStrong" color="gold">{`${coins} coins`}</Typography>

@@ -7,11 +7,11 @@ import { Button, Notice } from '../ui/index.js';
 /** While isClaimable, shows a button that runs the mutation claimReward with `variables`. */
 export function RewardClaim({ claimReward, variables, coinCount, title, isClaimable }) {
   const claimMutation = useRewardMutation(claimReward);
-  useAnnouncement(`${coinCount} coins claimed`, claimMutation.isSuccess);
+  useAnnouncement(`${coinCount} coins collected`, claimMutation.isSuccess);
   if (!isClaimable) {
     return claimMutation.isSuccess && <ParticleBurst radius={110} />;
   }
-  const label = `Claim ${coinCount} coins`;
+  const label = `Collect ${coinCount} coins`;
   return (
     <View style={styles.container}>
       {claimMutation.isError && (

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { WEEK_PLAN_KINDS } from '../../../domain/weekPlan.js';
-import { advanceClock, advanceTimers, pressButton, pressRadio } from '../../support/app.js';
+import {
+  advanceClock,
+  advanceTimers,
+  pressButton,
+  pressRadio,
+  renderApp,
+} from '../../support/app.js';
 import { setReadOnly } from '../../support/database.js';
 import { renderHome } from './renderHome.js';
 
@@ -163,9 +169,15 @@ test('an expired quest that was completed can be claimed', async () => {
   await advanceClock(services, { days: 1 });
   await pressButton('Quests');
 
-  await pressButton('Claim 8 coins: Earlier quests');
+  await pressButton('Collect 8 coins: Earlier quests');
 
   expect(getCoinBalance()).toHaveAccessibleName('8 coins');
+});
+
+test('a completed special quest shows when the next one starts', async () => {
+  await renderApp({ scenario: 'day30' });
+
+  expect(screen.getByText('New in 5 days')).toBeOnTheScreen();
 });
 
 test('the first-week celebration pays its reward', async () => {
