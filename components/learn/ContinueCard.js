@@ -19,7 +19,10 @@ function getPrompt(lesson, completedIds) {
   if (completedIds.length === 0) {
     return 'Start here';
   }
-  return completedIds.includes(lesson.id) ? 'Read again' : 'Continue';
+  if (completedIds.includes(lesson.id)) {
+    return 'Read again';
+  }
+  return lesson.order === 1 ? 'Up next' : 'Continue';
 }
 
 export function ContinueCard({ library }) {
