@@ -3,7 +3,7 @@ import { Chip, SPACING } from '../ui/index.js';
 import { useOpenScreen } from './useOpenScreen.js';
 
 const EXERCISE_SHORTCUTS = [
-  { label: 'Thought Record', icon: 'edit-3', tone: 'purple', routeName: 'ThoughtRecord' },
+  { label: 'Thought Record', icon: 'search', tone: 'purple', routeName: 'ThoughtRecord' },
   {
     label: 'Breathe',
     icon: 'wind',

@@ -23,7 +23,7 @@ export function JournalRow() {
   const { data: summary } = useDatabaseQuery(['journalSummary'], getJournalSummary);
   return (
     <ListRow
-      icon="feather"
+      icon="edit-3"
       tone="gold"
       title="Journal"
       subtitle={summary?.latestEntry ? formatSummary(summary, today) : 'A private place to write'}

@@ -8,7 +8,7 @@ const TOOL_LINKS = {
   grounding: { title: 'Practice grounding', icon: 'eye', tone: 'green' },
   journal: {
     title: 'Open your journal',
-    icon: 'feather',
+    icon: 'edit-3',
     tone: 'gold',
     routeName: 'JournalEditor',
   },
@@ -41,7 +41,7 @@ const TOOL_LINKS = {
   stop: { title: 'Practice STOP', icon: 'pause-circle', tone: 'green' },
   thoughtRecord: {
     title: 'Start a Thought Record',
-    icon: 'edit-3',
+    icon: 'search',
     tone: 'purple',
     routeName: 'ThoughtRecord',
   },
