@@ -1,5 +1,4 @@
 import { Animated, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from '../../contexts/ReducedMotionContext.js';
 import { useSettings } from '../../contexts/SettingsContext.js';
 import { useViewport } from '../../contexts/ViewportContext.js';
 import { interpolateRange } from '../../utils/animation.js';
@@ -19,18 +18,15 @@ const OPEN_KEYFRAMES = { inputRange: [0, 0.68, 0.85, 1], outputRange: [0, 0, 0.8
 
 /** As `progress` goes from 0 to 1, the box shakes, opens, and `gift` rises out of it. */
 export function GiftReveal({ gift, progress, isRevealed }) {
-  const isMotionReduced = useReducedMotion();
   const { breed } = useSettings().settings;
   const { isCompact } = useViewport();
   const boxSize = isCompact ? 130 : 170;
   const openProgress = progress.interpolate(OPEN_KEYFRAMES);
   const rewardOffset = -0.5 * boxSize;
-  const rewardTransform = isMotionReduced
-    ? [{ translateY: rewardOffset }]
-    : [
-        { translateY: interpolateRange(openProgress, 0, rewardOffset) },
-        { scale: interpolateRange(openProgress, 0.3, 1) },
-      ];
+  const rewardTransform = [
+    { translateY: interpolateRange(openProgress, 0, rewardOffset) },
+    { scale: interpolateRange(openProgress, 0.3, 1) },
+  ];
 
   return (
     <Card tone="purple" style={[styles.artwork, { height: 1.5 * boxSize }]}>
@@ -56,11 +52,7 @@ export function GiftReveal({ gift, progress, isRevealed }) {
             )}
           </Animated.View>
         )}
-        <Animated.View
-          style={
-            !isMotionReduced && { transform: [{ rotate: progress.interpolate(SHAKE_KEYFRAMES) }] }
-          }
-        >
+        <Animated.View style={{ transform: [{ rotate: progress.interpolate(SHAKE_KEYFRAMES) }] }}>
           <GiftBox size={boxSize} openProgress={openProgress} />
         </Animated.View>
       </View>

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Animated, Easing } from 'react-native';
+import { useReducedMotion } from '../../contexts/ReducedMotionContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { claimGift } from '../../database/giftRepository.js';
 import { useAnimatedValue } from '../../hooks/useAnimatedValue.js';
@@ -11,6 +12,7 @@ const OPENING_DURATION_MS = 1300;
 /** Claims the gift on mount, then animates `progress`. `gift` is null when it was already claimed. */
 export function useGiftOpening() {
   const { random } = useServices();
+  const isMotionReduced = useReducedMotion();
   const playHaptic = useHaptics();
   const claimMutation = useDatabaseMutation(claimGift);
   const progress = useAnimatedValue(0);
@@ -36,13 +38,13 @@ export function useGiftOpening() {
     }
     const animation = Animated.timing(progress, {
       toValue: 1,
-      duration: OPENING_DURATION_MS,
+      duration: isMotionReduced ? 0 : OPENING_DURATION_MS,
       easing: Easing.linear,
       useNativeDriver: true,
     });
     animation.start((result) => handleAnimationEnd(result));
     return () => animation.stop();
-  }, [gift, progress]);
+  }, [gift, isMotionReduced, progress]);
 
   return { gift, progress, isRevealed, hasError: claimMutation.isError, openGift };
 }

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 import { WEEK_PLAN_KINDS } from '../../../domain/weekPlan.js';
 import {
   advanceClock,
@@ -72,6 +72,16 @@ describe('gift', () => {
 
     await pressButton('Gift');
     await advanceTimers(1500);
+
+    expect(screen.getByRole('heading', { name: '12 coins for you' })).toBeOnTheScreen();
+  });
+
+  test('with Reduce Motion, the reward appears without the opening animation', async () => {
+    AccessibilityInfo.isReduceMotionEnabled.mockResolvedValueOnce(true);
+    await renderHome();
+
+    await pressButton('Gift');
+    await advanceTimers(100);
 
     expect(screen.getByRole('heading', { name: '12 coins for you' })).toBeOnTheScreen();
   });
