@@ -40,13 +40,13 @@ const ITEM_SUGGESTIONS = [
     params: { exerciseId: 'box' },
   },
   {
-    icon: 'book',
+    icon: 'edit-3',
     title: 'Write it down',
     subtitle: 'Give what’s bothering you a page.',
     routeName: 'JournalEditor',
   },
   {
-    icon: 'edit-3',
+    icon: 'search',
     title: 'Try a thought record',
     subtitle: 'Take a fair look at what you fear.',
     routeName: 'ThoughtRecord',

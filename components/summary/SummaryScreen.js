@@ -63,7 +63,7 @@ export function SummaryScreen({ navigation }) {
         emptyState={
           <Notice
             tone="purple"
-            icon="edit-3"
+            icon="search"
             message="When you write a thought record in Tools, you can add it here."
           />
         }
