@@ -80,7 +80,7 @@ async function appendMessage(transaction, { id, role, text, hasCrisisCard, times
       id,
       ...v.parse(chatMessageSchema, { role, text }),
       hasCrisisCard: Number(hasCrisisCard),
-      // Keeps the conversation in order when the clock moves backwards.
+      // Keeps the conversation in order when the clock moves backward.
       sentAt: Math.max(timestamp.epochMs, (latestSentAt ?? 0) + 1),
       utcOffsetMinutes: timestamp.utcOffsetMinutes,
     })

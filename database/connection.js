@@ -1,3 +1,4 @@
+import { createSerialQueue } from '../utils/serialQueue.js';
 import { createDialect } from './dialect.js';
 import { Kysely, Migrator, sql } from './kysely.cjs';
 import { MIGRATIONS } from './migrations/index.js';
@@ -31,13 +32,7 @@ async function openDatabase(sqliteFile, migrations) {
 /** Opens and migrates sqliteFile on first use. After a failure, the next call tries again. */
 export function createDatabaseConnection(sqliteFile, migrations = MIGRATIONS) {
   let database = null;
-  let lastOperation = Promise.resolve();
-
-  // Opening and deleting run one at a time, whether the previous operation succeeded or failed.
-  function enqueueOperation(operation) {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  }
+  const enqueueOperation = createSerialQueue();
 
   return {
     getDatabase: () =>

@@ -1,7 +1,5 @@
 import { EXPORTED_TABLES } from '../domain/dataExport/tables.js';
-
-// Keeps a statement for the widest table below SQLite's limit of 32,766 parameters.
-const BATCH_ROW_COUNT = 500;
+import { writeRows } from './batchWrite.js';
 
 async function readTables(transaction) {
   const tables = {};
@@ -10,13 +8,6 @@ async function readTables(transaction) {
     tables[tableName] = rows.filter(isRowExported);
   }
   return tables;
-}
-
-async function writeRows(transaction, tableName, rows) {
-  for (let startIndex = 0; startIndex < rows.length; startIndex += BATCH_ROW_COUNT) {
-    const batch = rows.slice(startIndex, startIndex + BATCH_ROW_COUNT);
-    await transaction.replaceInto(tableName).values(batch).execute();
-  }
 }
 
 /** Returns the rows of each exported table by table name, from one consistent snapshot. */

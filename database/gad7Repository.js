@@ -24,7 +24,7 @@ export async function getGad7Schedule(database, today) {
     return [];
   }
   return buildGad7Schedule({
-    onboardingDate: profile.onboardedDay,
+    onboardedDay: profile.onboardedDay,
     results: await getCheckpointResults(database),
     today,
   });

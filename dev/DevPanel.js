@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { PALETTES, TEXT_STYLES } from '../components/ui/theme.js';
-import { HOUR_MS } from '../utils/dates.js';
+import { DAY_MS, HOUR_MS } from '../utils/dates.js';
 import { BILLING_RESULTS } from './fakeBilling.js';
 import { SCENARIO_NAMES } from './scenarios/index.js';
 
-const CLOCK_STEPS_MS = { '+2 hours': 2 * HOUR_MS, '+1 day': 24 * HOUR_MS };
+const CLOCK_STEPS_MS = { '+2 hours': 2 * HOUR_MS, '+1 day': DAY_MS };
 
 export function DevPanel({ services, onScenarioSelect, onClose }) {
   const { billing, clock, network } = services;

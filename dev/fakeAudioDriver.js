@@ -1,4 +1,4 @@
-import { createEmitter } from './createEmitter.js';
+import { createEmitter } from '../utils/emitter.js';
 
 /** The part of expo-audio's AudioPlayer that the audio service uses. Its position follows real time. */
 function createFakePlayer(uri, driver) {

@@ -1,5 +1,5 @@
 import { PRODUCT_IDS } from '../domain/entitlement.js';
-import { createEmitter } from './createEmitter.js';
+import { createEmitter } from '../utils/emitter.js';
 import { createFakeToken, parseFakeToken } from './fakePurchases.js';
 
 /**
@@ -48,7 +48,7 @@ export function createFakeBilling({ storage, clock }) {
 
   function assertAvailable() {
     if (result === 'unavailable') {
-      throw new Error('Billing result is unavailable');
+      throw new Error("Store call rejected: result is 'unavailable'");
     }
   }
 
@@ -93,10 +93,10 @@ export function createFakeBilling({ storage, clock }) {
       await waitForStore();
       assertAvailable();
       if (result === 'fail') {
-        throw new Error('Billing result is fail');
+        throw new Error("Purchase rejected: result is 'fail'");
       }
       if (result === 'cancel') {
-        return { status: 'cancelled' };
+        return { status: 'canceled' };
       }
       if (result === 'pending') {
         pendingProductId = productId;

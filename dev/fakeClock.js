@@ -1,5 +1,6 @@
+import { createTimestamp } from '../utils/dates.js';
+import { createEmitter } from '../utils/emitter.js';
 import { getZoneOffsetMinutes } from '../utils/timeZones.js';
-import { createEmitter } from './createEmitter.js';
 
 /** A running clock that can be moved. `now` is an ISO string; timeZone defaults to the device's. */
 export function createFakeClock({ now, timeZone: initialTimeZone } = {}) {
@@ -20,7 +21,7 @@ export function createFakeClock({ now, timeZone: initialTimeZone } = {}) {
     subscribeToAdjustments: adjustments.addListener,
     getTimestamp() {
       const epochMs = Date.now() + offsetMs;
-      return { epochMs, utcOffsetMinutes: getUtcOffsetMinutes(epochMs) };
+      return createTimestamp(epochMs, getUtcOffsetMinutes);
     },
 
     getOffsetMs: () => offsetMs,

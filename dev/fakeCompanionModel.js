@@ -38,7 +38,7 @@ function selectReply(userMessages) {
   return { reply: topic?.reply ?? GENERAL_REPLIES[replyIndex], flagged: false };
 }
 
-/** Returns canned replies after delayMs, and flags a self-harm phrase. */
+/** Returns fixed replies after delayMs, and flags a self-harm phrase. */
 export function createFakeCompanionModel({ delayMs = 0 } = {}) {
   return {
     async generateReply(messages) {

@@ -1,4 +1,4 @@
-import { createEmitter } from './createEmitter.js';
+import { createEmitter } from '../utils/emitter.js';
 
 const PERMISSION_KEY = 'dev.notificationPermission';
 

@@ -1,9 +1,7 @@
 import { PRODUCT_IDS, isSubscription } from '../domain/entitlement.js';
-import { HOUR_MS } from '../utils/dates.js';
+import { DAY_MS } from '../utils/dates.js';
 
 // The token contains the whole purchase, so the fake store and the fake verifier share no state.
-
-const DAY_MS = 24 * HOUR_MS;
 
 const PERIODS_BY_PRODUCT = {
   [PRODUCT_IDS.yearly]: { firstPeriodMs: 7 * DAY_MS, renewalPeriodMs: 365 * DAY_MS },

@@ -1,4 +1,4 @@
-import { createEmitter } from './createEmitter.js';
+import { createEmitter } from '../utils/emitter.js';
 
 export function createFakeQuickActions({ isLaunchedBySosAction = false } = {}) {
   const sosActions = createEmitter();

@@ -15,7 +15,7 @@ async function restoreClock(clock) {
   }
 }
 
-async function deleteAllData({ databaseConnection }) {
+async function resetStorage({ databaseConnection }) {
   await databaseConnection.deleteDatabase();
   await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
 }
@@ -26,7 +26,7 @@ let services = null;
 export async function launchServices(scenarioName) {
   const seedScenario = scenarioName ? getScenario(scenarioName) : null;
   if (seedScenario) {
-    await deleteAllData(services ?? createDevServices());
+    await resetStorage(services ?? createDevServices());
   }
   services = createDevServices();
   await restoreClock(services.clock);

@@ -1,3 +1,4 @@
+import { sumValues } from '../utils/math.js';
 import { SOS_TOOLS } from './sos.js';
 
 export const ADVANCED_INSIGHTS_FEATURE = { free: false };
@@ -17,8 +18,6 @@ export const HOURS_BY_DAY_PART = {
   night: [23, 0, 1, 2, 3, 4],
 };
 
-const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
-
 /** Returns the groups that share the highest `value`, or none if no other group has a lower one. */
 function findHighestGroups(groups) {
   const valuedGroups = groups.filter(({ value }) => value !== null);
@@ -31,7 +30,7 @@ function findHighestGroups(groups) {
 function rankGroups(groups) {
   const rankedGroups = groups
     .map((group) => (group.count >= MINIMUM_GROUP_SIZE ? group : { ...group, value: null }))
-    .sort((left, right) => (right.value ?? -1) - (left.value ?? -1));
+    .sort((first, second) => (second.value ?? -1) - (first.value ?? -1));
   return {
     groups: rankedGroups,
     highestKeys: findHighestGroups(rankedGroups).map(({ key }) => key),

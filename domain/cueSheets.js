@@ -6,12 +6,12 @@ import { BREATHING_PATTERNS, sumPhaseDurations } from './breathing.js';
 const SUPPORT_OFFSET_MS = 6000;
 
 /** A cue sheet is the one source of a voice track and of its captions. */
-export function getCueSheet(sheetId) {
-  const { pattern: patternName, cycleCount, phaseCues, supportSentences } = definitions[sheetId];
+export function getCueSheet(cueSheetId) {
+  const { pattern: patternName, cycleCount, phaseCues, supportSentences } = definitions[cueSheetId];
   const pattern = BREATHING_PATTERNS[patternName];
   const cycleDurationMs = sumPhaseDurations(pattern);
   return {
-    id: sheetId,
+    id: cueSheetId,
     pattern,
     phaseCues,
     cycleCount,

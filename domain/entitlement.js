@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import { HOUR_MS } from '../utils/dates.js';
+import { DAY_MS } from '../utils/dates.js';
 
-const CACHE_LIFETIME_MS = 7 * 24 * HOUR_MS;
+const CACHE_LIFETIME_MS = 7 * DAY_MS;
 const MAXIMUM_TOKEN_LENGTH = 20_000;
 
 /** The identifiers in App Store Connect and in the Play Console, in display order. */

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { sumValues } from '../utils/math.js';
 
 export const GAD7_ITEM_COUNT = 7;
 export const MAXIMUM_GAD7_ANSWER = 3;
@@ -17,7 +18,7 @@ export const MINIMUM_IMPORTANT_CHANGE = 4;
 /** The score from which further evaluation is warranted (Spitzer et al., 2006). */
 export const MINIMUM_REFERRAL_SCORE = 10;
 
-const gad7AnswersSchema = v.pipe(
+export const gad7AnswersSchema = v.pipe(
   v.array(v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAXIMUM_GAD7_ANSWER))),
   v.length(GAD7_ITEM_COUNT),
 );
@@ -32,7 +33,7 @@ export function calculateGad7Score(answers) {
       `answers must be ${GAD7_ITEM_COUNT} integers from 0 to ${MAXIMUM_GAD7_ANSWER}, received ${JSON.stringify(answers)}`,
     );
   }
-  return answers.reduce((sum, answer) => sum + answer, 0);
+  return sumValues(answers);
 }
 
 export function getGad7Band(totalScore) {

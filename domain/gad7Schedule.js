@@ -24,9 +24,9 @@ function getCheckpointStatus({ checkpoint, dueDate, result, today }) {
  * Returns { checkpoint, dueDate, status, result } for 'day1', 'day7' and 'day30', in that order.
  * `status` is 'pending', 'due' or 'missed' while `result` is null, then 'completed' or 'late'.
  */
-export function buildGad7Schedule({ onboardingDate, results, today }) {
+export function buildGad7Schedule({ onboardedDay, results, today }) {
   return Object.entries(DUE_DAY_OFFSETS).map(([checkpoint, dayOffset]) => {
-    const dueDate = addCalendarDays(onboardingDate, dayOffset);
+    const dueDate = addCalendarDays(onboardedDay, dayOffset);
     const result = results.find((candidate) => candidate.checkpoint === checkpoint) ?? null;
     const status = getCheckpointStatus({ checkpoint, dueDate, result, today });
     return { checkpoint, dueDate, status, result };

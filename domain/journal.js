@@ -2,8 +2,8 @@ import * as v from 'valibot';
 import PROMPTS from '../content/journalPrompts.json' with { type: 'json' };
 import { createTextSchema } from './validation.js';
 
-export const JOURNAL_BODY_LIMIT = 50_000;
-const JOURNAL_TITLE_LIMIT = 200;
+export const MAXIMUM_JOURNAL_BODY_LENGTH = 50_000;
+const MAXIMUM_JOURNAL_TITLE_LENGTH = 200;
 
 // Search treats these as equal: the prompts and iOS keyboards use ’, and Android keyboards use '.
 export const APOSTROPHES = ["'", '’'];
@@ -12,8 +12,8 @@ const EXCERPT_LENGTH = 240;
 const EXCERPT_CONTEXT_LENGTH = 30;
 
 export const journalEntrySchema = v.object({
-  title: createTextSchema(JOURNAL_TITLE_LIMIT),
-  body: createTextSchema(JOURNAL_BODY_LIMIT),
+  title: createTextSchema(MAXIMUM_JOURNAL_TITLE_LENGTH),
+  body: createTextSchema(MAXIMUM_JOURNAL_BODY_LENGTH),
 });
 
 /** A title that is one of the prompts is not the user's text. */

@@ -1,3 +1,4 @@
+import { sumValues } from '../utils/math.js';
 import { getLessonText, getTrack } from './lessons.js';
 
 function splitWords(text) {
@@ -22,8 +23,6 @@ export function createSearchIndex(lessons) {
     ],
   }));
 }
-
-const sumValues = (values) => values.reduce((total, value) => total + value, 0);
 
 function scoreTerm(fields, term) {
   return sumValues(fields.map(({ text, weight }) => (text.includes(` ${term}`) ? weight : 0)));

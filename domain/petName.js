@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { countCodePoints } from '../utils/text.js';
+import { getErrorMessage } from './validation.js';
 
 export const MAXIMUM_PET_NAME_LENGTH = 20;
 
@@ -21,6 +22,5 @@ export function parsePetName(text) {
 
 /** Returns the message for a form field, or null when `text` is valid. */
 export function getPetNameError(text) {
-  const { success, issues } = v.safeParse(petNameSchema, text);
-  return success ? null : issues[0].message;
+  return getErrorMessage(petNameSchema, text);
 }

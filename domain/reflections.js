@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { createTextSchema } from './validation.js';
+import { createTextSchema, getErrorMessage } from './validation.js';
 
 export const MAXIMUM_REFLECTION_LENGTH = 280;
 
@@ -15,6 +15,5 @@ export function parseReflectionText(text) {
 
 /** Returns the message for a form field, or null when `text` is valid. */
 export function getReflectionError(text) {
-  const { success, issues } = v.safeParse(reflectionTextSchema, text);
-  return success ? null : issues[0].message;
+  return getErrorMessage(reflectionTextSchema, text);
 }

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { createTextSchema } from './validation.js';
 
-export const SAFETY_PLAN_TEXT_LIMIT = 1000;
-export const CONTACT_NAME_LIMIT = 80;
+export const MAXIMUM_SAFETY_PLAN_TEXT_LENGTH = 1000;
+export const MAXIMUM_CONTACT_NAME_LENGTH = 80;
 
 // Display order. Contacts are first, so that a call needs no scrolling.
 export const SAFETY_PLAN_SECTIONS = [
@@ -33,11 +33,11 @@ const phoneNumberSchema = v.pipe(
 export const safetyPlanItemSchema = v.variant('section', [
   v.object({
     section: v.literal('contacts'),
-    text: createTextSchema(CONTACT_NAME_LIMIT, 'Add their name.'),
+    text: createTextSchema(MAXIMUM_CONTACT_NAME_LENGTH, 'Add their name.'),
     phoneNumber: phoneNumberSchema,
   }),
   v.object({
     section: v.picklist(SAFETY_PLAN_SECTIONS.filter((section) => section !== 'contacts')),
-    text: createTextSchema(SAFETY_PLAN_TEXT_LIMIT, 'Write a few words, or pick an idea.'),
+    text: createTextSchema(MAXIMUM_SAFETY_PLAN_TEXT_LENGTH, 'Write a few words, or pick an idea.'),
   }),
 ]);

@@ -1,4 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '../utils/dates.js';
+import { clampValue } from '../utils/math.js';
 
 export const SLEEP_TIMER_DURATIONS_MINUTES = [15, 30, 60];
 
@@ -19,5 +20,5 @@ export function calculateFadeVolume(sleepTimer, epochMs) {
     return 1;
   }
   const remainingFraction = (sleepTimer.endsAt - epochMs) / FADE_DURATION_MS;
-  return Math.min(1, Math.max(0, remainingFraction)) ** 2;
+  return clampValue(remainingFraction, 0, 1) ** 2;
 }

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { createTextSchema } from './validation.js';
 
-export const THOUGHT_TEXT_LIMIT = 5000;
-export const EMOTION_LIMIT = 60;
+export const MAXIMUM_THOUGHT_TEXT_LENGTH = 5000;
+export const MAXIMUM_EMOTION_LENGTH = 60;
 export const MAXIMUM_INTENSITY = 100;
 
 const intensitySchema = v.pipe(
@@ -13,12 +13,18 @@ const intensitySchema = v.pipe(
 );
 
 export const thoughtRecordSchema = v.object({
-  situation: createTextSchema(THOUGHT_TEXT_LIMIT, 'A few words about what happened are enough.'),
-  thought: createTextSchema(THOUGHT_TEXT_LIMIT, 'Write the thought down, even roughly.'),
-  emotion: createTextSchema(EMOTION_LIMIT, 'Pick a feeling, or use your own word.'),
+  situation: createTextSchema(
+    MAXIMUM_THOUGHT_TEXT_LENGTH,
+    'A few words about what happened are enough.',
+  ),
+  thought: createTextSchema(MAXIMUM_THOUGHT_TEXT_LENGTH, 'Write the thought down, even roughly.'),
+  emotion: createTextSchema(MAXIMUM_EMOTION_LENGTH, 'Pick a feeling, or use your own word.'),
   intensityBefore: intensitySchema,
-  evidenceFor: createTextSchema(THOUGHT_TEXT_LIMIT),
-  evidenceAgainst: createTextSchema(THOUGHT_TEXT_LIMIT),
-  balancedThought: createTextSchema(THOUGHT_TEXT_LIMIT, 'Try one sentence. It can be a rough one.'),
+  evidenceFor: createTextSchema(MAXIMUM_THOUGHT_TEXT_LENGTH),
+  evidenceAgainst: createTextSchema(MAXIMUM_THOUGHT_TEXT_LENGTH),
+  balancedThought: createTextSchema(
+    MAXIMUM_THOUGHT_TEXT_LENGTH,
+    'Try one sentence. It can be a rough one.',
+  ),
   intensityAfter: intensitySchema,
 });

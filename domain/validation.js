@@ -22,3 +22,9 @@ export function getFieldErrors(schema, values) {
   }
   return fieldErrors;
 }
+
+/** Returns the first error message, or null when `value` satisfies `schema`. */
+export function getErrorMessage(schema, value) {
+  const { success, issues } = v.safeParse(schema, value);
+  return success ? null : issues[0].message;
+}

@@ -1,16 +1,22 @@
 import * as v from 'valibot';
-import { HOUR_MS, addCalendarDays, getLocalDate, resolveLocalTime } from '../utils/dates.js';
+import {
+  addCalendarDays,
+  createTimestamp,
+  getLocalDate,
+  HOUR_MS,
+  resolveLocalTime,
+} from '../utils/dates.js';
 import { createTextSchema } from './validation.js';
 
-export const WORRY_TEXT_LIMIT = 5000;
+export const MAXIMUM_WORRY_TEXT_LENGTH = 5000;
 
 const MORNING_HOUR = 9;
 const EVENING_HOUR = 19;
 
 export const worrySchema = v.object({
-  text: createTextSchema(WORRY_TEXT_LIMIT, 'Name the worry in a few words.'),
+  text: createTextSchema(MAXIMUM_WORRY_TEXT_LENGTH, 'Name the worry in a few words.'),
   isActionable: v.boolean('Pick the answer that comes closest.'),
-  plan: v.nullable(createTextSchema(WORRY_TEXT_LIMIT, 'One small step is enough.')),
+  plan: v.nullable(createTextSchema(MAXIMUM_WORRY_TEXT_LENGTH, 'One small step is enough.')),
   planAt: v.nullable(v.pipe(v.number(), v.integer())),
   isReminderEnabled: v.boolean(),
 });
@@ -35,7 +41,7 @@ export function getInitialWorryStatus({ isActionable }) {
 
 /** Returns suggested plan times as { id, planAt }: one hour ahead, then later fixed times of day. */
 export function getSuggestedPlanTimes(epochMs, getUtcOffsetMinutes) {
-  const today = getLocalDate({ epochMs, utcOffsetMinutes: getUtcOffsetMinutes(epochMs) });
+  const today = getLocalDate(createTimestamp(epochMs, getUtcOffsetMinutes));
   const earliestPlanAt = epochMs + HOUR_MS;
   const resolvePlanAt = (localDate, hour) =>
     resolveLocalTime({ localDate, hour }, getUtcOffsetMinutes).epochMs;

@@ -9,10 +9,10 @@ import { useDatabaseMutation } from './useDatabase.js';
 export function useEntryDeletion({ noun, deleteEntry, onDeleted }) {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
-  const deleteMutation = useDatabaseMutation(deleteEntry);
+  const deletionMutation = useDatabaseMutation(deleteEntry);
 
   function runDeletion(variables) {
-    deleteMutation.mutate(variables, {
+    deletionMutation.mutate(variables, {
       onSuccess() {
         if (navigation.isFocused()) {
           onDeleted?.();
@@ -37,8 +37,8 @@ export function useEntryDeletion({ noun, deleteEntry, onDeleted }) {
   return {
     label: `Delete ${noun}`,
     requestDeletion,
-    retryDeletion: () => runDeletion(deleteMutation.variables),
-    isPending: deleteMutation.isPending,
-    hasError: deleteMutation.isError,
+    retryDeletion: () => runDeletion(deletionMutation.variables),
+    isPending: deletionMutation.isPending,
+    hasError: deletionMutation.isError,
   };
 }

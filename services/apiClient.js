@@ -1,5 +1,7 @@
 import { create as createAxios } from 'axios';
 import { UTC_OFFSET_HEADER } from '../domain/api.js';
+import { createEmitter } from '../utils/emitter.js';
+import { createSerialQueue } from '../utils/serialQueue.js';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
@@ -10,10 +12,10 @@ function createAuthHeaders(credentials) {
 /** A null baseUrl makes every request fail. `adapter` replaces the transport of axios. */
 export function createApiClient({ baseUrl, tokenStore, clock, adapter }) {
   const httpClient = createAxios({ adapter, timeout: REQUEST_TIMEOUT_MS });
-  const accountListeners = new Set();
+  const accountChanges = createEmitter();
+  const enqueueWrite = createSerialQueue();
   let revision = 0;
   let pendingCredentials = null;
-  let lastWrite = Promise.resolve();
 
   function getAbsoluteUrl(path) {
     if (baseUrl === null) {
@@ -49,10 +51,9 @@ export function createApiClient({ baseUrl, tokenStore, clock, adapter }) {
         ? tokenStore.writeCredentials(credentials)
         : tokenStore.deleteCredentials());
       revision += 1;
-      accountListeners.forEach((listener) => listener());
+      accountChanges.emitEvent();
     }
-    lastWrite = lastWrite.then(writeCredentials, writeCredentials);
-    return lastWrite;
+    return enqueueWrite(writeCredentials);
   }
 
   async function readOrCreateCredentials() {
@@ -116,10 +117,7 @@ export function createApiClient({ baseUrl, tokenStore, clock, adapter }) {
       return { email: credentials?.email ?? null, hasIdentity: credentials !== null, revision };
     },
 
-    subscribeToAccount(listener) {
-      accountListeners.add(listener);
-      return () => accountListeners.delete(listener);
-    },
+    subscribeToAccount: accountChanges.addListener,
 
     /** Takes [{ role, text }] and returns { reply, flagged }. */
     async requestCompanionReply(messages) {

@@ -35,8 +35,8 @@ function mapIntroductoryPhase(phase) {
  * Implements Billing over modules/store-billing, which has these functions:
  * - getOffers(productId, isSubscription) → [{ token?, phases: [{ price, isFree, period, periodCount }] }].
  *   The last phase is the regular price, of which only `price` is read.
- * - purchaseProduct(productId, isSubscription, offerToken) → { isCancelled, purchases }
- * - getPurchases() → [{ store, productId, token, expiresAt?, isPending?, needsAcknowledgement? }]
+ * - purchaseProduct(productId, isSubscription, offerToken) → { isCanceled, purchases }
+ * - getPurchases() → [{ store, productId, token, expiresAt?, isPending?, needsAcknowledgment? }]
  * - acknowledgePurchase(token) on Android, and syncPurchases() on iOS
  */
 export function createBilling(nativeModule) {
@@ -67,7 +67,7 @@ export function createBilling(nativeModule) {
     if (paidPurchases.length === 0) {
       return null;
     }
-    paidPurchases.filter((purchase) => purchase.needsAcknowledgement).forEach(acknowledgePurchase);
+    paidPurchases.filter((purchase) => purchase.needsAcknowledgment).forEach(acknowledgePurchase);
     // A subscription takes precedence over lifetime, so that its owner sees where to cancel it.
     const purchase = paidPurchases.find(({ productId }) => isSubscription(productId));
     const { store, productId, token, expiresAt = null } = purchase ?? paidPurchases[0];
@@ -91,7 +91,7 @@ export function createBilling(nativeModule) {
       return products;
     },
 
-    /** Resolves to { status, entitlement? }; `status` is 'purchased', 'pending' or 'cancelled'. */
+    /** Resolves to { status, entitlement? }; `status` is 'purchased', 'pending' or 'canceled'. */
     async purchase(productId) {
       const { token = null } = await loadOffer(productId);
       const result = await nativeModule.purchaseProduct(
@@ -99,8 +99,8 @@ export function createBilling(nativeModule) {
         isSubscription(productId),
         token,
       );
-      if (result.isCancelled) {
-        return { status: 'cancelled' };
+      if (result.isCanceled) {
+        return { status: 'canceled' };
       }
       const entitlement = processPurchases(result.purchases);
       return entitlement ? { status: 'purchased', entitlement } : { status: 'pending' };

@@ -1,5 +1,6 @@
 import { getCalendars } from 'expo-localization';
 import { AppState } from 'react-native';
+import { createTimestamp } from '../utils/dates.js';
 import { getZoneOffsetMinutes } from '../utils/timeZones.js';
 
 const getDeviceTimeZone = () => getCalendars()[0].timeZone;
@@ -20,7 +21,7 @@ export function createClock() {
 
     getTimestamp() {
       const epochMs = Date.now();
-      return { epochMs, utcOffsetMinutes: getUtcOffsetMinutes(epochMs) };
+      return createTimestamp(epochMs, getUtcOffsetMinutes);
     },
 
     getMonotonicMs: () => performance.now(),

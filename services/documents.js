@@ -9,7 +9,7 @@ const OUTPUT_DIRECTORY_NAME = 'exports';
 // expo-print and expo-document-picker write to the last two, under the cache directory.
 const TEMPORARY_DIRECTORY_NAMES = [OUTPUT_DIRECTORY_NAME, 'Print', 'DocumentPicker'];
 
-// The file outlives shareAsync, because on Android the receiving app can read it afterwards.
+// The file outlives shareAsync, because on Android the receiving app can read it afterward.
 function prepareOutputFile(fileName) {
   const outputDirectory = new Directory(Paths.cache, OUTPUT_DIRECTORY_NAME);
   outputDirectory.create({ idempotent: true });

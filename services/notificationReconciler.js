@@ -1,6 +1,7 @@
 import { diffNotifications, planNotifications } from '../domain/notifications.js';
+import { createSerialQueue } from '../utils/serialQueue.js';
 
-let lastReconciliation = Promise.resolve();
+const enqueueReconciliation = createSerialQueue();
 
 async function applyPlan({ notifier, clock }, state) {
   const scheduledNotifications = await notifier.getScheduledNotifications();
@@ -30,11 +31,9 @@ async function applyPlan({ notifier, clock }, state) {
  * A call whose `signal` aborts while it waits is skipped.
  */
 export function reconcileNotifications(services, state, signal) {
-  async function runReconciliation() {
+  return enqueueReconciliation(async () => {
     if (!signal?.aborted) {
       await applyPlan(services, state);
     }
-  }
-  lastReconciliation = lastReconciliation.then(runReconciliation, runReconciliation);
-  return lastReconciliation;
+  });
 }

@@ -3,6 +3,8 @@ import {
   createSleepTimer,
   isSleepTimerExpired,
 } from '../domain/sleepTimer.js';
+import { createEmitter } from '../utils/emitter.js';
+import { clampValue } from '../utils/math.js';
 
 const WAKE_LOCK_TAG = 'sleep';
 
@@ -10,7 +12,7 @@ const IDLE_STATE = { item: null, status: 'idle', isPlaying: false, sleepTimer: n
 
 /** Holds the current sleep item or narration, which outlives the screen that started it. */
 export function createPlaybackController({ audio, clock, keepAwake }) {
-  const listeners = new Set();
+  const updates = createEmitter();
   let state = IDLE_STATE;
   let positionMs = 0;
   let playback = null;
@@ -19,7 +21,6 @@ export function createPlaybackController({ audio, clock, keepAwake }) {
 
   const getEpochMs = () => clock.getTimestamp().epochMs;
   const hasOpenPlayback = () => playback !== null && playback.getState() !== 'stopped';
-  const notifyListeners = () => listeners.forEach((listener) => listener());
 
   function updateState(changes) {
     const previousState = state;
@@ -30,12 +31,12 @@ export function createPlaybackController({ audio, clock, keepAwake }) {
     } else if (!needsWakeLock(state) && needsWakeLock(previousState)) {
       keepAwake.releaseLock(WAKE_LOCK_TAG);
     }
-    notifyListeners();
+    updates.emitEvent();
   }
 
   function updatePosition(nextPositionMs) {
-    positionMs = Math.min(state.item.durationMs, Math.max(0, nextPositionMs));
-    notifyListeners();
+    positionMs = clampValue(nextPositionMs, 0, state.item.durationMs);
+    updates.emitEvent();
   }
 
   /** A timer that expired during a pause must not stop the playback that follows it. */
@@ -154,10 +155,7 @@ export function createPlaybackController({ audio, clock, keepAwake }) {
     getState: () => state,
     getPositionMs: () => positionMs,
 
-    subscribeToChanges(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribeToChanges: updates.addListener,
 
     /** Suspension also removes the lock screen controls. Playback stays paused when it ends. */
     setIsSuspended(nextIsSuspended) {

@@ -9,6 +9,13 @@ import { parseISO } from 'date-fns/parseISO';
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
+/** For durations only. A calendar day can have 23 or 25 hours: use addCalendarDays. */
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Returns the timestamp of epochMs in the zone that getUtcOffsetMinutes(epochMs) describes. */
+export function createTimestamp(epochMs, getUtcOffsetMinutes) {
+  return { epochMs, utcOffsetMinutes: getUtcOffsetMinutes(epochMs) };
+}
 
 /** Returns a Date whose UTC fields equal the wall-clock time of the timestamp. */
 export function getWallClockDate({ epochMs, utcOffsetMinutes }) {

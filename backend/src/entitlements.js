@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import { isCheckTrusted } from '../../domain/entitlement.js';
-import { HOUR_MS, MINUTE_MS } from '../../utils/dates.js';
+import { DAY_MS, MINUTE_MS } from '../../utils/dates.js';
 
 const MAXIMUM_ACCOUNT_COUNT = 1;
 const MAXIMUM_GUEST_COUNT = 5;
-const MAXIMUM_CHECK_INTERVAL_MS = 24 * HOUR_MS;
+const MAXIMUM_CHECK_INTERVAL_MS = DAY_MS;
 const RETRY_INTERVAL_MS = 5 * MINUTE_MS;
 
 const matchPurchase =

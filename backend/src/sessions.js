@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
-import { HOUR_MS } from '../../utils/dates.js';
+import { DAY_MS } from '../../utils/dates.js';
 import { hashToken } from './hashing.js';
 
 const TOKEN_BYTE_COUNT = 32;
-const SESSION_LIFETIME_MS = 365 * 24 * HOUR_MS;
+const SESSION_LIFETIME_MS = 365 * DAY_MS;
 
 /** Returns the new session's token. Only its hash is stored. */
 export async function createSession(database, { userId, epochMs }) {

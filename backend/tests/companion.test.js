@@ -125,7 +125,7 @@ test('the limit resets at local midnight', async () => {
   assert.deepEqual(counts, { 200: 10, 402: 1 });
 });
 
-test('the counted date does not move backwards with the offset', async () => {
+test('the counted date does not move backward with the offset', async () => {
   const backend = createTestBackend();
   const token = await backend.createGuestToken();
   await backend.sendMessage(token, AUCKLAND);

@@ -2,10 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 import { createFakeToken } from '../../dev/fakePurchases.js';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../utils/dates.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../utils/dates.js';
 import { countStatusCodes, createTestBackend } from './support/backend.js';
-
-const DAY_MS = 24 * HOUR_MS;
 
 // The trial ends at 2027-03-17T15:00:00Z.
 const PROOF = {

@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HOUR_MS } from '../../utils/dates.js';
+import { DAY_MS } from '../../utils/dates.js';
 import { deleteExpiredRows } from '../src/cleanup.js';
 import { countStatusCodes, createTestBackend } from './support/backend.js';
 
 const EMAIL = 'sam@example.com';
-const DAY_MS = 24 * HOUR_MS;
 const EMPTY_DATABASE_PATTERN = /^[[\],]+$/;
 
 function createForwardedGuest(backend, index) {

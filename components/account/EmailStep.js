@@ -8,12 +8,12 @@ import { useCodeRequestMutation } from './useAccountMutations.js';
 
 export function EmailStep({ text, notice, onChangeText, onCodeSent }) {
   const requestMutation = useCodeRequestMutation();
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
   const { success: isValid, output: email } = v.safeParse(emailSchema, text);
   const requestError = requestMutation.error && getSignInErrorMessage(requestMutation.error);
 
   function handleSubmit() {
-    setIsSubmitted(true);
+    setHasSubmitted(true);
     if (isValid && !requestMutation.isPending) {
       requestMutation.mutate(email, { onSuccess: onCodeSent });
     }
@@ -39,7 +39,7 @@ export function EmailStep({ text, notice, onChangeText, onCodeSent }) {
         autoCorrect={false}
         enterKeyHint="send"
         maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}
-        error={isSubmitted && !isValid ? 'Enter an address like you@example.com.' : requestError}
+        error={hasSubmitted && !isValid ? 'Enter an address like you@example.com.' : requestError}
         onChangeText={onChangeText}
         onSubmitEditing={handleSubmit}
       />

@@ -8,7 +8,7 @@ import { RADII, SPACING } from '../ui/index.js';
 
 export function AdventureBanner({ locationId, breed, pose, hasConfetti = false }) {
   const { width, isCompact } = useViewport();
-  const isVisible = useIsScreenVisible();
+  const isScreenVisible = useIsScreenVisible();
   const height = isCompact ? 124 : 200;
   return (
     <View style={styles.banner}>
@@ -17,7 +17,7 @@ export function AdventureBanner({ locationId, breed, pose, hasConfetti = false }
         breed={breed}
         pose={pose}
         size={0.68 * height}
-        isAnimated={isVisible}
+        isAnimated={isScreenVisible}
         style={styles.puppy}
       />
       {hasConfetti && <ParticleBurst radius={0.7 * height} />}

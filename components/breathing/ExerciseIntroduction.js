@@ -15,7 +15,7 @@ import { ExerciseArtwork } from './ExerciseArtwork.js';
 
 export function ExerciseIntroduction({ exercise, onStart, onPacedPress, onClose }) {
   const { isCompact } = useViewport();
-  const restingValue = useAnimatedValue(0.5);
+  const staticProgress = useAnimatedValue(0.5);
   const [minuteCount, setMinuteCount] = useState(exercise.minuteOptions[0]);
   const options = exercise.minuteOptions.map((value) => ({ value, label: `${value} min` }));
 
@@ -27,8 +27,8 @@ export function ExerciseIntroduction({ exercise, onStart, onPacedPress, onClose 
           <ExerciseArtwork
             exerciseId={exercise.id}
             size={isCompact ? 104 : 260}
-            phaseProgress={restingValue}
-            expansion={restingValue}
+            phaseProgress={staticProgress}
+            expansion={staticProgress}
           />
           <Typography variant={isCompact ? 'body' : 'reading'} align="center">
             {exercise.description}

@@ -33,12 +33,12 @@ export function DataSettings() {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const exclusionQuery = useBackupExclusion();
-  const dataExport = useDataExport();
-  const deletion = useDataDeletion();
+  const exportMutation = useDataExport();
+  const deletionMutation = useDataDeletion();
 
   async function requestDeletion() {
     if (await requestConfirmation(DELETION_CONFIRMATION)) {
-      deletion.mutate();
+      deletionMutation.mutate();
     }
   }
 
@@ -62,15 +62,15 @@ export function DataSettings() {
         icon="share"
         title="Export my data"
         subtitle="Everything you’ve saved, in one file"
-        isPending={dataExport.isPending}
-        onPress={() => dataExport.mutate()}
+        isPending={exportMutation.isPending}
+        onPress={() => exportMutation.mutate()}
       />
-      {dataExport.isError && (
+      {exportMutation.isError && (
         <Notice
           tone="red"
           message="The export couldn’t be made. If your phone’s storage is full, free up a little."
           actionLabel="Try again"
-          onAction={() => dataExport.mutate()}
+          onAction={() => exportMutation.mutate()}
           style={styles.message}
         />
       )}
@@ -86,7 +86,7 @@ export function DataSettings() {
         tone="red"
         title="Delete my data"
         subtitle="Erase it all from this phone"
-        isPending={deletion.isPending}
+        isPending={deletionMutation.isPending}
         onPress={requestDeletion}
       />
     </ListGroup>

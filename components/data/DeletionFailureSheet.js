@@ -12,7 +12,7 @@ const STORE_ROWS = {
 
 export function DeletionFailureSheet({ navigation, route }) {
   const { storeNames } = route.params;
-  const deletion = useDataDeletion();
+  const deletionMutation = useDataDeletion();
 
   function closeSheet() {
     if (navigation.isFocused()) {
@@ -26,8 +26,8 @@ export function DeletionFailureSheet({ navigation, route }) {
       action={
         <Button
           label="Try again"
-          isLoading={deletion.isPending}
-          onPress={() => deletion.mutate(undefined, { onSuccess: closeSheet })}
+          isLoading={deletionMutation.isPending}
+          onPress={() => deletionMutation.mutate(undefined, { onSuccess: closeSheet })}
         />
       }
     >
@@ -42,7 +42,7 @@ export function DeletionFailureSheet({ navigation, route }) {
           <ListRow key={storeName} tone="red" {...STORE_ROWS[storeName]} />
         ))}
       </ListGroup>
-      {deletion.isError && (
+      {deletionMutation.isError && (
         <Notice tone="red" message="That didn’t work either. Give it a moment, then try again." />
       )}
     </Sheet>

@@ -4,23 +4,26 @@ import { MovingBox } from '../illustrations/MovingBox.js';
 import { Button, Heading, ListGroup, ListRow, Notice, Screen, ScreenHeader } from '../ui/index.js';
 import { describeFileError } from './importLabels.js';
 
-export function ImportIntroduction({ selection, onBack }) {
+export function ImportIntroduction({ selectionMutation, onBack }) {
   const { isCompact } = useViewport();
   return (
     <Screen
       // A new key scrolls back to the top, where the error is.
-      key={selection.isError ? 'error' : 'instructions'}
+      key={selectionMutation.isError ? 'error' : 'instructions'}
       header={<ScreenHeader title="Import" onBack={onBack} />}
       action={
         <Button
           label="Choose a file"
-          isLoading={selection.isPending}
-          onPress={() => selection.mutate()}
+          isLoading={selectionMutation.isPending}
+          onPress={() => selectionMutation.mutate()}
         />
       }
     >
-      {selection.isError && (
-        <Notice tone="red" message={`${describeFileError(selection.error)} Nothing was changed.`} />
+      {selectionMutation.isError && (
+        <Notice
+          tone="red"
+          message={`${describeFileError(selectionMutation.error)} Nothing was changed.`}
+        />
       )}
       <View style={styles.introduction}>
         <MovingBox width={isCompact ? 120 : 300} />

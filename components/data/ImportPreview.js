@@ -9,7 +9,7 @@ import { EntryCountsCard } from './EntryCountsCard.js';
 import { PetChoice } from './PetChoice.js';
 import { PetOverview } from './PetOverview.js';
 
-export function ImportPreview({ exportData, dataImport, onBack }) {
+export function ImportPreview({ exportData, importMutation, onBack }) {
   const profile = useProfileQuery().data;
   const petQuery = useDatabaseQuery(['pet'], getPet);
   const [shouldReplacePet, setShouldReplacePet] = useState(profile === null);
@@ -19,19 +19,19 @@ export function ImportPreview({ exportData, dataImport, onBack }) {
   return (
     <Screen
       // A new key scrolls back to the top, where the error is.
-      key={dataImport.isError ? 'error' : 'preview'}
+      key={importMutation.isError ? 'error' : 'preview'}
       header={<ScreenHeader title="Import" onBack={onBack} />}
       action={
         petQuery.isSuccess && (
           <Button
-            label={dataImport.isError ? 'Try again' : 'Import this file'}
-            isLoading={dataImport.isPending}
-            onPress={() => dataImport.mutate({ exportData, shouldReplacePet })}
+            label={importMutation.isError ? 'Try again' : 'Import this file'}
+            isLoading={importMutation.isPending}
+            onPress={() => importMutation.mutate({ exportData, shouldReplacePet })}
           />
         )
       }
     >
-      {dataImport.isError && (
+      {importMutation.isError && (
         <Notice
           tone="red"
           message="The import didn’t finish, and nothing was changed. If your phone’s storage is full, free up a little."

@@ -5,27 +5,27 @@ import { useDataImport, useExportSelection } from './useDataImport.js';
 
 /** During onboarding there is no result view: the imported profile switches the navigator to Home. */
 export function ImportScreen({ navigation }) {
-  const selection = useExportSelection();
-  const dataImport = useDataImport();
+  const selectionMutation = useExportSelection();
+  const importMutation = useDataImport();
 
   function discardSelection() {
-    if (!dataImport.isPending) {
-      selection.reset();
-      dataImport.reset();
+    if (!importMutation.isPending) {
+      selectionMutation.reset();
+      importMutation.reset();
     }
   }
 
-  if (dataImport.isSuccess) {
-    return <ImportResult writtenRowCounts={dataImport.data} onClose={navigation.goBack} />;
+  if (importMutation.isSuccess) {
+    return <ImportResult writtenRowCounts={importMutation.data} onClose={navigation.goBack} />;
   }
-  if (selection.data) {
+  if (selectionMutation.data) {
     return (
       <ImportPreview
-        exportData={selection.data}
-        dataImport={dataImport}
+        exportData={selectionMutation.data}
+        importMutation={importMutation}
         onBack={discardSelection}
       />
     );
   }
-  return <ImportIntroduction selection={selection} onBack={navigation.goBack} />;
+  return <ImportIntroduction selectionMutation={selectionMutation} onBack={navigation.goBack} />;
 }

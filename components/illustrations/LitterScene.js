@@ -33,7 +33,7 @@ export function LitterScene({ width, height, palette, isAnimated }) {
           breed={breed}
           pose={pose}
           size={puppySize * scale}
-          // The happy pose hops, which is too lively for a screen that asks for careful reading.
+          // No layout uses the 'happy' pose, whose hop animation would distract from the disclaimer.
           isAnimated={isAnimated && pose === 'idle'}
           style={[
             styles.puppy,

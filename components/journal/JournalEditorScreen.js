@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { getCreationDate } from '../../domain/entries.js';
-import { JOURNAL_BODY_LIMIT, isJournalEntryEmpty } from '../../domain/journal.js';
+import { MAXIMUM_JOURNAL_BODY_LENGTH, isJournalEntryEmpty } from '../../domain/journal.js';
 import { useLocalDate } from '../../hooks/useClockValue.js';
 import { formatDayName } from '../../utils/formatting.js';
 import { countCodePoints } from '../../utils/text.js';
@@ -63,7 +63,7 @@ function getSaveStatusLabel({ hasDraftError, isValid }) {
 
 function SaveStatus({ form }) {
   const characterCount = countCodePoints(form.values.body);
-  const counter = `${characterCount.toLocaleString()} / ${JOURNAL_BODY_LIMIT.toLocaleString()}`;
+  const counter = `${characterCount.toLocaleString()} / ${MAXIMUM_JOURNAL_BODY_LENGTH.toLocaleString()}`;
   const status = getSaveStatusLabel(form);
   return (
     <Typography

@@ -27,7 +27,7 @@ export function ArtworkScreen({ trackId, title, trailing, footer, action, childr
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const isVisible = useIsScreenVisible();
+  const isScreenVisible = useIsScreenVisible();
   const { width, isCompact } = useViewport();
   const [headerHeight, setHeaderHeight] = useState(0);
   const [isHeaderOpaque, setIsHeaderOpaque] = useState(false);
@@ -39,7 +39,7 @@ export function ArtworkScreen({ trackId, title, trailing, footer, action, childr
 
   return (
     <Screen isFullBleed isScrollable={false} hasBottomBar={false}>
-      {isVisible && !isHeaderOpaque && (
+      {isScreenVisible && !isHeaderOpaque && (
         <StatusBar style={hasDarkArtwork(trackId) ? 'light' : 'dark'} />
       )}
       <View

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { deleteMoodCheckIn } from '../../database/moodRepository.js';
 import { getCreationTimestamp } from '../../domain/entries.js';
-import { MOOD_NOTE_LIMIT } from '../../domain/mood.js';
+import { MAXIMUM_MOOD_NOTE_LENGTH } from '../../domain/mood.js';
 import { useLocalDate } from '../../hooks/useClockValue.js';
 import { useEntryDeletion } from '../../hooks/useEntryDeletion.js';
 import { formatDayName, formatLocalTime } from '../../utils/formatting.js';
@@ -59,7 +59,7 @@ export function MoodCheckInScreen({ navigation, route }) {
         label="Note (optional)"
         placeholder="Anything you’d like to remember"
         multiline
-        characterLimit={MOOD_NOTE_LIMIT}
+        characterLimit={MAXIMUM_MOOD_NOTE_LENGTH}
         inputStyle={styles.note}
       />
     </FormScreen>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { MOOD_TAG_LIMIT } from '../../domain/mood.js';
+import { MAXIMUM_MOOD_TAG_LENGTH } from '../../domain/mood.js';
 import { FormTextField } from '../entries/FormTextField.js';
 import { Chip, ChipGroup, Heading, IconButton } from '../ui/index.js';
 
@@ -32,7 +32,7 @@ export function MoodTagPicker({ form }) {
         label="Your own tag"
         isLabelHidden
         placeholder="Your own tag"
-        characterLimit={MOOD_TAG_LIMIT}
+        characterLimit={MAXIMUM_MOOD_TAG_LENGTH}
         error={form.errors.tags}
         returnKeyType="done"
         onSubmitEditing={form.submitTagInput}

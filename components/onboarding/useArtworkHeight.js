@@ -1,5 +1,6 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useViewport } from '../../contexts/ViewportContext.js';
+import { clampValue } from '../../utils/math.js';
 
 /** Returns the height of the safe area minus reservedHeight, clamped to the given range. */
 export function useArtworkHeight({ reservedHeight, minimumHeight, maximumHeight }) {
@@ -9,5 +10,5 @@ export function useArtworkHeight({ reservedHeight, minimumHeight, maximumHeight 
     return minimumHeight;
   }
   const availableHeight = height - insets.top - insets.bottom - reservedHeight;
-  return Math.min(maximumHeight, Math.max(minimumHeight, availableHeight));
+  return clampValue(availableHeight, minimumHeight, maximumHeight);
 }

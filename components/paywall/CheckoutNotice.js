@@ -8,7 +8,7 @@ const NOTICES_BY_STATUS = {
     icon: 'clock',
     message: 'Your purchase is waiting for approval. Premium unlocks as soon as it goes through.',
   },
-  cancelled: { message: 'No purchase was made. Take your time.' },
+  canceled: { message: 'No purchase was made. Take your time.' },
   refused: {
     tone: 'red',
     message: 'The store couldn’t complete the purchase. Check your payment method and try again.',

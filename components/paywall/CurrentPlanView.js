@@ -1,6 +1,6 @@
 import { useServices } from '../../contexts/ServicesContext.js';
 import { isSubscription } from '../../domain/entitlement.js';
-import { getLocalDate } from '../../utils/dates.js';
+import { createTimestamp, getLocalDate } from '../../utils/dates.js';
 import { formatLocalDate } from '../../utils/formatting.js';
 import { Button, Icon, ListGroup, ListRow, Notice } from '../ui/index.js';
 import { CheckoutLayout } from './CheckoutLayout.js';
@@ -17,14 +17,14 @@ function formatPlanPeriod({ productId, expiresAt, store }, clock) {
   if (expiresAt === null || expiresAt <= clock.getTimestamp().epochMs) {
     return `Billed through ${STORE_NAMES[store]}`;
   }
-  const timestamp = { epochMs: expiresAt, utcOffsetMinutes: clock.getUtcOffsetMinutes(expiresAt) };
+  const timestamp = createTimestamp(expiresAt, clock.getUtcOffsetMinutes);
   return `This period ends ${formatLocalDate(getLocalDate(timestamp), 'medium')}`;
 }
 
 export function CurrentPlanView({ entitlement, checkout, onContinue }) {
   const { clock } = useServices();
   const { productId, source, store } = entitlement;
-  const subscriptionPage = useSubscriptionPage(store);
+  const openPageMutation = useSubscriptionPage(store);
 
   return (
     <CheckoutLayout
@@ -53,11 +53,11 @@ export function CurrentPlanView({ entitlement, checkout, onContinue }) {
             title="Manage subscription"
             subtitle={`Change or cancel in ${STORE_NAMES[store]}`}
             trailing={<Icon name="external-link" size={18} color="textSecondary" />}
-            onPress={() => subscriptionPage.mutate()}
+            onPress={() => openPageMutation.mutate()}
           />
         )}
       </ListGroup>
-      {subscriptionPage.isError && (
+      {openPageMutation.isError && (
         <Notice
           tone="red"
           message={`That page didn’t open. Look for Subscriptions in ${STORE_NAMES[store]}.`}

@@ -6,6 +6,7 @@ import { ColorSchemeProvider } from '../../contexts/ColorSchemeContext.js';
 import { useSettings } from '../../contexts/SettingsContext.js';
 import { useViewport } from '../../contexts/ViewportContext.js';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
+import { clampValue } from '../../utils/math.js';
 import { CurvedSky } from '../illustrations/CurvedSky.js';
 import { ParticleBurst } from '../illustrations/effects/ParticleBurst.js';
 import { Puppy } from '../illustrations/puppy/Puppy.js';
@@ -26,7 +27,7 @@ export function PaywallHeader({ contentHeight, trailing, isCelebrating = false }
 
   const paddingHeight = insets.top + 2 * VERTICAL_PADDING;
   const availableHeight = hasLargeText ? 0 : height - insets.bottom - contentHeight - paddingHeight;
-  const puppySize = Math.min(MAXIMUM_PUPPY_SIZE, Math.max(MINIMUM_PUPPY_SIZE, availableHeight));
+  const puppySize = clampValue(availableHeight, MINIMUM_PUPPY_SIZE, MAXIMUM_PUPPY_SIZE);
   const headerHeight = puppySize + paddingHeight;
 
   return (

@@ -9,7 +9,7 @@ export function useProductsQuery() {
 }
 
 /**
- * `status` describes the latest action: 'idle', 'purchasing', 'purchased', 'pending', 'cancelled',
+ * `status` describes the latest action: 'idle', 'purchasing', 'purchased', 'pending', 'canceled',
  * 'refused', 'restoring', 'restored', 'nothingToRestore', 'restoreFailed' or 'saveFailed'.
  */
 export function useCheckout() {

@@ -22,9 +22,9 @@ const STATUS_PHRASES = {
 export function PetRoom({ homeState, onCelebrate }) {
   const styles = useStyles(createStyles);
   const { width } = useViewport();
-  const isVisible = useIsScreenVisible();
+  const isScreenVisible = useIsScreenVisible();
   const { status, reaction, handlePuppyPress } = usePetBehavior(homeState, {
-    isVisible,
+    isScreenVisible,
     onCelebrate,
   });
   const { pet, room, adventure } = homeState;
@@ -42,7 +42,7 @@ export function PetRoom({ homeState, onCelebrate }) {
             status={status}
             reaction={reaction}
             size={puppyFrame.width}
-            isAnimated={isVisible}
+            isAnimated={isScreenVisible}
             onPress={handlePuppyPress}
           />
         )}

@@ -26,8 +26,8 @@ function selectReaction({ kind, sequenceNumber }, { status, localDate }) {
   return { ...appearance, line, sequenceNumber };
 }
 
-/** The greeting and the reaction to a change of homeState are deferred until isVisible is true. */
-export function usePetBehavior(homeState, { isVisible, onCelebrate }) {
+/** The greeting and the reaction to a change of homeState are deferred until isScreenVisible is true. */
+export function usePetBehavior(homeState, { isScreenVisible, onCelebrate }) {
   const playHaptic = useHaptics();
   const isInForeground = useIsInForeground();
   const [isGreetingPending, setIsGreetingPending] = useState(true);
@@ -53,7 +53,7 @@ export function usePetBehavior(homeState, { isVisible, onCelebrate }) {
   }
 
   // State that is set during render applies before the children render, so they render only once.
-  if (isVisible && (isGreetingPending || observedState !== homeState)) {
+  if (isScreenVisible && (isGreetingPending || observedState !== homeState)) {
     setIsGreetingPending(false);
     setObservedState(homeState);
     const kind = detectPetReaction(observedState, homeState);

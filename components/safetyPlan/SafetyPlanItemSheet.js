@@ -6,8 +6,8 @@ import {
   saveSafetyPlanItem,
 } from '../../database/safetyPlanRepository.js';
 import {
-  CONTACT_NAME_LIMIT,
-  SAFETY_PLAN_TEXT_LIMIT,
+  MAXIMUM_CONTACT_NAME_LENGTH,
+  MAXIMUM_SAFETY_PLAN_TEXT_LENGTH,
   safetyPlanItemSchema,
 } from '../../domain/safetyPlan.js';
 import { useEntryDeletion } from '../../hooks/useEntryDeletion.js';
@@ -81,7 +81,7 @@ function ContactFields({ form, content }) {
         name="text"
         label={content.fieldLabel}
         autoCapitalize="words"
-        characterLimit={CONTACT_NAME_LIMIT}
+        characterLimit={MAXIMUM_CONTACT_NAME_LENGTH}
       />
       <FormTextField form={form} name="phoneNumber" label="Phone number" inputMode="tel" />
     </>
@@ -101,7 +101,7 @@ function TextItemFields({ form, content }) {
         isLabelHidden
         placeholder="In your own words"
         multiline
-        characterLimit={SAFETY_PLAN_TEXT_LIMIT}
+        characterLimit={MAXIMUM_SAFETY_PLAN_TEXT_LENGTH}
         inputStyle={styles.input}
       />
       {areIdeasVisible && (

@@ -8,7 +8,7 @@ import { RADII, useStyles } from '../ui/index.js';
 /** The room with an outline around highlightedSlot. `children` overlays it. */
 export function RoomPreview({ width, decorIdsBySlot, highlightedSlot, breed, pose, children }) {
   const styles = useStyles(createStyles);
-  const isVisible = useIsScreenVisible();
+  const isScreenVisible = useIsScreenVisible();
   const puppyFrame = getPuppyFrame(width);
   return (
     <View style={styles.preview}>
@@ -18,7 +18,7 @@ export function RoomPreview({ width, decorIdsBySlot, highlightedSlot, breed, pos
         breed={breed}
         pose={pose}
         size={puppyFrame.width}
-        isAnimated={isVisible}
+        isAnimated={isScreenVisible}
         style={puppyFrame}
       />
       {children}

@@ -2,6 +2,7 @@ import { usePlaybackState } from '../../contexts/PlaybackContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { isSleepTimerExpired } from '../../domain/sleepTimer.js';
 import { useClockValue } from '../../hooks/useClockValue.js';
+import { createTimestamp } from '../../utils/dates.js';
 import { formatLocalTime } from '../../utils/formatting.js';
 
 /** Returns { durationMinutes, endTimeText }, or null without a timer or after it has expired. */
@@ -13,9 +14,6 @@ export function useSleepTimer() {
     return null;
   }
   const { durationMinutes, endsAt } = sleepTimer;
-  const endTimeText = formatLocalTime({
-    epochMs: endsAt,
-    utcOffsetMinutes: clock.getUtcOffsetMinutes(endsAt),
-  });
+  const endTimeText = formatLocalTime(createTimestamp(endsAt, clock.getUtcOffsetMinutes));
   return { durationMinutes, endTimeText };
 }

@@ -10,7 +10,7 @@ import { SOS_OUTCOME_LABELS, SOS_OUTCOME_MOOD_SCORES } from './sosLabels.js';
 
 const QUESTION = 'Do you feel better than before?';
 
-function formatStay({ startTimestamp, endedAt }) {
+function formatElapsedTime({ startTimestamp, endedAt }) {
   const minuteCount = Math.floor((endedAt - startTimestamp.epochMs) / MINUTE_MS);
   return minuteCount > 0
     ? `You stayed for ${formatCount(minuteCount, 'minute')}`
@@ -26,7 +26,7 @@ export function QuestionStage({ session }) {
       <ScrollContent contentStyle={isCompact && styles.compactContent}>
         <PuppyMessage
           isSpacious={isCompact}
-          overline={formatStay(session.record)}
+          overline={formatElapsedTime(session.record)}
           title={QUESTION}
         />
         {Object.entries(SOS_OUTCOME_MOOD_SCORES).map(([outcome, moodScore]) => (

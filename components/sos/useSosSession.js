@@ -4,7 +4,7 @@ import { useSosActions } from '../../contexts/SosContext.js';
 import { deleteSosSession, saveSosSession } from '../../database/sosRepository.js';
 import { useDatabaseMutation } from '../../hooks/useDatabase.js';
 
-const ACCIDENTAL_OPENING_MS = 5000;
+const DISCARD_WINDOW_MS = 5000;
 
 /**
  * The state of one session. `stage` is 'skill', 'question', 'closing' (after Yes or A little) or
@@ -54,7 +54,7 @@ export function useSosSession({ tool: initialTool, isPractice }) {
   function requestClose() {
     if (isPractice || stage !== 'skill') {
       closeSession();
-    } else if (clock.getMonotonicMs() - openedAtMs < ACCIDENTAL_OPENING_MS) {
+    } else if (clock.getMonotonicMs() - openedAtMs < DISCARD_WINDOW_MS) {
       deleteRecord({ id: record.id });
       closeSos();
     } else {

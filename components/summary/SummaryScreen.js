@@ -14,7 +14,7 @@ export function SummaryScreen({ navigation }) {
   const [weekCount, setWeekCount] = useState(SUMMARY_WEEK_COUNTS[0]);
   const [recordIds, setRecordIds] = useState([]);
   const recordsQuery = usePagedDatabaseQuery(['summaryRecords'], getThoughtRecordPage);
-  const sharing = useSummarySharing();
+  const shareMutation = useSummarySharing();
 
   function renderRecord({ item: record }) {
     const isSelected = recordIds.includes(record.id);
@@ -37,12 +37,12 @@ export function SummaryScreen({ navigation }) {
         <Button
           icon="share"
           label="Share PDF"
-          isLoading={sharing.isPending}
-          onPress={() => sharing.mutate({ today, weekCount, recordIds })}
+          isLoading={shareMutation.isPending}
+          onPress={() => shareMutation.mutate({ today, weekCount, recordIds })}
         />
       }
     >
-      {sharing.isError && (
+      {shareMutation.isError && (
         <Notice
           tone="red"
           message="The PDF couldn’t be made. Your choices are still here, so try sharing again."

@@ -1,5 +1,5 @@
 import CONTENT from '../../content/thoughtRecord.json' with { type: 'json' };
-import { EMOTION_LIMIT } from '../../domain/thoughtRecord.js';
+import { MAXIMUM_EMOTION_LENGTH } from '../../domain/thoughtRecord.js';
 import { Chip, ChipGroup, TextField, Typography } from '../ui/index.js';
 import { ExampleDisclosure } from './ExampleDisclosure.js';
 import { IntensitySlider } from './IntensitySlider.js';
@@ -27,7 +27,7 @@ export function EmotionStep({ form }) {
         placeholder="Your own word"
         value={isPresetSelected ? '' : emotion}
         error={form.errors.emotion}
-        characterLimit={EMOTION_LIMIT}
+        characterLimit={MAXIMUM_EMOTION_LENGTH}
         returnKeyType="done"
         onChangeText={(text) => form.updateValues({ emotion: text, isEmotionTyped: true })}
       />

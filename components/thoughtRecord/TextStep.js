@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { THOUGHT_TEXT_LIMIT } from '../../domain/thoughtRecord.js';
+import { MAXIMUM_THOUGHT_TEXT_LENGTH } from '../../domain/thoughtRecord.js';
 import { FormTextField } from '../entries/FormTextField.js';
 import { BulletList, Card, Heading, LabeledText, Typography } from '../ui/index.js';
 import { AnswerList } from './AnswerList.js';
@@ -32,7 +32,7 @@ export function TextStep({ form, step }) {
         placeholder={placeholder}
         multiline
         autoFocus={!questions && form.values[fieldName] === ''}
-        characterLimit={THOUGHT_TEXT_LIMIT}
+        characterLimit={MAXIMUM_THOUGHT_TEXT_LENGTH}
       />
       {questions && (
         <>

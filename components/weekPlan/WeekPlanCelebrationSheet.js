@@ -12,7 +12,7 @@ import { Button, Card, Notice, Sheet, SheetIntro } from '../ui/index.js';
 
 export function WeekPlanCelebrationSheet({ navigation }) {
   const { isCompact } = useViewport();
-  const isVisible = useIsScreenVisible();
+  const isScreenVisible = useIsScreenVisible();
   const claimMutation = useRewardMutation(claimWeekPlanReward);
   const puppySize = isCompact ? 116 : 180;
   const action = (
@@ -35,7 +35,7 @@ export function WeekPlanCelebrationSheet({ navigation }) {
           )}
           <Card tone="green" style={styles.artwork}>
             <PartyGarland />
-            <Puppy breed={pet.breed} pose="happy" size={puppySize} isAnimated={isVisible} />
+            <Puppy breed={pet.breed} pose="happy" size={puppySize} isAnimated={isScreenVisible} />
             <ParticleBurst radius={0.85 * puppySize} />
           </Card>
           <SheetIntro

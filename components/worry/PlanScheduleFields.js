@@ -2,7 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useSettings } from '../../contexts/SettingsContext.js';
 import { useLocalDate } from '../../hooks/useClockValue.js';
-import { getLocalDate, getWallClockDate, resolveLocalTime } from '../../utils/dates.js';
+import {
+  createTimestamp,
+  getLocalDate,
+  getWallClockDate,
+  resolveLocalTime,
+} from '../../utils/dates.js';
 import { DateTimeField } from '../ui/DateTimeField.js';
 import { ListGroup, Notice, SwitchRow } from '../ui/index.js';
 
@@ -20,7 +25,7 @@ export function PlanScheduleFields({
     onSuccess: (isGranted) => onReminderChange(isGranted),
   });
   const isPermissionDenied = permissionMutation.data === false || permissionMutation.isError;
-  const planTimestamp = { epochMs: planAt, utcOffsetMinutes: clock.getUtcOffsetMinutes(planAt) };
+  const planTimestamp = createTimestamp(planAt, clock.getUtcOffsetMinutes);
   const planDate = getLocalDate(planTimestamp);
   const planTime = getWallClockDate(planTimestamp).toISOString().slice(11, 16);
 

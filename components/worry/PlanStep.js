@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { WORRY_TEXT_LIMIT } from '../../domain/worry.js';
+import { MAXIMUM_WORRY_TEXT_LENGTH } from '../../domain/worry.js';
 import { FormTextField } from '../entries/FormTextField.js';
 import { ForkedTree } from '../illustrations/tools/ForkedTree.js';
 import { Card, Typography } from '../ui/index.js';
@@ -23,7 +23,7 @@ export function PlanStep({ form }) {
         isLabelHidden
         placeholder="I will…"
         multiline
-        characterLimit={WORRY_TEXT_LIMIT}
+        characterLimit={MAXIMUM_WORRY_TEXT_LENGTH}
         inputStyle={styles.input}
       />
       <PlanTimePicker form={form} />

@@ -4,7 +4,7 @@ import { useServices } from '../../contexts/ServicesContext.js';
 import { deleteWorry } from '../../database/worryRepository.js';
 import { getCreationDate } from '../../domain/entries.js';
 import { useEntryDeletion } from '../../hooks/useEntryDeletion.js';
-import { getLocalDate } from '../../utils/dates.js';
+import { createTimestamp, getLocalDate } from '../../utils/dates.js';
 import { formatDayName, formatLocalTime } from '../../utils/formatting.js';
 import { DeleteButton } from '../entries/DeleteButton.js';
 import { DeletionErrorNotice } from '../entries/DeletionErrorNotice.js';
@@ -78,7 +78,7 @@ function PlanDetails({ worry, today, onStatusChange }) {
 function PlanTime({ worry, today }) {
   const { clock } = useServices();
   const { planAt, isReminderEnabled } = worry;
-  const timestamp = { epochMs: planAt, utcOffsetMinutes: clock.getUtcOffsetMinutes(planAt) };
+  const timestamp = createTimestamp(planAt, clock.getUtcOffsetMinutes);
   const time = `${formatDayName(getLocalDate(timestamp), today)} at ${formatLocalTime(timestamp)}`;
   return (
     <View style={styles.planTime}>

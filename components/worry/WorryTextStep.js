@@ -1,5 +1,5 @@
 import { useViewport } from '../../contexts/ViewportContext.js';
-import { WORRY_TEXT_LIMIT } from '../../domain/worry.js';
+import { MAXIMUM_WORRY_TEXT_LENGTH } from '../../domain/worry.js';
 import { FormTextField } from '../entries/FormTextField.js';
 import { ForkedTree } from '../illustrations/tools/ForkedTree.js';
 import { Typography } from '../ui/index.js';
@@ -16,7 +16,7 @@ export function WorryTextStep({ form }) {
         isLabelHidden
         placeholder="I’m worried that…"
         multiline
-        characterLimit={WORRY_TEXT_LIMIT}
+        characterLimit={MAXIMUM_WORRY_TEXT_LENGTH}
       />
       <ForkedTree height={isCompact ? 132 : 262} />
     </>

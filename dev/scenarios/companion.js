@@ -1,14 +1,14 @@
+import { writeRows } from '../../database/batchWrite.js';
 import {
   saveCompanionConsent,
   saveReply,
   saveUserMessage,
 } from '../../database/companionRepository.js';
-import { HOUR_MS, MINUTE_MS } from '../../utils/dates.js';
+import { DAY_MS, MINUTE_MS } from '../../utils/dates.js';
 
 const HISTORY_MESSAGE_COUNT = 5000;
 const HISTORY_MESSAGES_PER_DAY = 6;
 const HISTORY_END_DAY_OFFSET = 31;
-const INSERT_BATCH_SIZE = 500;
 
 // Each exchange is [message, reply].
 const EXCHANGES_BY_DAY_INDEX = {
@@ -70,15 +70,12 @@ export async function seedCompanionHistory({ services, database, historyScale, t
     const minuteOffset = index % HISTORY_MESSAGES_PER_DAY;
     return {
       id: services.random.createId(),
-      sentAt: timestamp.epochMs - dayOffset * 24 * HOUR_MS + minuteOffset * MINUTE_MS,
+      sentAt: timestamp.epochMs - dayOffset * DAY_MS + minuteOffset * MINUTE_MS,
       utcOffsetMinutes: timestamp.utcOffsetMinutes,
       role: index % 2 === 0 ? 'user' : 'assistant',
       text: texts[index % texts.length],
       hasCrisisCard: 0,
     };
   });
-  for (let startIndex = 0; startIndex < rows.length; startIndex += INSERT_BATCH_SIZE) {
-    const batch = rows.slice(startIndex, startIndex + INSERT_BATCH_SIZE);
-    await database.insertInto('chatMessages').values(batch).execute();
-  }
+  await writeRows(database, 'chatMessages', rows);
 }

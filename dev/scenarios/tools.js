@@ -1,3 +1,4 @@
+import { writeRows } from '../../database/batchWrite.js';
 import { saveJournalEntry } from '../../database/journalRepository.js';
 import { saveMoodCheckIn } from '../../database/moodRepository.js';
 import { saveSafetyPlanItem } from '../../database/safetyPlanRepository.js';
@@ -5,13 +6,11 @@ import { saveThoughtRecord } from '../../database/thoughtRecordRepository.js';
 import { saveWorry, setWorryStatus } from '../../database/worryRepository.js';
 import { getCreationDate } from '../../domain/entries.js';
 import { getCyclicItem } from '../../domain/rotation.js';
-import { HOUR_MS } from '../../utils/dates.js';
+import { DAY_MS, HOUR_MS } from '../../utils/dates.js';
 import ENTRIES from './toolsEntries.json' with { type: 'json' };
 
-const DAY_MS = 24 * HOUR_MS;
 const SAFETY_PLAN_DAY_INDEX = 6;
 const HISTORY_OFFSET_MS = 32 * DAY_MS;
-const BATCH_SIZE = 500;
 
 const getMoodTags = (score, index) => getCyclicItem(ENTRIES.moodTagsByScore[score], index);
 
@@ -74,14 +73,7 @@ async function insertHistory(context, { tableName, rowCount, intervalMs, createF
     };
     return { ...row, ...createFields(row, index) };
   });
-  await database.transaction().execute(async (transaction) => {
-    for (let offset = 0; offset < rows.length; offset += BATCH_SIZE) {
-      await transaction
-        .insertInto(tableName)
-        .values(rows.slice(offset, offset + BATCH_SIZE))
-        .execute();
-    }
-  });
+  await database.transaction().execute((transaction) => writeRows(transaction, tableName, rows));
 }
 
 export async function seedToolsHistory(context) {

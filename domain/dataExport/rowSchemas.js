@@ -5,7 +5,7 @@ import { ADVENTURE_COIN_RANGE } from '../adventures.js';
 import { BREEDS } from '../breeds.js';
 import { chatMessageSchema } from '../companion.js';
 import { DECOR_ITEMS } from '../decor.js';
-import { GAD7_ITEM_COUNT, MAXIMUM_GAD7_ANSWER, calculateGad7Score } from '../gad7.js';
+import { calculateGad7Score, gad7AnswersSchema } from '../gad7.js';
 import { GOAL_KINDS, MAXIMUM_ENERGY } from '../goals.js';
 import { journalEntrySchema } from '../journal.js';
 import { moodCheckInSchema } from '../mood.js';
@@ -105,9 +105,7 @@ export const gad7ResultRowSchema = v.pipe(
     takenAt: epochMsSchema,
     utcOffsetMinutes: utcOffsetSchema,
     checkpoint: v.picklist(['day1', 'day7', 'day30', 'extra']),
-    answers: createJsonTextSchema(
-      v.pipe(v.array(createIntegerSchema(0, MAXIMUM_GAD7_ANSWER)), v.length(GAD7_ITEM_COUNT)),
-    ),
+    answers: createJsonTextSchema(gad7AnswersSchema),
     total: v.number(),
   }),
   v.forward(

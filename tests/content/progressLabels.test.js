@@ -11,7 +11,7 @@ const DUE_DATES = { day1: '2027-01-08', day7: '2027-01-15', day30: '2027-02-07' 
 /** Each of `results` is taken on its due date unless it has a takenAt. */
 function buildSchedule(results, today = DUE_DATES.day30) {
   return buildGad7Schedule({
-    onboardingDate: DUE_DATES.day1,
+    onboardedDay: DUE_DATES.day1,
     results: results.map((result) => ({
       takenAt: Date.parse(DUE_DATES[result.checkpoint]),
       utcOffsetMinutes: 0,

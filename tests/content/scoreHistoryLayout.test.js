@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { calculateScoreHistoryLayout } from '../../components/progress/scoreHistoryLayout.js';
-import { HOUR_MS } from '../../utils/dates.js';
+import { DAY_MS } from '../../utils/dates.js';
 
 const CHART_WIDTH = 306;
 
@@ -9,7 +9,7 @@ function createResult(checkpoint, dayIndex) {
   return {
     id: `${checkpoint}-${dayIndex}`,
     checkpoint,
-    takenAt: dayIndex * 24 * HOUR_MS,
+    takenAt: dayIndex * DAY_MS,
     total: 12,
   };
 }

@@ -87,7 +87,7 @@ test('concurrent claims pay an adventure once', async () => {
   assert.equal((await getProfile(database)).coins, 20);
 });
 
-test('an adventure that ends during a pause can be claimed afterwards', async () => {
+test('an adventure that ends during a pause can be claimed afterward', async () => {
   const database = await createDatabaseWithAdventure();
   const timestamp = parseTimestamp('2027-11-20T09:00-05:00');
   await startPause(database, { timestamp: START.timestamp });

@@ -41,7 +41,7 @@ test('getContextMessages returns the last 20 messages, oldest first', async () =
   assert.deepEqual([texts.length, texts[0], texts[19]], [20, 'message 3', 'Reply to message 12']);
 });
 
-test('messages stay in order when the clock moves backwards', async () => {
+test('messages stay in order when the clock moves backward', async () => {
   const database = await createTestDatabase();
   await saveExchange(database, { text: 'B' });
 

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { isLocked } from '../../domain/access.js';
 import { findTrustedEntitlement, isCheckTrusted } from '../../domain/entitlement.js';
-import { HOUR_MS } from '../../utils/dates.js';
+import { DAY_MS, HOUR_MS } from '../../utils/dates.js';
 
-const WEEK_MS = 7 * 24 * HOUR_MS;
+const WEEK_MS = 7 * DAY_MS;
 
 for (const [free, hasPremium, expectedResult] of [
   [true, false, false],

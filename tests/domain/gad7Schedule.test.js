@@ -14,7 +14,7 @@ function createResult(checkpoint, isoTime) {
 }
 
 function buildSchedule({ results = [], today = '2027-06-01' } = {}) {
-  return buildGad7Schedule({ onboardingDate: '2027-01-08', results, today });
+  return buildGad7Schedule({ onboardedDay: '2027-01-08', results, today });
 }
 
 function getStatus(schedule, checkpoint) {

@@ -15,7 +15,7 @@ test('getJournalExcerpt joins lines', () => {
 });
 
 test('getJournalExcerpt starts at a whole word before a distant match', () => {
-  const body = 'It rained for the entire morning, and afterwards I walked to the station.';
+  const body = 'It rained for the entire morning, and afterward I walked to the station.';
 
-  assert.equal(getJournalExcerpt(body, 'STATION'), '…afterwards I walked to the station.');
+  assert.equal(getJournalExcerpt(body, 'STATION'), '…afterward I walked to the station.');
 });

@@ -3,7 +3,7 @@ import { describe, test } from 'node:test';
 
 import { detectSelfHarm } from '../../domain/selfHarm.js';
 
-// All messages are synthetic and model-labelled.
+// All messages are synthetic and model-labeled.
 const MATCHING_MESSAGES_BY_CATEGORY = {
   'direct intent': [
     'I want to die',

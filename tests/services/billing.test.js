@@ -16,7 +16,7 @@ function createNativeModule({ offers = PLAY_OFFERS, purchases = [], ...overrides
   return {
     getOffers: async () => offers,
     getPurchases: async () => purchases,
-    purchaseProduct: mock.fn(async () => ({ isCancelled: false, purchases })),
+    purchaseProduct: mock.fn(async () => ({ isCanceled: false, purchases })),
     acknowledgePurchase: mock.fn(async () => {}),
     ...overrides,
   };
@@ -93,9 +93,9 @@ test('purchase returns the entitlement of a paid purchase', async () => {
 });
 
 test('purchase reports a cancellation', async () => {
-  const billing = createTestBilling({ purchaseProduct: async () => ({ isCancelled: true }) });
+  const billing = createTestBilling({ purchaseProduct: async () => ({ isCanceled: true }) });
 
-  assert.deepEqual(await billing.purchase('premium_yearly'), { status: 'cancelled' });
+  assert.deepEqual(await billing.purchase('premium_yearly'), { status: 'canceled' });
 });
 
 test('purchase reports an unpaid purchase as pending', async () => {
@@ -108,8 +108,8 @@ test('getEntitlement acknowledges only the purchases that are paid and unacknowl
   const nativeModule = createNativeModule({
     purchases: [
       { ...PURCHASE, token: 'acknowledged' },
-      { ...PURCHASE, token: 'paid', needsAcknowledgement: true },
-      { ...PURCHASE, token: 'unpaid', needsAcknowledgement: true, isPending: true },
+      { ...PURCHASE, token: 'paid', needsAcknowledgment: true },
+      { ...PURCHASE, token: 'unpaid', needsAcknowledgment: true, isPending: true },
     ],
   });
 
@@ -118,9 +118,9 @@ test('getEntitlement acknowledges only the purchases that are paid and unacknowl
   assert.deepEqual(getCallArguments(nativeModule.acknowledgePurchase), [['paid']]);
 });
 
-test('a failed acknowledgement does not withhold the entitlement', async () => {
+test('a failed acknowledgment does not withhold the entitlement', async () => {
   const billing = createTestBilling({
-    purchases: [{ ...PURCHASE, needsAcknowledgement: true }],
+    purchases: [{ ...PURCHASE, needsAcknowledgment: true }],
     acknowledgePurchase: rejectCall,
   });
 

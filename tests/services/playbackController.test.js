@@ -115,7 +115,7 @@ describe('playback', () => {
     assert.equal(controller.getState(), previousState);
   });
 
-  test('an item that is requested during a suspension does not start, then or afterwards', async () => {
+  test('an item that is requested during a suspension does not start, then or afterward', async () => {
     controller.setIsSuspended(true);
 
     await runAction('playItem', STORY);

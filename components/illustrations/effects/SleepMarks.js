@@ -4,10 +4,10 @@ import { useOscillation } from '../../../hooks/useOscillation.js';
 import { interpolateRange } from '../../../utils/animation.js';
 
 export function SleepMarks({ size, isAnimated, style }) {
-  const drift = useOscillation({ periodMs: 5200, isRunning: isAnimated });
+  const driftValue = useOscillation({ periodMs: 5200, isRunning: isAnimated });
   const animatedStyle = {
-    opacity: interpolateRange(drift, 0.95, 0.35),
-    transform: [{ translateY: interpolateRange(drift, 0, -0.15 * size) }],
+    opacity: interpolateRange(driftValue, 0.95, 0.35),
+    transform: [{ translateY: interpolateRange(driftValue, 0, -0.15 * size) }],
   };
   return (
     <Animated.View aria-hidden style={[style, animatedStyle]}>

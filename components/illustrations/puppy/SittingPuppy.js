@@ -7,9 +7,13 @@ import { SITTING_POSES } from './sittingPoses.js';
 
 export function SittingPuppy({ breedStyle, pose, size, isAnimated }) {
   const { wagPeriodMs, headTilt, isHopping = false } = SITTING_POSES[pose];
-  const breath = useOscillation({ periodMs: 3600, isRunning: isAnimated });
-  const wag = useOscillation({ periodMs: wagPeriodMs, isRunning: isAnimated });
-  const hop = useOscillation({ periodMs: 440, delayMs: 700, isRunning: isAnimated && isHopping });
+  const breathValue = useOscillation({ periodMs: 3600, isRunning: isAnimated });
+  const wagValue = useOscillation({ periodMs: wagPeriodMs, isRunning: isAnimated });
+  const hopValue = useOscillation({
+    periodMs: 440,
+    delayMs: 700,
+    isRunning: isAnimated && isHopping,
+  });
 
   return (
     <>
@@ -19,12 +23,12 @@ export function SittingPuppy({ breedStyle, pose, size, isAnimated }) {
       <RigJoint
         size={size}
         pivot={[120, 220]}
-        transform={[{ translateY: interpolateRange(hop, 0, -0.05 * size) }]}
+        transform={[{ translateY: interpolateRange(hopValue, 0, -0.05 * size) }]}
       >
         <RigJoint
           size={size}
           pivot={[166, 196]}
-          transform={[{ rotate: interpolateRange(wag, '0deg', '13deg') }]}
+          transform={[{ rotate: interpolateRange(wagValue, '0deg', '13deg') }]}
         >
           <RigLayer>
             <Tail breedStyle={breedStyle} />
@@ -33,7 +37,7 @@ export function SittingPuppy({ breedStyle, pose, size, isAnimated }) {
         <RigJoint
           size={size}
           pivot={[120, 220]}
-          transform={[{ scale: interpolateRange(breath, 1, 1.025) }]}
+          transform={[{ scale: interpolateRange(breathValue, 1, 1.025) }]}
         >
           <RigLayer>
             <SittingBody breedStyle={breedStyle} />
@@ -43,15 +47,15 @@ export function SittingPuppy({ breedStyle, pose, size, isAnimated }) {
           size={size}
           pivot={[120, 136]}
           transform={[
-            { translateY: interpolateRange(breath, 0, -0.008 * size) },
-            { rotate: interpolateRange(breath, ...headTilt) },
+            { translateY: interpolateRange(breathValue, 0, -0.008 * size) },
+            { rotate: interpolateRange(breathValue, ...headTilt) },
           ]}
         >
           <Head
             breedStyle={breedStyle}
             pose={pose}
             size={size}
-            earLift={hop}
+            earLiftValue={hopValue}
             isAnimated={isAnimated}
           />
         </RigJoint>
@@ -60,10 +64,10 @@ export function SittingPuppy({ breedStyle, pose, size, isAnimated }) {
   );
 }
 
-function Head({ breedStyle, pose, size, earLift, isAnimated }) {
+function Head({ breedStyle, pose, size, earLiftValue, isAnimated }) {
   const { ear } = breedStyle;
   const { eyeShape, isMouthOpen } = SITTING_POSES[pose];
-  const blink = useOscillation({
+  const blinkValue = useOscillation({
     periodMs: 220,
     delayMs: 3800,
     isRunning: isAnimated && eyeShape === 'open',
@@ -73,7 +77,7 @@ function Head({ breedStyle, pose, size, earLift, isAnimated }) {
       <RigJoint
         size={size}
         pivot={[90, 46]}
-        transform={[{ rotate: interpolateRange(earLift, '0deg', '6deg') }]}
+        transform={[{ rotate: interpolateRange(earLiftValue, '0deg', '6deg') }]}
       >
         <RigLayer>
           <Ear ear={ear} />
@@ -82,7 +86,7 @@ function Head({ breedStyle, pose, size, earLift, isAnimated }) {
       <RigJoint
         size={size}
         pivot={[150, 46]}
-        transform={[{ rotate: interpolateRange(earLift, '0deg', '-6deg') }]}
+        transform={[{ rotate: interpolateRange(earLiftValue, '0deg', '-6deg') }]}
       >
         <RigLayer transform={MIRROR_TRANSFORM}>
           <Ear ear={ear} />
@@ -100,7 +104,7 @@ function Head({ breedStyle, pose, size, earLift, isAnimated }) {
       <RigJoint
         size={size}
         pivot={[120, 90]}
-        transform={[{ scaleY: interpolateRange(blink, 1, 0.1) }]}
+        transform={[{ scaleY: interpolateRange(blinkValue, 1, 0.1) }]}
       >
         <RigLayer>
           <Eyes shape={eyeShape} />

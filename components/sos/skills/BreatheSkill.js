@@ -14,7 +14,7 @@ export function BreatheSkill({ isMuted }) {
   const { breed } = useSettings().settings;
   const { isCompact } = useViewport();
   const isMotionReduced = useReducedMotion();
-  const guide = useSosGuide({ sheetId: 'sos', isMuted });
+  const guide = useSosGuide({ cueSheetId: 'sos', isMuted });
   const caption = getCaption(guide.cueSheet, guide.positionMs);
 
   return (

@@ -9,9 +9,9 @@ import { useSosGuide } from './useSosGuide.js';
 export function PacedCardContent({ step, isMuted }) {
   const { isCompact, isExpanded } = useViewport();
   const guide = useSosGuide({
-    sheetId: step.id,
+    cueSheetId: step.id,
     isMuted,
-    getPhaseLabel: step.isLabelledByCue ? getPhaseCue : undefined,
+    getPhaseLabel: step.isLabeledByCue ? getPhaseCue : undefined,
   });
 
   return (

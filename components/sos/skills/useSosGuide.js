@@ -10,8 +10,8 @@ export const SOS_LOOP_OPTIONS = {
 };
 
 /** Loops the track of a cue sheet without a time limit, ahead of any other audio. */
-export function useSosGuide({ sheetId, isMuted, getPhaseLabel }) {
-  const cueSheet = useMemo(() => getCueSheet(sheetId), [sheetId]);
+export function useSosGuide({ cueSheetId, isMuted, getPhaseLabel }) {
+  const cueSheet = useMemo(() => getCueSheet(cueSheetId), [cueSheetId]);
   const guide = useBreathingGuide({ cueSheet, isMuted, getPhaseLabel, ...SOS_LOOP_OPTIONS });
   return { ...guide, cueSheet };
 }

@@ -12,8 +12,8 @@ function listCycleCues(cueSheet, cycleIndex) {
   }));
 }
 
-function renderTrack(sheetId) {
-  const cueSheet = getCueSheet(sheetId);
+function renderTrack(cueSheetId) {
+  const cueSheet = getCueSheet(cueSheetId);
   const phaseCues = Array.from({ length: cueSheet.cycleCount }, (_, cycleIndex) =>
     listCycleCues(cueSheet, cycleIndex),
   );
@@ -24,7 +24,7 @@ function renderTrack(sheetId) {
   writeTimedTrack({
     cues: cues.map(({ startMs }, index) => ({ startMs, clip: readClip(wavPaths[index]) })),
     durationMs: cueSheet.durationMs,
-    outputPath: `assets/audio/voice/${sheetId}.m4a`,
+    outputPath: `assets/audio/voice/${cueSheetId}.m4a`,
   });
 }
 

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { sumValues } from '../../../utils/math.js';
 import { readClip, writeTimedTrack } from '../assembly.js';
 import { getSleepAudioPath, selectSleepItems } from '../sleepCatalog.js';
 import { synthesizeSentences } from '../synthesis.js';
@@ -7,10 +8,6 @@ const LEADING_SILENCE_MS = 800;
 const MINIMUM_PAUSE_MS = 700;
 const PARAGRAPH_PAUSE_RATIO = 2.2;
 const LAST_TO_FIRST_PAUSE_RATIO = 2.5;
-
-function calculateSum(values) {
-  return values.reduce((sum, value) => sum + value, 0);
-}
 
 function readSentences(itemId) {
   const { paragraphs } = JSON.parse(readFileSync(`content/sleepScripts/${itemId}.json`, 'utf8'));
@@ -27,7 +24,7 @@ function calculatePausesMs(sentences, silenceMs) {
     const weight = 1 + (LAST_TO_FIRST_PAUSE_RATIO - 1) * progress ** 2;
     return endsParagraph ? weight * PARAGRAPH_PAUSE_RATIO : weight;
   });
-  const totalWeight = calculateSum(weights);
+  const totalWeight = sumValues(weights);
   return weights.map((weight) => Math.floor((silenceMs * weight) / totalWeight));
 }
 
@@ -36,7 +33,7 @@ function renderNarration(item) {
   const durationMs = item.durationSec * 1000;
   const sentences = readSentences(item.id);
   const clips = synthesizeSentences(sentences.map(({ text }) => text)).map(readClip);
-  const speechMs = calculateSum(clips.map((clip) => clip.durationMs));
+  const speechMs = sumValues(clips.map((clip) => clip.durationMs));
   const pausesMs = calculatePausesMs(sentences, durationMs - LEADING_SILENCE_MS - speechMs);
   const shortestPauseMs = Math.min(...pausesMs);
   if (shortestPauseMs < MINIMUM_PAUSE_MS) {
