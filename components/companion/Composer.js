@@ -1,16 +1,15 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useViewport } from '../../contexts/ViewportContext.js';
 import { MAXIMUM_MESSAGE_LENGTH } from '../../domain/companion.js';
 import {
+  BorderlessInput,
   IconButton,
   MAXIMUM_FONT_SCALES,
   SIZES,
   TEXT_STYLES,
   Typography,
   useBottomBarLayout,
-  useColors,
-  useIsDarkScheme,
   useStyles,
 } from '../ui/index.js';
 
@@ -21,9 +20,7 @@ const TAB_BAR_FADE_MARGIN = 8;
 
 /** The keyboard hides the tab bar, and the composer then takes its row beside the SOS button. */
 export function Composer({ text, canSend, onChangeText, onSend }) {
-  const colors = useColors();
   const styles = useStyles(createStyles);
-  const isDarkScheme = useIsDarkScheme();
   const { isCompact } = useViewport();
   const { isKeyboardVisible, margin, rightOffset, bottomOffset } = useBottomBarLayout();
   const [isFocused, setIsFocused] = useState(false);
@@ -44,16 +41,15 @@ export function Composer({ text, canSend, onChangeText, onSend }) {
           >
             {text ? `${text} ` : PLACEHOLDER}
           </Typography>
-          <TextInput
+          <BorderlessInput
             aria-label="Message"
             multiline
             value={text}
             placeholder={PLACEHOLDER}
             maxLength={MAXIMUM_MESSAGE_LENGTH}
-            keyboardAppearance={isDarkScheme ? 'dark' : 'light'}
+
             maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}
-            placeholderTextColor={colors.textSecondary}
-            cursorColor={colors.green}
+
             onChangeText={onChangeText}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
@@ -91,15 +87,10 @@ const createStyles = (colors) =>
     focusedFrame: { borderColor: colors.green },
     field: { flex: 1, minHeight: SIZES.touchTarget },
     sizer: { marginVertical: TEXT_INSET, opacity: 0 },
-    // The frame shows focus, so the input draws no outline of its own.
     input: {
       ...TEXT_STYLES.body,
-      paddingHorizontal: 0,
       paddingTop: TEXT_INSET,
       paddingBottom: TEXT_INSET,
-      outlineStyle: 'solid',
-      outlineWidth: 0,
-      color: colors.textPrimary,
       textAlignVertical: 'top',
     },
   });

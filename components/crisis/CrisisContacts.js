@@ -1,31 +1,7 @@
-import { Platform, StyleSheet } from 'react-native';
-import { createCallUrl, createSmsUrl } from '../../utils/phoneUrls.js';
+import { StyleSheet } from 'react-native';
 import { Card, Heading, Typography } from '../ui/index.js';
 import { ContactButtons } from './ContactButtons.js';
-
-function createCallContact(phoneNumber, icon) {
-  return {
-    label: `Call ${phoneNumber}`,
-    icon,
-    url: createCallUrl(phoneNumber),
-    address: phoneNumber,
-  };
-}
-
-function createTextContact({ textNumber, textKeyword }) {
-  const address = textKeyword ? `${textKeyword} to ${textNumber}` : textNumber;
-  const url = createSmsUrl({ phoneNumber: textNumber, body: textKeyword, platform: Platform.OS });
-  return { label: `Text ${address}`, icon: 'message-square', url, address };
-}
-
-function getCrisisLineContacts(country) {
-  if (country.website) {
-    const { website } = country;
-    return [{ label: website, icon: 'external-link', url: `https://${website}`, address: website }];
-  }
-  const callContact = createCallContact(country.callNumber, 'phone');
-  return country.textNumber ? [callContact, createTextContact(country)] : [callContact];
-}
+import { createCallContact, getCrisisLineContacts } from './contacts.js';
 
 export function CrisisContacts({ country }) {
   return (
@@ -38,7 +14,9 @@ export function CrisisContacts({ country }) {
         <Heading variant="section">In danger right now?</Heading>
         <ContactButtons
           variant="danger"
-          contacts={[createCallContact(country.emergencyNumber, 'phone-call')]}
+          contacts={[
+            createCallContact({ phoneNumber: country.emergencyNumber, icon: 'phone-call' }),
+          ]}
         />
         {country.emergencyNote && (
           <Typography variant="secondaryStrong">{country.emergencyNote}</Typography>

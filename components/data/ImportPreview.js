@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { getPet } from '../../database/petRepository.js';
 import { useDatabaseQuery } from '../../hooks/useDatabase.js';
-import { useHardwareBack } from '../../hooks/useHardwareBack.js';
-import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
 import { useProfileQuery } from '../../hooks/useProfile.js';
-import { Button, Card, Notice, QueryView, Screen, ScreenHeader, Typography } from '../ui/index.js';
+import { Button, Card, Notice, QueryView, Screen, StepHeader, Typography } from '../ui/index.js';
 import { EntryCountsCard } from './EntryCountsCard.js';
 import { PetChoice } from './PetChoice.js';
 import { PetOverview } from './PetOverview.js';
@@ -14,13 +12,12 @@ export function ImportPreview({ exportData, importMutation, onBack }) {
   const petQuery = useDatabaseQuery(['pet'], getPet);
   const [shouldReplacePet, setShouldReplacePet] = useState(profile === null);
   const importedState = { pet: exportData.tables.pet[0], profile: exportData.tables.profile[0] };
-  useHardwareBack(onBack, useIsScreenVisible());
 
   return (
     <Screen
       // A new key scrolls back to the top, where the error is.
       key={importMutation.isError ? 'error' : 'preview'}
-      header={<ScreenHeader title="Import" onBack={onBack} />}
+      header={<StepHeader title="Import" onBack={onBack} />}
       action={
         petQuery.isSuccess && (
           <Button

@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useViewport } from '../../contexts/ViewportContext.js';
-import { useHardwareBack } from '../../hooks/useHardwareBack.js';
-import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
 import {
   FadeIn,
   Heading,
   IconButton,
   SPACING,
-  ScreenHeader,
+  StepHeader,
   StepIndicator,
   Typography,
 } from '../ui/index.js';
@@ -27,14 +25,12 @@ export function WizardScreen({
   children,
 }) {
   const navigation = useNavigation();
-  const isScreenVisible = useIsScreenVisible();
   const { isCompact } = useViewport();
   const { stepIndex } = form.values;
   const isFirstStep = stepIndex === 0;
   const isLastStep = stepIndex === stepCount - 1;
 
   const showPreviousStep = () => form.updateValues({ stepIndex: stepIndex - 1 });
-  useHardwareBack(showPreviousStep, isScreenVisible && !isFirstStep);
 
   const submitForm = () => form.submitForm(onSaved);
 
@@ -58,12 +54,12 @@ export function WizardScreen({
       key={stepIndex}
       form={form}
       header={
-        <ScreenHeader
+        <StepHeader
           onBack={isFirstStep ? navigation.goBack : showPreviousStep}
           trailing={<IconButton variant="plain" style={styles.exitButton} {...exitButtonProps} />}
         >
           <StepIndicator stepIndex={stepIndex} stepCount={stepCount} />
-        </ScreenHeader>
+        </StepHeader>
       }
       actionLabel={isLastStep ? submitLabel : 'Next'}
       isActionGuarded={isLastStep}

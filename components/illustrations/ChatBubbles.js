@@ -1,20 +1,13 @@
-import Svg, { Circle, Ellipse, Path, Rect } from 'react-native-svg';
+import { Circle, Ellipse, Path, Rect } from 'react-native-svg';
 import { useColors } from '../ui/useTheme.js';
+import { ScaledSvg } from './ScaledSvg.js';
 import { CrescentMoon } from './shapes/CrescentMoon.js';
 import { Sparkle } from './shapes/Sparkle.js';
-
-const VIEW_WIDTH = 240;
-const VIEW_HEIGHT = 190;
 
 export function ChatBubbles({ width }) {
   const colors = useColors();
   return (
-    <Svg
-      aria-hidden
-      width={width}
-      height={(width * VIEW_HEIGHT) / VIEW_WIDTH}
-      viewBox={`0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`}
-    >
+    <ScaledSvg width={width} viewWidth={240} viewHeight={190}>
       <Circle cx={120} cy={92} r={82} fill={colors.purpleContainer} />
       <Ellipse cx={122} cy={176} rx={72} ry={6} fill="#1C2B3A" opacity={0.08} />
       <CrescentMoon x={184} y={38} radius={21} color="#E5C37E" />
@@ -38,6 +31,6 @@ export function ChatBubbles({ width }) {
       <Sparkle x={24} y={125} radius={8} color="#D9AC55" />
       <Circle cx={48} cy={20} r={2.5} fill="#D9AC55" />
       <Circle cx={216} cy={24} r={2} fill="#D9AC55" />
-    </Svg>
+    </ScaledSvg>
   );
 }

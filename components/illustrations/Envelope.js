@@ -1,23 +1,17 @@
-import Svg, { Circle, Ellipse, Path, Rect } from 'react-native-svg';
+import { Circle, Ellipse, Path, Rect } from 'react-native-svg';
 import { useColors } from '../ui/useTheme.js';
+import { ScaledSvg } from './ScaledSvg.js';
 import { PawPrint } from './shapes/PawPrint.js';
 import { Sparkle } from './shapes/Sparkle.js';
 import { Stroke } from './shapes/Stroke.js';
 
-const VIEW_WIDTH = 240;
-const VIEW_HEIGHT = 180;
 const DIGIT_CENTERS = [90, 102, 114, 126, 138, 150];
 
 /** An open envelope. Its letter shows a code, or a check mark when isVerified. */
 export function Envelope({ width, isVerified = false }) {
   const colors = useColors();
   return (
-    <Svg
-      aria-hidden
-      width={width}
-      height={(width * VIEW_HEIGHT) / VIEW_WIDTH}
-      viewBox={`0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`}
-    >
+    <ScaledSvg width={width} viewWidth={240} viewHeight={180}>
       <Circle cx={120} cy={86} r={80} fill={colors.greenContainer} />
       <Ellipse cx={120} cy={168} rx={76} ry={6} fill="#1C2B3A" opacity={0.08} />
       <Path d="M54 88l59-48a11 11 0 0 1 14 0l59 48v56H54Z" fill="#C2953F" />
@@ -45,6 +39,6 @@ export function Envelope({ width, isVerified = false }) {
       <Sparkle x={202} y={41} radius={10} color="#D9AC55" />
       <Sparkle x={30} y={107} radius={8} color="#D9AC55" />
       <Circle cx={44} cy={34} r={2.5} fill="#D9AC55" />
-    </Svg>
+    </ScaledSvg>
   );
 }

@@ -1,18 +1,17 @@
 import { memo } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
+import { interpolateRange } from '../../utils/animation.js';
 import { GiftBase } from './gift/GiftBase.js';
 import { GiftGlow } from './gift/GiftGlow.js';
 import { GiftLid } from './gift/GiftLid.js';
 
 /** `openProgress` is an Animated value from 0 (closed) to 1 (open). */
 export const GiftBox = memo(function GiftBox({ size, openProgress }) {
-  const interpolateProgress = (outputRange) =>
-    openProgress.interpolate({ inputRange: [0, 1], outputRange });
   const lidTransform = [
-    { translateX: interpolateProgress([0, size * -0.4]) },
-    { translateY: interpolateProgress([0, size * -0.04]) },
-    { rotate: interpolateProgress(['0deg', '-44deg']) },
+    { translateX: interpolateRange(openProgress, 0, size * -0.4) },
+    { translateY: interpolateRange(openProgress, 0, size * -0.04) },
+    { rotate: interpolateRange(openProgress, '0deg', '-44deg') },
   ];
   return (
     <View aria-hidden style={{ width: size, height: size }}>

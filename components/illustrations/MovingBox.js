@@ -1,22 +1,15 @@
-import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
+import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 import { useColors } from '../ui/useTheme.js';
+import { ScaledSvg } from './ScaledSvg.js';
 import { PawPrint } from './shapes/PawPrint.js';
 import { Sparkle } from './shapes/Sparkle.js';
 import { Stroke } from './shapes/Stroke.js';
-
-const VIEW_WIDTH = 240;
-const VIEW_HEIGHT = 180;
 
 /** An open cardboard box that holds a notebook, a page and a ball. */
 export function MovingBox({ width }) {
   const colors = useColors();
   return (
-    <Svg
-      aria-hidden
-      width={width}
-      height={(width * VIEW_HEIGHT) / VIEW_WIDTH}
-      viewBox={`0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`}
-    >
+    <ScaledSvg width={width} viewWidth={240} viewHeight={180}>
       <Circle cx={120} cy={86} r={80} fill={colors.purpleContainer} />
       <Ellipse cx={120} cy={168} rx={76} ry={6} fill="#1C2B3A" opacity={0.08} />
       <Path d="M60 96l10-14h100l10 14Z" fill="#B4873A" />
@@ -39,6 +32,6 @@ export function MovingBox({ width }) {
       <Sparkle x={200} y={44} radius={10} color="#D9AC55" />
       <Sparkle x={30} y={84} radius={8} color="#D9AC55" />
       <Circle cx={52} cy={28} r={2.5} fill="#D9AC55" />
-    </Svg>
+    </ScaledSvg>
   );
 }

@@ -1,6 +1,7 @@
-import { memo, useId } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
+import { GradientRect } from './shapes/GradientRect.js';
 import { Sparkle } from './shapes/Sparkle.js';
 
 // [x, y, radius]
@@ -16,7 +17,6 @@ const STARS = [
 
 /** A backdrop that fills its parent. */
 export const NightHills = memo(function NightHills() {
-  const gradientId = useId();
   return (
     <Svg
       aria-hidden
@@ -26,13 +26,13 @@ export const NightHills = memo(function NightHills() {
       preserveAspectRatio="xMidYMax slice"
       style={StyleSheet.absoluteFill}
     >
-      <Defs>
-        <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor="#101A2B" />
-          <Stop offset={0.75} stopColor="#253252" />
-        </LinearGradient>
-      </Defs>
-      <Rect width={390} height={844} fill={`url(#${gradientId})`} />
+      <GradientRect
+        width={390}
+        height={844}
+        topColor="#101A2B"
+        bottomColor="#253252"
+        bottomOffset={0.75}
+      />
       {STARS.map(([x, y, radius]) => (
         <Sparkle key={x} x={x} y={y} radius={radius} />
       ))}

@@ -1,20 +1,13 @@
-import Svg, { Ellipse, G, Rect } from 'react-native-svg';
+import { Ellipse, G, Rect } from 'react-native-svg';
+import { ScaledSvg } from './ScaledSvg.js';
 import { PawPrint } from './shapes/PawPrint.js';
 import { Sparkle } from './shapes/Sparkle.js';
 import { Stroke } from './shapes/Stroke.js';
 
-const VIEW_WIDTH = 108;
-const VIEW_HEIGHT = 120;
-
 /** Two sheets of paper. The front one shows a bar chart and a trend line. */
 export function ReportPages({ width }) {
   return (
-    <Svg
-      aria-hidden
-      width={width}
-      height={(width * VIEW_HEIGHT) / VIEW_WIDTH}
-      viewBox={`0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`}
-    >
+    <ScaledSvg width={width} viewWidth={108} viewHeight={120}>
       <Ellipse cx={55} cy={115} rx={40} ry={4} fill="#1C2B3A" opacity={0.08} />
       <Rect
         x={12}
@@ -36,6 +29,6 @@ export function ReportPages({ width }) {
         <Stroke d="M34 97q7-9 14-5t14-2t12-2t13-4" color="#5F9486" width={3} />
       </G>
       <Sparkle x={9} y={8} radius={7} color="#D9AC55" />
-    </Svg>
+    </ScaledSvg>
   );
 }

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { G } from 'react-native-svg';
+import { Sparkle } from './shapes/Sparkle.js';
 
 // [x, y, radius]. The stars stay near the edges, clear of centered text.
 const STARS = [
@@ -11,11 +12,6 @@ const STARS = [
   [12, 340, 2.5],
   [380, 360, 2.5],
 ];
-
-const STARS_PATH = STARS.map(
-  ([x, y, radius]) =>
-    `M${x} ${y - radius}Q${x} ${y} ${x + radius} ${y}Q${x} ${y} ${x} ${y + radius}Q${x} ${y} ${x - radius} ${y}Q${x} ${y} ${x} ${y - radius}Z`,
-).join('');
 
 /** A backdrop that fills its parent. */
 export const StarField = memo(function StarField() {
@@ -28,7 +24,11 @@ export const StarField = memo(function StarField() {
       preserveAspectRatio="xMidYMin slice"
       style={[StyleSheet.absoluteFill, styles.backdrop]}
     >
-      <Path d={STARS_PATH} fill="#F6E7BC" opacity={0.6} />
+      <G opacity={0.6}>
+        {STARS.map(([x, y, radius]) => (
+          <Sparkle key={x} x={x} y={y} radius={radius} color="#F6E7BC" />
+        ))}
+      </G>
     </Svg>
   );
 });

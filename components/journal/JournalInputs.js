@@ -1,21 +1,20 @@
 import { useRef } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
+  BorderlessInput,
   Card,
   Divider,
+  FieldError,
   FONTS,
   MAXIMUM_FONT_SCALES,
   TEXT_STYLES,
-  Typography,
-  useColors,
-  useIsDarkScheme,
 } from '../ui/index.js';
 
 export function JournalInputs({ form, isNewEntry }) {
   const bodyInputRef = useRef(null);
   return (
     <Card style={styles.card}>
-      <BorderlessInput
+      <JournalInput
         form={form}
         name="title"
         aria-label="Title"
@@ -27,13 +26,13 @@ export function JournalInputs({ form, isNewEntry }) {
         style={styles.title}
       />
       <Divider />
-      <BorderlessInput
+      <JournalInput
         ref={bodyInputRef}
         form={form}
         name="body"
         aria-label="Journal entry"
         placeholder="Start anywhere."
-        maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.text}
+
         multiline
         autoFocus={isNewEntry}
         style={styles.body}
@@ -42,32 +41,22 @@ export function JournalInputs({ form, isNewEntry }) {
   );
 }
 
-function BorderlessInput({ form, name, style, ...inputProps }) {
-  const colors = useColors();
-  const isDarkScheme = useIsDarkScheme();
+function JournalInput({ form, name, ...inputProps }) {
   return (
     <>
-      <TextInput
+      <BorderlessInput
         value={form.values[name]}
         onChangeText={(text) => form.updateValues({ [name]: text })}
-        keyboardAppearance={isDarkScheme ? 'dark' : 'light'}
-        placeholderTextColor={colors.textSecondary}
-        cursorColor={colors.green}
-        style={[styles.input, { color: colors.textPrimary }, style]}
+
         {...inputProps}
       />
-      {form.errors[name] && (
-        <Typography role="alert" variant="secondary" color="red" style={styles.error}>
-          {form.errors[name]}
-        </Typography>
-      )}
+      <FieldError message={form.errors[name]} style={styles.error} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flex: 1, gap: 0, paddingVertical: 2 },
-  input: { padding: 0, outlineStyle: 'solid', outlineWidth: 0 },
   title: { minHeight: 50, fontFamily: FONTS.heading, fontSize: 20 },
   body: {
     ...TEXT_STYLES.reading,

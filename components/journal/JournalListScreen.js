@@ -11,12 +11,11 @@ import {
   ArtworkDisc,
   Button,
   EmptyState,
-  IconButton,
   Screen,
   ScreenHeader,
+  SearchField,
   Skeleton,
   SPACING,
-  TextField,
 } from '../ui/index.js';
 import { JournalEntryCard } from './JournalEntryCard.js';
 import { JOURNAL_DRAFT_KEY } from './useJournalEditor.js';
@@ -43,26 +42,14 @@ export function JournalListScreen({ navigation }) {
       action={<Button label={draft ? 'Continue writing' : 'New entry'} onPress={openEditor} />}
     >
       {(isSearching || query.data?.length > 0) && (
-        <TextField
+        <SearchField
           label="Search your journal"
-          isLabelHidden
-          icon="search"
+
           placeholder="Search"
           value={searchInput}
           onChangeText={setSearchInput}
           autoCorrect={false}
-          returnKeyType="search"
-          trailing={
-            searchInput !== '' && (
-              <IconButton
-                variant="plain"
-                icon="x"
-                label="Clear search"
-                onPress={clearSearch}
-                style={styles.clearButton}
-              />
-            )
-          }
+
           style={styles.search}
         />
       )}
@@ -101,5 +88,4 @@ export function JournalListScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: SPACING.screen, marginBottom: 10 },
-  clearButton: { marginRight: -12 },
 });

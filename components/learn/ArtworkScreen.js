@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useViewport } from '../../contexts/ViewportContext.js';
-import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
 import { TrackArtwork, hasDarkArtwork } from '../illustrations/tracks/TrackArtwork.js';
 import {
   BottomBar,
   FadeIn,
   MAXIMUM_FONT_SCALES,
-  SPACING,
   Screen,
   ScreenHeader,
+  ScreenStatusBar,
+  SPACING,
   Typography,
   useStyles,
 } from '../ui/index.js';
@@ -27,7 +26,6 @@ export function ArtworkScreen({ trackId, title, trailing, footer, action, childr
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const isScreenVisible = useIsScreenVisible();
   const { width, isCompact } = useViewport();
   const [headerHeight, setHeaderHeight] = useState(0);
   const [isHeaderOpaque, setIsHeaderOpaque] = useState(false);
@@ -39,9 +37,7 @@ export function ArtworkScreen({ trackId, title, trailing, footer, action, childr
 
   return (
     <Screen isFullBleed isScrollable={false} hasBottomBar={false}>
-      {isScreenVisible && !isHeaderOpaque && (
-        <StatusBar style={hasDarkArtwork(trackId) ? 'light' : 'dark'} />
-      )}
+      {!isHeaderOpaque && <ScreenStatusBar style={hasDarkArtwork(trackId) ? 'light' : 'dark'} />}
       <View
         onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
         style={[styles.header, { paddingTop: insets.top }]}

@@ -1,14 +1,6 @@
 import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  IconButton,
-  QueryView,
-  SPACING,
-  Screen,
-  ScreenHeader,
-  Skeleton,
-  TextField,
-} from '../ui/index.js';
+import { QueryView, Screen, ScreenHeader, SearchField, Skeleton, SPACING } from '../ui/index.js';
 import { SearchResults } from './SearchResults.js';
 import { SearchSuggestions } from './SearchSuggestions.js';
 import { useLibraryQuery } from './useLibraryQuery.js';
@@ -24,27 +16,14 @@ export function LessonSearchScreen({ navigation }) {
       isScrollable={false}
       header={
         <ScreenHeader onBack={navigation.goBack}>
-          <TextField
+          <SearchField
             label="Search all lessons"
-            isLabelHidden
-            icon="search"
+
             placeholder="Search lessons"
             value={searchInput}
             onChangeText={setSearchInput}
             autoFocus
             autoCapitalize="none"
-            returnKeyType="search"
-            trailing={
-              searchInput !== '' && (
-                <IconButton
-                  variant="plain"
-                  icon="x"
-                  label="Clear search"
-                  onPress={clearSearch}
-                  style={styles.clearButton}
-                />
-              )
-            }
           />
         </ScreenHeader>
       }
@@ -66,6 +45,5 @@ export function LessonSearchScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  clearButton: { marginRight: -12 },
   skeleton: { marginHorizontal: SPACING.screen },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import TOPIC_GROUPS from '../../content/searchTopics.json' with { type: 'json' };
-import { Chip, Heading, ScrollContent } from '../ui/index.js';
+import { Chip, ChipGroup, Heading, ScrollContent } from '../ui/index.js';
 
 export function SearchSuggestions({ onSelect }) {
   return (
@@ -8,11 +8,11 @@ export function SearchSuggestions({ onSelect }) {
       {TOPIC_GROUPS.map(({ title, topics }) => (
         <View key={title} style={styles.group}>
           <Heading variant="section">{title}</Heading>
-          <View style={styles.chips}>
+          <ChipGroup>
             {topics.map((topic) => (
               <Chip key={topic} label={topic} onPress={() => onSelect(topic)} />
             ))}
-          </View>
+          </ChipGroup>
         </View>
       ))}
     </ScrollContent>
@@ -21,5 +21,4 @@ export function SearchSuggestions({ onSelect }) {
 
 const styles = StyleSheet.create({
   group: { gap: 12, marginTop: 10 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
 });

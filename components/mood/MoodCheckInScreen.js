@@ -10,7 +10,7 @@ import { DeletionErrorNotice } from '../entries/DeletionErrorNotice.js';
 import { FormScreen } from '../entries/FormScreen.js';
 import { FormTextField } from '../entries/FormTextField.js';
 import { UnsavedEditsNotice } from '../entries/UnsavedEditsNotice.js';
-import { Card, Heading, ScreenHeader, Typography } from '../ui/index.js';
+import { Card, FieldError, Heading, ScreenHeader, Typography } from '../ui/index.js';
 import { MoodScale } from './MoodScale.js';
 import { MoodTagPicker } from './MoodTagPicker.js';
 import { RestoredCheckInNotice } from './RestoredCheckInNotice.js';
@@ -46,11 +46,7 @@ export function MoodCheckInScreen({ navigation, route }) {
           {checkInId ? 'How were you feeling?' : 'How are you right now?'}
         </Heading>
         <MoodScale value={form.values.score} onChange={(score) => form.updateValues({ score })} />
-        {form.errors.score && (
-          <Typography role="alert" variant="secondary" color="red">
-            {form.errors.score}
-          </Typography>
-        )}
+        <FieldError message={form.errors.score} />
       </Card>
       <MoodTagPicker form={form} />
       <FormTextField

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useServices } from '../../contexts/ServicesContext.js';
-import { useTapGuard } from '../../hooks/useTapGuard.js';
 import {
   Button,
+  GuardedButton,
   Heading,
   ListGroup,
   ListRow,
@@ -21,9 +21,8 @@ export function NotificationStep({ breed, petName, isSaving, hasSaveError, onBac
     onSettled: onFinish,
   });
   const isBusy = permissionMutation.isPending || isSaving;
-  // A double tap on the previous step's button would otherwise open the system's permission dialog.
-  const isGuarded = useTapGuard();
 
+  // Without the guard, a double tap on the previous step's button would open the permission dialog.
   return (
     <Screen
       header={
@@ -33,10 +32,10 @@ export function NotificationStep({ breed, petName, isSaving, hasSaveError, onBac
         />
       }
       action={
-        <Button
+        <GuardedButton
           label="Allow notifications"
           isLoading={isBusy}
-          disabled={isGuarded || isBusy}
+
           onPress={() => permissionMutation.mutate()}
         />
       }

@@ -1,16 +1,14 @@
 import { calculateGad7Score } from '../../domain/gad7.js';
-import { useTapGuard } from '../../hooks/useTapGuard.js';
 import { Gad7ResultView } from '../gad7/Gad7ResultView.js';
-import { Button, ListGroup, ListRow, Screen, StepHeader } from '../ui/index.js';
+import { GuardedButton, ListGroup, ListRow, Screen, StepHeader } from '../ui/index.js';
 
 export function ResultStep({ answers, onBack, onContinue }) {
-  // A double tap on "Next" would otherwise skip the score and its crisis link.
-  const isGuarded = useTapGuard();
   const result = { checkpoint: 'day1', total: calculateGad7Score(answers) };
+  // Without the guard, a double tap on "Next" would skip the score and its crisis link.
   return (
     <Screen
       header={<StepHeader onBack={onBack} />}
-      action={<Button label="Meet the litter" disabled={isGuarded} onPress={onContinue} />}
+      action={<GuardedButton label="Meet the litter" onPress={onContinue} />}
     >
       <Gad7ResultView comparison={{ result }}>
         <ListGroup>

@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ColorSchemeProvider } from '../../contexts/ColorSchemeContext.js';
@@ -7,7 +6,7 @@ import { endPause } from '../../database/profileRepository.js';
 import { useDatabaseMutation } from '../../hooks/useDatabase.js';
 import { NightHills } from '../illustrations/NightHills.js';
 import { SosLauncher } from '../sos/SosLauncher.js';
-import { Button, Notice, PALETTES, RADII, SPACING } from '../ui/index.js';
+import { Button, Notice, PALETTES, RADII, ScreenStatusBar, SPACING } from '../ui/index.js';
 
 export function PauseScreen() {
   const insets = useSafeAreaInsets();
@@ -16,7 +15,7 @@ export function PauseScreen() {
 
   return (
     <ColorSchemeProvider scheme="night">
-      <StatusBar style="light" />
+      <ScreenStatusBar style="light" />
       <View style={styles.screen}>
         <NightHills />
         <View style={[styles.center, { marginTop: insets.top + 40 }]}>

@@ -1,11 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { SIZES, Touchable, Typography } from '../ui/index.js';
-
-const LEGAL_ROUTE_NAMES = ['Terms', 'Privacy'];
+import { LegalLinks } from '../legal/LegalLinks.js';
+import { Typography } from '../ui/index.js';
 
 export function PaywallFooter({ renewalTerms }) {
-  const navigation = useNavigation();
   return (
     <View style={styles.footer}>
       <Typography variant="secondaryStrong" align="center">
@@ -16,21 +13,7 @@ export function PaywallFooter({ renewalTerms }) {
           {renewalTerms}
         </Typography>
       )}
-      <View style={styles.links}>
-        {LEGAL_ROUTE_NAMES.map((routeName) => (
-          <Touchable
-            key={routeName}
-            role="link"
-            label={routeName}
-            onPress={() => navigation.navigate(routeName)}
-            style={styles.link}
-          >
-            <Typography variant="caption" align="center" style={styles.linkText}>
-              {routeName}
-            </Typography>
-          </Touchable>
-        ))}
-      </View>
+      <LegalLinks />
     </View>
   );
 }
@@ -38,7 +21,4 @@ export function PaywallFooter({ renewalTerms }) {
 const styles = StyleSheet.create({
   footer: { marginTop: 2 },
   terms: { marginTop: 6 },
-  links: { flexDirection: 'row', justifyContent: 'center', gap: 12 },
-  link: { minWidth: SIZES.touchTarget, minHeight: SIZES.touchTarget, justifyContent: 'center' },
-  linkText: { textDecorationLine: 'underline' },
 });

@@ -1,5 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ColorSchemeProvider } from '../../contexts/ColorSchemeContext.js';
@@ -10,7 +9,7 @@ import { clampValue } from '../../utils/math.js';
 import { CurvedSky } from '../illustrations/CurvedSky.js';
 import { ParticleBurst } from '../illustrations/effects/ParticleBurst.js';
 import { Puppy } from '../illustrations/puppy/Puppy.js';
-import { ScreenHeader } from '../ui/index.js';
+import { ScreenHeader, ScreenStatusBar } from '../ui/index.js';
 
 const MINIMUM_PUPPY_SIZE = 76;
 const MAXIMUM_PUPPY_SIZE = 190;
@@ -22,7 +21,6 @@ export function PaywallHeader({ contentHeight, trailing, isCelebrating = false }
   const insets = useSafeAreaInsets();
   const { width, height, hasLargeText } = useViewport();
   const { breed } = useSettings().settings;
-  const isFocused = useIsFocused();
   const isScreenVisible = useIsScreenVisible();
 
   const paddingHeight = insets.top + 2 * VERTICAL_PADDING;
@@ -32,7 +30,7 @@ export function PaywallHeader({ contentHeight, trailing, isCelebrating = false }
 
   return (
     <ColorSchemeProvider scheme="night">
-      {isFocused && <StatusBar style="light" />}
+      <ScreenStatusBar style="light" />
       <View style={{ height: headerHeight, paddingTop: insets.top }}>
         <CurvedSky width={width} height={headerHeight} />
         <View style={styles.artwork}>

@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import { useConfirmation } from '../../contexts/ConfirmationContext.js';
 import { deleteReflection, getReflectionPage } from '../../database/reflectionRepository.js';
-import { useDatabaseMutation, usePagedDatabaseQuery } from '../../hooks/useDatabase.js';
+import { usePagedDatabaseQuery } from '../../hooks/useDatabase.js';
+import { useEntryDeletion } from '../../hooks/useEntryDeletion.js';
 import { formatLocalDate } from '../../utils/formatting.js';
+import { DeleteButton } from '../entries/DeleteButton.js';
+import { DeletionErrorNotice } from '../entries/DeletionErrorNotice.js';
 import { ACTIVITIES } from '../home/activities.js';
 import {
   Card,
   EmptyState,
-  IconButton,
   IconTile,
-  Notice,
   PagedList,
   Screen,
   ScreenHeader,
@@ -41,22 +41,9 @@ export function ReflectionsScreen({ navigation }) {
 }
 
 function ReflectionCard({ reflection: { id, kind, day, text } }) {
-  const requestConfirmation = useConfirmation();
-  const deleteMutation = useDatabaseMutation(deleteReflection);
+  const deletion = useEntryDeletion({ noun: 'reflection', deleteEntry: deleteReflection });
   const { icon, tone } = ACTIVITIES[kind];
   const dateLabel = formatLocalDate(day, 'medium');
-
-  async function handleDelete() {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this reflection?',
-      message: 'It can’t be brought back.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      deleteMutation.mutate({ id });
-    }
-  }
 
   return (
     <Card style={styles.card}>
@@ -66,19 +53,17 @@ function ReflectionCard({ reflection: { id, kind, day, text } }) {
           <Typography variant="overline">{dateLabel}</Typography>
           <Typography variant="secondary">{REFLECTION_PROMPTS[kind]}</Typography>
         </View>
-        <IconButton
+        <DeleteButton
           variant="plain"
-          icon="trash-2"
-          iconSize={17}
+          deletion={deletion}
+          entryId={id}
           label={`Delete reflection from ${dateLabel}`}
-          onPress={handleDelete}
+
           style={styles.deleteButton}
         />
       </View>
       <Typography variant="reading">{text}</Typography>
-      {deleteMutation.isError && (
-        <Notice tone="red" message="This wasn’t deleted. Please try again." />
-      )}
+      <DeletionErrorNotice deletion={deletion} />
     </Card>
   );
 }

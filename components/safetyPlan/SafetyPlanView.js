@@ -1,8 +1,8 @@
 import CONTENT from '../../content/safetyPlan.json' with { type: 'json' };
 import { useViewport } from '../../contexts/ViewportContext.js';
 import { useCrisisCountry } from '../../hooks/useCrisisCountry.js';
-import { createCallUrl } from '../../utils/phoneUrls.js';
 import { ContactButtons } from '../crisis/ContactButtons.js';
+import { createCallContact } from '../crisis/contacts.js';
 import { CrisisContacts } from '../crisis/CrisisContacts.js';
 import {
   BulletList,
@@ -16,13 +16,6 @@ import {
 } from '../ui/index.js';
 import { PlanSectionCard } from './PlanSectionCard.js';
 import { useSafetyPlan } from './useSafetyPlan.js';
-
-const createCallContact = ({ text, phoneNumber }) => ({
-  label: `Call ${text}`,
-  icon: 'phone',
-  url: createCallUrl(phoneNumber),
-  address: phoneNumber,
-});
 
 /**
  * Uses no navigation, so that the SOS overlay can render it. The crisis lines need no database and
@@ -56,8 +49,11 @@ export function SafetyPlanView({ onClose, onEdit }) {
       {sections.map((section) => (
         <PlanSectionCard key={section.id} section={section}>
           {section.id === 'contacts' ? (
-            section.items.map((item) => (
-              <ContactButtons key={item.id} contacts={[createCallContact(item)]} />
+            section.items.map(({ id, text, phoneNumber }) => (
+              <ContactButtons
+                key={id}
+                contacts={[createCallContact({ phoneNumber, name: text })]}
+              />
             ))
           ) : (
             <BulletList texts={section.items.map((item) => item.text)} bulletColor={section.tone} />

@@ -5,10 +5,7 @@ import { usePlaybackActions, usePlaybackPositionMs } from '../../contexts/Playba
 import { SKIP_INTERVAL_MS } from '../../domain/sleepLibrary.js';
 import { SECOND_MS } from '../../utils/dates.js';
 import { formatMinutesAndSeconds } from '../../utils/formatting.js';
-import { SIZES, Typography, useColors } from '../ui/index.js';
-
-const OFFSETS_BY_ACTION = { increment: SKIP_INTERVAL_MS, decrement: -SKIP_INTERVAL_MS };
-const ACCESSIBILITY_ACTIONS = Object.keys(OFFSETS_BY_ACTION).map((name) => ({ name }));
+import { AdjustableView, SIZES, Typography, useColors } from '../ui/index.js';
 
 export function SeekBar({ durationMs }) {
   const colors = useColors();
@@ -24,20 +21,13 @@ export function SeekBar({ durationMs }) {
     setDragPositionMs(null);
   }
 
-  // iOS derives the adjustable trait from accessibilityRole, and none from role="slider".
   return (
-    <View
-      accessible
-      accessibilityRole="adjustable"
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) =>
-        seekByOffset(OFFSETS_BY_ACTION[nativeEvent.actionName])
-      }
-      aria-label="Playback position"
-      aria-valuemin={0}
-      aria-valuemax={Math.round(durationMs / SECOND_MS)}
-      aria-valuenow={Math.round(positionMs / SECOND_MS)}
-      aria-valuetext={`${positionText} of ${durationText}`}
+    <AdjustableView
+      label="Playback position"
+      value={positionMs / SECOND_MS}
+      maximum={durationMs / SECOND_MS}
+      valueText={`${positionText} of ${durationText}`}
+      onAdjust={(direction) => seekByOffset(direction * SKIP_INTERVAL_MS)}
     >
       <View aria-hidden>
         <View style={styles.times}>
@@ -64,7 +54,7 @@ export function SeekBar({ durationMs }) {
           />
         </View>
       </View>
-    </View>
+    </AdjustableView>
   );
 }
 

@@ -1,20 +1,24 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { ColorSchemeProvider } from '../../contexts/ColorSchemeContext.js';
 import { isLocked } from '../../domain/access.js';
 import { useContent } from '../../hooks/useContent.js';
 import { usePremium } from '../../hooks/usePremium.js';
-import { Button, EmptyState, Screen, ScreenHeader, Skeleton } from '../ui/index.js';
+import {
+  Button,
+  EmptyState,
+  Screen,
+  ScreenHeader,
+  ScreenStatusBar,
+  Skeleton,
+} from '../ui/index.js';
 import { SleepPlayer } from './SleepPlayer.js';
 import { UnplayableItemView } from './UnplayableItemView.js';
 import { getPlayerRoute } from './useSleepItem.js';
 
 /** The route parameters are itemId and shouldAutoplay, which defaults to true. */
 export function SleepPlayerScreen({ navigation, route }) {
-  const isFocused = useIsFocused();
   return (
     <ColorSchemeProvider scheme="night">
-      {isFocused && <StatusBar style="light" />}
+      <ScreenStatusBar style="light" />
       <PlayerGate navigation={navigation} {...route.params} />
     </ColorSchemeProvider>
   );

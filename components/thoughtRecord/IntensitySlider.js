@@ -1,16 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { MAXIMUM_INTENSITY } from '../../domain/thoughtRecord.js';
-import { Card, Typography } from '../ui/index.js';
+import { clampValue } from '../../utils/math.js';
+import { AdjustableView, Card, Typography } from '../ui/index.js';
 import { StyledSlider } from './StyledSlider.js';
 
 const STEP_SIZE = 5;
-const DELTAS_BY_ACTION = { increment: STEP_SIZE, decrement: -STEP_SIZE };
-const ACCESSIBILITY_ACTIONS = Object.keys(DELTAS_BY_ACTION).map((name) => ({ name }));
 
 export function IntensitySlider({ label, value, trailing, onChange }) {
-  function handleAccessibilityAction({ nativeEvent }) {
-    const nextValue = value + DELTAS_BY_ACTION[nativeEvent.actionName];
-    onChange(Math.min(MAXIMUM_INTENSITY, Math.max(0, nextValue)));
+  function adjustValue(direction) {
+    onChange(clampValue(value + direction * STEP_SIZE, 0, MAXIMUM_INTENSITY));
   }
 
   return (
@@ -21,17 +19,12 @@ export function IntensitySlider({ label, value, trailing, onChange }) {
         </Typography>
         {trailing}
       </View>
-      {/* iOS derives the adjustable trait from accessibilityRole, and none from role="slider". */}
-      <View
-        accessible
-        accessibilityRole="adjustable"
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={MAXIMUM_INTENSITY}
-        aria-valuenow={value}
-        aria-valuetext={`${value} out of ${MAXIMUM_INTENSITY}`}
+      <AdjustableView
+        label={label}
+        value={value}
+        maximum={MAXIMUM_INTENSITY}
+        valueText={`${value} out of ${MAXIMUM_INTENSITY}`}
+        onAdjust={adjustValue}
       >
         <StyledSlider
           value={value}
@@ -39,7 +32,7 @@ export function IntensitySlider({ label, value, trailing, onChange }) {
           step={STEP_SIZE}
           onValueChange={(nextValue) => onChange(Math.round(nextValue))}
         />
-      </View>
+      </AdjustableView>
       <View style={styles.row}>
         <Typography variant="secondary">Not at all</Typography>
         <Typography variant="secondary">The most ever</Typography>

@@ -5,5 +5,6 @@ import { Button } from './Button.js';
 export function GuardedButton({ guardMs, resetKey, ...buttonProps }) {
   const isGuarded = useTapGuard({ guardMs, resetKey });
   // Pressable's `disabled`, unlike isDisabled, leaves the appearance unchanged.
-  return <Button disabled={isGuarded} {...buttonProps} />;
+  const guardProps = isGuarded ? { disabled: true } : {};
+  return <Button {...buttonProps} {...guardProps} />;
 }

@@ -1,11 +1,13 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { countCodePoints } from '../../utils/text.js';
+import { BorderlessInput } from './BorderlessInput.js';
+import { FieldError } from './FieldError.js';
 import { Icon } from './Icon.js';
-import { FONTS, MAXIMUM_FONT_SCALES, RADII } from './theme.js';
+import { FONTS, RADII } from './theme.js';
 import { Typography } from './Typography.js';
-import { useColors, useIsDarkScheme, useStyles } from './useTheme.js';
+import { useStyles } from './useTheme.js';
 
 /**
  * characterLimit shows a counter and never truncates: the form validates the value and passes
@@ -24,8 +26,6 @@ export function TextField({
   inputStyle,
   ...inputProps
 }) {
-  const colors = useColors();
-  const isDarkScheme = useIsDarkScheme();
   const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
   // role="alert" announces nothing on iOS or Android.
@@ -39,14 +39,11 @@ export function TextField({
       {!isLabelHidden && <Typography variant="overline">{label}</Typography>}
       <View style={[styles.frame, isFocused && styles.focusedFrame, error && styles.invalidFrame]}>
         {icon && <Icon name={icon} size={18} color="textSecondary" />}
-        <TextInput
+        <BorderlessInput
           aria-label={label}
           value={value}
           multiline={multiline}
-          keyboardAppearance={isDarkScheme ? 'dark' : 'light'}
-          maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.text}
-          placeholderTextColor={colors.textSecondary}
-          cursorColor={colors.green}
+
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, multiline && styles.multilineInput, inputStyle]}
@@ -56,11 +53,7 @@ export function TextField({
         {trailing}
       </View>
       {multiline && counter}
-      {error ? (
-        <Typography role="alert" variant="secondary" color="red">
-          {error}
-        </Typography>
-      ) : null}
+      <FieldError message={error} />
     </View>
   );
 }
@@ -93,17 +86,12 @@ const createStyles = (colors) =>
     },
     focusedFrame: { borderColor: colors.green },
     invalidFrame: { borderColor: colors.red },
-    // The frame shows focus, so the input draws no outline of its own.
     input: {
       flex: 1,
       minWidth: 0,
       minHeight: 54,
-      padding: 0,
-      outlineStyle: 'solid',
-      outlineWidth: 0,
       fontFamily: FONTS.regular,
       fontSize: 17,
-      color: colors.textPrimary,
     },
     multilineInput: {
       minHeight: 120,

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useViewport } from '../../contexts/ViewportContext.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
 import { ForkedTree } from '../illustrations/tools/ForkedTree.js';
-import { Notice, OptionCard, Typography } from '../ui/index.js';
+import { FieldError, Notice, OptionCard, Typography } from '../ui/index.js';
 
 const OPTIONS = [
   { isActionable: true, branch: 'yes', label: 'Yes', hint: 'There’s a step that I can take' },
@@ -27,11 +27,7 @@ export function DecisionStep({ form }) {
       <View style={styles.tree}>
         <ForkedTree activeBranch={selectedOption?.branch} height={isCompact ? 156 : 262} />
       </View>
-      {form.errors.isActionable && (
-        <Typography role="alert" variant="secondary" color="red" align="center">
-          {form.errors.isActionable}
-        </Typography>
-      )}
+      <FieldError message={form.errors.isActionable} align="center" />
       {form.values.isActionable === false && Boolean(form.values.plan) && (
         <Notice message="Letting it go also clears the step you wrote." />
       )}

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { Rect } from 'react-native-svg';
+import { clampValue } from '../../../utils/math.js';
 import { GUIDE_SIZE, GuideLayer } from './GuideLayer.js';
 import { TravelingLight } from './TravelingLight.js';
 
@@ -9,7 +10,7 @@ const SAMPLES_PER_SIDE = 24;
 
 /** Returns the point of the rounded square at `progress` in [0, 4], clockwise from the bottom left. */
 function getSquarePoint(progress) {
-  const clampValue = (value, limit) => Math.max(-limit, Math.min(limit, value));
+  const centerLimit = RADIUS - CORNER_RADIUS;
   const offset = (2 * (progress % 1) - 1) * RADIUS;
   const sides = [
     [-RADIUS, -offset],
@@ -19,7 +20,7 @@ function getSquarePoint(progress) {
   ];
   const [x, y] = sides[Math.floor(progress) % sides.length];
   // Projects the point of the sharp square onto the circle of the nearest corner.
-  const [centerX, centerY] = [x, y].map((value) => clampValue(value, RADIUS - CORNER_RADIUS));
+  const [centerX, centerY] = [x, y].map((value) => clampValue(value, -centerLimit, centerLimit));
   const scale = CORNER_RADIUS / Math.hypot(x - centerX, y - centerY);
   return { x: centerX + (x - centerX) * scale, y: centerY + (y - centerY) * scale };
 }

@@ -3,22 +3,15 @@ import { Circle, G } from 'react-native-svg';
 
 import { Cloud } from '../shapes/Cloud.js';
 import { Glow } from '../shapes/Glow.js';
-import { GradientRect } from '../shapes/GradientRect.js';
 import { Sparkle } from '../shapes/Sparkle.js';
 import { Stroke } from '../shapes/Stroke.js';
 import { WindowHills } from './WindowHills.js';
+import { WindowSky } from './WindowSky.js';
 
 export const DuskView = memo(function DuskView() {
   return (
     <G>
-      <GradientRect
-        x={130}
-        y={95}
-        width={130}
-        height={130}
-        topColor="#9C92C6"
-        bottomColor="#FBC48F"
-      />
+      <WindowSky height={130} topColor="#9C92C6" bottomColor="#FBC48F" />
       <Glow x={222} y={212} radius={38} />
       <Circle cx={222} cy={212} r={16} fill="#FFE6A8" />
       <Cloud x={150} y={156} scale={0.75} color="#F9D5CB" />

@@ -2,21 +2,14 @@ import { memo } from 'react';
 import { G } from 'react-native-svg';
 
 import { CrescentMoon } from '../shapes/CrescentMoon.js';
-import { GradientRect } from '../shapes/GradientRect.js';
 import { Sparkle } from '../shapes/Sparkle.js';
 import { WindowHills } from './WindowHills.js';
+import { WindowSky } from './WindowSky.js';
 
 export const NightView = memo(function NightView() {
   return (
     <G>
-      <GradientRect
-        x={130}
-        y={95}
-        width={130}
-        height={160}
-        topColor="#111B33"
-        bottomColor="#2E4170"
-      />
+      <WindowSky topColor="#111B33" bottomColor="#2E4170" />
       <CrescentMoon x={220} y={146} radius={13} />
       <Sparkle x={166} y={140} radius={4} />
       <Sparkle x={180} y={170} radius={2.5} />

@@ -1,7 +1,8 @@
 import { memo } from 'react';
-import Svg, { G, Path } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
 import { DRAWINGS_BY_DECOR_ID } from '../decor/decorDrawings.js';
+import { ScaledSvg } from '../ScaledSvg.js';
 import { ROOM_HEIGHT, ROOM_WIDTH, SLOT_LAYOUTS } from './roomLayout.js';
 import { RoomWalls } from './RoomWalls.js';
 import { RoomWindow } from './RoomWindow.js';
@@ -49,12 +50,7 @@ export const Room = memo(function Room({ width, timeOfDay, hasDarkWalls, decorId
   const palette = hasDarkWalls ? DARK_PALETTE : LIGHT_PALETTE;
   const occupiedSlots = Object.keys(SLOT_LAYOUTS).filter((slot) => decorIdsBySlot[slot]);
   return (
-    <Svg
-      aria-hidden
-      width={width}
-      height={(width * ROOM_HEIGHT) / ROOM_WIDTH}
-      viewBox={`0 0 ${ROOM_WIDTH} ${ROOM_HEIGHT}`}
-    >
+    <ScaledSvg width={width} viewWidth={ROOM_WIDTH} viewHeight={ROOM_HEIGHT}>
       <RoomWalls palette={palette} />
       {timeOfDay !== 'night' && (
         <Path d="M140 320H250L300 430H90Z" fill="#FFF6DF" opacity={palette.sunlightOpacity} />
@@ -63,6 +59,6 @@ export const Room = memo(function Room({ width, timeOfDay, hasDarkWalls, decorId
       {occupiedSlots.map((slot) => (
         <SlotDecor key={slot} slot={slot} decorId={decorIdsBySlot[slot]} />
       ))}
-    </Svg>
+    </ScaledSvg>
   );
 });

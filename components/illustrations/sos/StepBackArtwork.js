@@ -1,5 +1,5 @@
 import { Path } from 'react-native-svg';
-import { PawPrint } from './PawPrint.js';
+import { PawPrint } from '../shapes/PawPrint.js';
 
 export function StepBackArtwork() {
   return (
@@ -12,9 +12,9 @@ export function StepBackArtwork() {
         strokeLinecap="round"
         strokeLinejoin="round"
       />
-      <PawPrint fill="#8FCBBE" opacity={0.45} transform="translate(188 66) rotate(82) scale(2.2)" />
-      <PawPrint fill="#8FCBBE" opacity={0.8} transform="translate(159 88) rotate(92) scale(2.8)" />
-      <PawPrint fill="#F3EFE6" transform="translate(121 74) rotate(84) scale(3.7)" />
+      <PawPrint x={188} y={66} scale={2.2} angle={82} color="#8FCBBE" opacity={0.45} />
+      <PawPrint x={159} y={88} scale={2.8} angle={92} color="#8FCBBE" opacity={0.8} />
+      <PawPrint x={121} y={74} scale={3.7} angle={84} color="#F3EFE6" />
     </>
   );
 }

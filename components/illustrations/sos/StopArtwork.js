@@ -1,5 +1,5 @@
 import { Ellipse, Path, Rect } from 'react-native-svg';
-import { PawPrint } from './PawPrint.js';
+import { PawPrint } from '../shapes/PawPrint.js';
 
 const OCTAGON_PATH = 'M137 19H163L181 37V63L163 81H137L119 63V37Z';
 
@@ -16,7 +16,7 @@ export function StopArtwork() {
         strokeWidth={7}
         strokeLinejoin="round"
       />
-      <PawPrint fill="#F3EFE6" transform="translate(150 49) scale(3.7)" />
+      <PawPrint x={150} y={49} scale={3.7} color="#F3EFE6" />
     </>
   );
 }

@@ -1,13 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { saveMoodCheckIn } from '../../../database/moodRepository.js';
-import {
-  advanceTimers,
-  pressButton,
-  pressControl,
-  pressRadio,
-  readTable,
-  runAction,
-} from '../../support/app.js';
+import { advanceTimers, pressButton, pressRadio, readTable, runAction } from '../../support/app.js';
 import { createTestServices } from '../../support/createTestServices.js';
 import { setReadOnly } from '../../support/database.js';
 import { renderRoute } from '../../support/renderRoute.js';
@@ -48,7 +41,7 @@ test('each plan states its billed price before its offer', async () => {
 test.each(['Terms', 'Privacy'])('the %s link opens its page', async (name) => {
   await renderPaywall();
 
-  await pressControl('link', name);
+  await pressButton(name);
 
   expect(getHeading(new RegExp(`^${name}`))).toBeOnTheScreen();
 });
