@@ -1,3 +1,5 @@
+import { openRoute } from '../../utils/navigation.js';
+
 /** How each activity kind appears, and the route that starts it. */
 export const ACTIVITIES = {
   checkin: {
@@ -11,14 +13,14 @@ export const ACTIVITIES = {
     icon: 'wind',
     tone: 'green',
     routeName: 'BreathingExercise',
-    routeParams: { exerciseId: 'paced' },
+    params: { exerciseId: 'paced' },
   },
   lesson: {
     goalTitle: 'Read one short lesson',
     icon: 'book-open',
     tone: 'purple',
     routeName: 'Tabs',
-    routeParams: { screen: 'Learn' },
+    params: { screen: 'Learn' },
   },
   journal: {
     goalTitle: 'Write in your journal',
@@ -43,8 +45,6 @@ export const ACTIVITIES = {
 };
 
 export function openActivity(navigation, kind) {
-  const { routeName, routeParams } = ACTIVITIES[kind];
-  // A nested navigator ignores a params object that it has already handled, so each call copies
-  // it. `pop` returns to the existing Tabs route instead of pushing a second one.
-  navigation.navigate(routeName, routeParams && { ...routeParams }, { pop: true });
+  const { routeName, params } = ACTIVITIES[kind];
+  openRoute(navigation, routeName, params);
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSosActions } from '../../contexts/SosContext.js';
+import { openRoute } from '../../utils/navigation.js';
 import { Card, Divider, Heading, ListRow, Typography } from '../ui/index.js';
 
 // A tool without a routeName is an SOS skill.
@@ -23,7 +24,7 @@ const TOOL_LINKS = {
     icon: 'wind',
     tone: 'green',
     routeName: 'BreathingExercise',
-    routeParams: { exerciseId: 'paced' },
+    params: { exerciseId: 'paced' },
   },
   safetyPlan: {
     title: 'Open your safety plan',
@@ -36,7 +37,7 @@ const TOOL_LINKS = {
     icon: 'moon',
     tone: 'purple',
     routeName: 'Tabs',
-    routeParams: { screen: 'BreatheAndSleep' },
+    params: { screen: 'BreatheAndSleep' },
   },
   stop: { title: 'Practice STOP', icon: 'pause-circle', tone: 'green' },
   thoughtRecord: {
@@ -69,12 +70,11 @@ export function ExerciseCard({ exercise }) {
 function ToolLink({ tool }) {
   const navigation = useNavigation();
   const { openSkillPractice } = useSosActions();
-  const { routeName, routeParams, ...rowProps } = TOOL_LINKS[tool];
+  const { routeName, params, ...rowProps } = TOOL_LINKS[tool];
 
   function openTool() {
     if (routeName) {
-      // A nested navigator ignores a params object that it has already handled, so it is copied.
-      navigation.navigate(routeName, { ...routeParams }, { pop: true });
+      openRoute(navigation, routeName, params);
     } else {
       openSkillPractice(tool);
     }

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useSosActions } from '../../contexts/SosContext.js';
 import { parseNotificationId } from '../../domain/notifications.js';
+import { openRoute } from '../../utils/navigation.js';
 import { useNotificationSources } from './useNotificationSources.js';
 
 const ROUTES_BY_KIND = {
@@ -43,7 +44,7 @@ export function useNotificationTaps() {
     const route = kind === 'gad7' ? getGad7Route(key, gad7Schedule) : ROUTES_BY_KIND[kind];
     if (route) {
       Keyboard.dismiss();
-      navigation.navigate(route.name, route.params, { pop: true });
+      openRoute(navigation, route.name, route.params);
     }
   });
 

@@ -6,6 +6,7 @@ import {
   advanceTimers,
   pressButton,
   pressControl,
+  pressTab,
   readTable,
   renderApp,
   runAction,
@@ -172,6 +173,16 @@ test('a tap on an insight returns to Home', async () => {
   await tapNotification(services, 'insight:2027-03-10');
 
   expect(screen.getByText('Daily insight')).toBeOnTheScreen();
+});
+
+test('a tap on a later insight also selects Home', async () => {
+  const services = await renderApp();
+  await tapNotification(services, 'insight:2027-03-10');
+  await pressTab('Tools');
+
+  await tapNotification(services, 'insight:2027-03-11');
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
 });
 
 test('a tap on a due check opens the questionnaire', async () => {
