@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import exercises from '../../content/breathingExercises.json' with { type: 'json' };
+import { useViewport } from '../../contexts/ViewportContext.js';
 import { Card, IconTile, ListGroup, ListRow, Typography } from '../ui/index.js';
 
 const CARDS = [
@@ -10,17 +11,18 @@ const CARDS = [
 
 export function BreathingExerciseCards() {
   const navigation = useNavigation();
+  const { hasLargeText } = useViewport();
   const openExercise = (exerciseId) => navigation.navigate('BreathingExercise', { exerciseId });
 
   return (
     <View style={styles.section}>
-      <View style={styles.row}>
+      <View style={[styles.cards, !hasLargeText && styles.cardRow]}>
         {CARDS.map(({ exerciseId, icon, tone }) => (
           <Card
             key={exerciseId}
             label={exercises[exerciseId].title}
             onPress={() => openExercise(exerciseId)}
-            style={styles.card}
+            style={[styles.card, !hasLargeText && styles.cardInRow]}
           >
             <IconTile icon={icon} tone={tone} />
             <View>
@@ -45,6 +47,8 @@ export function BreathingExerciseCards() {
 
 const styles = StyleSheet.create({
   section: { gap: 12 },
-  row: { flexDirection: 'row', gap: 12 },
-  card: { flex: 1, gap: 10, padding: 14 },
+  cards: { gap: 12 },
+  cardRow: { flexDirection: 'row' },
+  cardInRow: { flex: 1 },
+  card: { gap: 10, padding: 14 },
 });

@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { MAXIMUM_MESSAGE_LENGTH } from '../../domain/companion.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
 import { Icon, MAXIMUM_FONT_SCALES, Notice, SPACING, Typography } from '../ui/index.js';
-import { CrisisCard } from './CrisisCard.js';
+import { CRISIS_CARD_TITLE, CrisisCard } from './CrisisCard.js';
 import { useSelfHarmCheck } from './useSelfHarmCheck.js';
 
 const COUNTER_MINIMUM_LENGTH = 0.9 * MAXIMUM_MESSAGE_LENGTH;
@@ -31,8 +33,10 @@ export function ComposerNotices({ text, isOnline, isAtLimit, isSending, hasSaveE
   const status = getStatus({ text, isOnline, isAtLimit });
   const isSendBlocked = !isOnline || isAtLimit || isSending;
   const hasCrisisCard = useSelfHarmCheck(isSendBlocked ? text : '');
+  useAnnouncement(status?.message, useIsScreenVisible() && (!isOnline || isAtLimit));
+  useAnnouncement(CRISIS_CARD_TITLE, hasCrisisCard);
   return (
-    <View aria-live="polite" style={styles.notices}>
+    <View style={styles.notices}>
       {hasCrisisCard && <CrisisCard />}
       {hasSaveError && <Notice tone="red" message="That didn’t send. Please try again." />}
       {status && (

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Icon, MAXIMUM_FONT_SCALES, RADII, Typography } from '../ui/index.js';
 import { useOpenScreen } from './useOpenScreen.js';
 
-const TITLE = 'Talk to a person now';
+export const CRISIS_CARD_TITLE = 'Talk to a person now';
 const DESCRIPTION = 'Call or text a crisis line.';
 
 export function CrisisCard() {
@@ -10,7 +10,7 @@ export function CrisisCard() {
   return (
     <Card
       tone="red"
-      label={TITLE}
+      label={CRISIS_CARD_TITLE}
       accessibilityHint={DESCRIPTION}
       onPress={() => openScreen('Crisis')}
       style={styles.card}
@@ -18,7 +18,7 @@ export function CrisisCard() {
       <Icon name="phone-call" size={22} color="red" />
       <View style={styles.text}>
         <Typography variant="bodyStrong" maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}>
-          {TITLE}
+          {CRISIS_CARD_TITLE}
         </Typography>
         <Typography
           variant="secondary"

@@ -1,12 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { Button, Typography } from '../ui/index.js';
+
+const FAILURE_MESSAGE = 'That didn’t open. From any phone, use:';
 
 /** `contacts` is an array of { label, icon, url, address }. `address` is shown when url fails to open. */
 export function ContactButtons({ contacts, variant }) {
   const { links } = useServices();
   const openMutation = useMutation({ mutationFn: (contact) => links.openUrl(contact.url) });
+  const address = openMutation.variables?.address;
+  useAnnouncement(`${FAILURE_MESSAGE} ${address}`, openMutation.isError);
 
   return (
     <>
@@ -23,12 +28,12 @@ export function ContactButtons({ contacts, variant }) {
         ))}
       </View>
       {openMutation.isError && (
-        <View aria-live="assertive">
+        <View>
           <Typography role="alert" variant="secondary" color="textPrimary" align="center">
-            That didn’t open. From any phone, use:
+            {FAILURE_MESSAGE}
           </Typography>
           <Typography selectable variant="title" align="center">
-            {openMutation.variables.address}
+            {address}
           </Typography>
         </View>
       )}

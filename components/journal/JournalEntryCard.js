@@ -22,7 +22,7 @@ export function JournalEntryCard({ entry, onPress }) {
         >
           {formatLocalDate(localDate, 'weekday')}
         </Typography>
-        <Typography variant="cardTitle">
+        <Typography variant="cardTitle" maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}>
           {getWallClockDate(getCreationTimestamp(entry)).getUTCDate()}
         </Typography>
       </View>

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { createSearchIndex, searchLessons } from '../../domain/lessonSearch.js';
 import { detectSelfHarm } from '../../domain/selfHarm.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { formatCount } from '../../utils/formatting.js';
 import { Card, EmptyState, SCROLL_CONTENT_STYLE, ScrollContent, Typography } from '../ui/index.js';
 import { LessonPreviewRow } from './LessonPreviewRow.js';
@@ -31,13 +32,7 @@ export function SearchResults({ library, searchText, onClear }) {
           <LessonPreviewRow lesson={item} library={library} />
         </Card>
       )}
-      ListHeaderComponent={
-        lessons.length > 0 ? (
-          <Typography variant="overline" aria-live="polite" style={styles.count}>
-            {formatCount(lessons.length, 'lesson')}
-          </Typography>
-        ) : null
-      }
+      ListHeaderComponent={lessons.length > 0 ? <ResultCount lessonCount={lessons.length} /> : null}
       ListEmptyComponent={
         <EmptyState
           title="No lessons match"
@@ -47,6 +42,16 @@ export function SearchResults({ library, searchText, onClear }) {
         />
       }
     />
+  );
+}
+
+function ResultCount({ lessonCount }) {
+  const countText = formatCount(lessonCount, 'lesson');
+  useAnnouncement(countText);
+  return (
+    <Typography variant="overline" style={styles.count}>
+      {countText}
+    </Typography>
   );
 }
 

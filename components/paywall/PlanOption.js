@@ -24,7 +24,9 @@ export function PlanOption({ product, isSelected, ...optionProps }) {
           {summary}
         </Typography>
       </View>
-      <Typography variant="cardTitle">{product.price}</Typography>
+      <Typography variant="cardTitle" maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.heading}>
+        {product.price}
+      </Typography>
     </OptionCard>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useClockValue } from '../../hooks/useClockValue.js';
 import { MINUTE_MS, SECOND_MS } from '../../utils/dates.js';
 import {
@@ -15,6 +16,8 @@ import {
 
 const OFFER_DELAY_MS = 20 * MINUTE_MS;
 const CHECK_INTERVAL_MS = 5 * SECOND_MS;
+const INTRODUCTION = 'This is a long one.';
+const OFFER = 'Talk to a person, if you’d like';
 
 export function HumanHelpOffer({ startTimestamp, onHelpPress }) {
   const [isDismissed, setIsDismissed] = useState(false);
@@ -22,28 +25,29 @@ export function HumanHelpOffer({ startTimestamp, onHelpPress }) {
     ({ epochMs }) => epochMs - startTimestamp.epochMs >= OFFER_DELAY_MS,
     CHECK_INTERVAL_MS,
   );
+  useAnnouncement(`${INTRODUCTION} ${OFFER}`, isDue);
 
   if (!isDue || isDismissed) {
     return null;
   }
   return (
-    <FadeIn durationMs={900} aria-live="polite">
+    <FadeIn durationMs={900}>
       <Card style={styles.card}>
         <Touchable
           label="Talk to a person"
-          accessibilityHint="This is a long one."
+          accessibilityHint={INTRODUCTION}
           onPress={onHelpPress}
           style={styles.offer}
         >
           <Typography variant="secondary" maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}>
-            This is a long one.
+            {INTRODUCTION}
           </Typography>
           <Typography
             variant="secondaryStrong"
             color="gold"
             maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}
           >
-            Talk to a person, if you’d like
+            {OFFER}
           </Typography>
         </Touchable>
         <IconButton

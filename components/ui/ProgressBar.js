@@ -11,8 +11,9 @@ export function ProgressBar({ label, value, maximum, color = 'green', height = 6
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
-      aria-valuemax={maximum}
-      aria-valuenow={value}
+      // The native props are integers, and their conversion throws on a fraction.
+      aria-valuemax={Math.round(maximum)}
+      aria-valuenow={Math.round(value)}
       style={[styles.track, { height, backgroundColor: colors.surfaceVariant }, style]}
     >
       <View style={[styles.fill, { width: `${percentage}%`, backgroundColor: colors[color] }]} />

@@ -1,22 +1,25 @@
 import { StyleSheet, Text } from 'react-native';
 import { useViewport } from '../../contexts/ViewportContext.js';
-import { FONTS, MAXIMUM_FONT_SCALES, TEXT_STYLES } from './theme.js';
+import { MAXIMUM_FONT_SCALES, TEXT_STYLES } from './theme.js';
 import { useColors } from './useTheme.js';
 
 const SECONDARY_VARIANTS = ['secondary', 'caption', 'overline'];
+const MAXIMUM_SCALES_BY_VARIANT = {
+  display: MAXIMUM_FONT_SCALES.heading,
+  title: MAXIMUM_FONT_SCALES.heading,
+  section: MAXIMUM_FONT_SCALES.section,
+  cardTitle: MAXIMUM_FONT_SCALES.cardTitle,
+};
 
 /** `variant` is a key of TEXT_STYLES, and `color` is the name of a color token. */
 export function Typography({ variant = 'body', color, align, style, ...textProps }) {
   const colors = useColors();
   const { isNarrow } = useViewport();
   const defaultColor = SECONDARY_VARIANTS.includes(variant) ? 'textSecondary' : 'textPrimary';
-  const hasHeadingFont = TEXT_STYLES[variant].fontFamily === FONTS.heading;
 
   return (
     <Text
-      maxFontSizeMultiplier={
-        hasHeadingFont ? MAXIMUM_FONT_SCALES.heading : MAXIMUM_FONT_SCALES.text
-      }
+      maxFontSizeMultiplier={MAXIMUM_SCALES_BY_VARIANT[variant] ?? MAXIMUM_FONT_SCALES.text}
       style={[
         styles[variant],
         isNarrow && narrowStyles[variant],

@@ -114,8 +114,18 @@ export const TEXT_STYLES = {
   },
 };
 
-/** Upper bounds for the system font scale. `fixed` is for labels in controls that cannot grow. */
-export const MAXIMUM_FONT_SCALES = { text: 2, heading: 1.4, control: 1.4, fixed: 1.15 };
+/**
+ * Upper bounds for the system font scale. `cardTitle` and `section` keep those variants at least as
+ * large as body text. `fixed` is for labels in controls that cannot grow.
+ */
+export const MAXIMUM_FONT_SCALES = {
+  text: 2,
+  cardTitle: 1.8,
+  section: 1.7,
+  heading: 1.4,
+  control: 1.4,
+  fixed: 1.15,
+};
 
 export const SPACING = { screen: 20, card: 18, gap: 14 };
 

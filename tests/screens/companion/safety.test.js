@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { advanceTimers, enterText, pressButton, runAction } from '../../support/app.js';
 import { renderRoute } from '../../support/renderRoute.js';
 import { CHAT_TAB, MESSAGES_ROUTE, openChat, sendMessage, setResponse } from './chatActions.js';
@@ -88,6 +89,17 @@ test('offline, a self-harm draft shows a card that opens the crisis screen', asy
   await pressButton('Talk to a person now');
 
   expect(queryButton('Call 988')).toBeOnTheScreen();
+});
+
+test('offline, the card for a self-harm draft is announced', async () => {
+  const { network } = await openChat();
+  await runAction(() => network.setIsOnline(false));
+
+  await enterText('Message', SELF_HARM_TEXT);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Talk to a person now',
+  );
 });
 
 test('offline, a long draft is checked after the debounce delay', async () => {

@@ -145,6 +145,17 @@ describe('crisis help', () => {
     expect(screen.getByText('988')).toHaveProp('selectable', true);
   });
 
+  test('a number that cannot be dialed is announced', async () => {
+    const { links } = await launchCrisisView();
+    links.openUrl = () => Promise.reject(new Error('no handler for tel:'));
+
+    await pressButton('Call 988');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'That didn’t open. From any phone, use: 988',
+    );
+  });
+
   test('the chosen country survives a relaunch', async () => {
     const services = await launchCrisisView();
     await pressButton('Change country');
