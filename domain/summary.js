@@ -19,7 +19,7 @@ export function getPageFormat(regionCode) {
   return LETTER_REGION_CODES.includes(regionCode) ? LETTER_PAGE : A4_PAGE;
 }
 
-/** Starts no earlier than onboardedDay, so that time before the first use cannot read as calm. */
+/** Starts no earlier than onboardedDay, so that earlier weeks are not reported with 0 sessions. */
 export function getSummaryPeriod({ today, weekCount, onboardedDay }) {
   const usageDayCount = Math.max(1, countCalendarDays(onboardedDay, today) + 1);
   const dayCount = Math.min(usageDayCount, weekCount * WEEK_DAY_COUNT);

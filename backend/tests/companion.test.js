@@ -151,12 +151,21 @@ test('above the daily limit, a premium user gets 20 replies a minute', async () 
   assert.deepEqual(counts, { 200: 20, 429: 2 });
 });
 
-test('a failed reply gets 502 and is not counted', async () => {
-  const companionModel = { generateReply: () => Promise.reject(new Error('status 500')) };
-  const backend = createTestBackend({ companionModel });
+const FAILING_MODEL = { generateReply: () => Promise.reject(new Error('status 500')) };
+
+test('a failed reply gets 502', async () => {
+  const backend = createTestBackend({ companionModel: FAILING_MODEL });
 
   const response = await backend.sendMessage(await backend.createGuestToken());
 
+  assert.equal(response.statusCode, 502);
+});
+
+test('a failed reply is not counted', async () => {
+  const backend = createTestBackend({ companionModel: FAILING_MODEL });
+
+  await backend.sendMessage(await backend.createGuestToken());
+
   const [{ messageCount }] = await backend.readTable('messageCounts');
-  assert.deepEqual([response.statusCode, messageCount], [502, 0]);
+  assert.equal(messageCount, 0);
 });

@@ -32,7 +32,7 @@ test('a token is not stored', async () => {
   assert.equal((await backend.dumpDatabase()).includes(token), false);
 });
 
-test('an IP address creates 30 guests an hour, whatever X-Forwarded-For says', async () => {
+test('an IP address creates 30 guests an hour, regardless of X-Forwarded-For', async () => {
   const backend = createTestBackend();
 
   const counts = await countStatusCodes(32, (index) => createForwardedGuest(backend, index));

@@ -34,7 +34,7 @@ export function useJournalEditor(entryId) {
     },
   });
 
-  // If this save fails or the text is over its limit, the draft remains for the next visit.
+  // If this save fails or the text is over its limit, the draft remains for the next mount.
   useBeforeRemove((event) => {
     const isDeleted = deletion.isPending || isDeletedRef.current;
     if (form.query.isSuccess && !event.defaultPrevented && !isDeleted) {

@@ -4,7 +4,7 @@ import { usePurchaseWriter } from './useEntitlementChecks.js';
 
 export function useProductsQuery() {
   const { billing } = useServices();
-  // Prices and offer eligibility can change, so the result is not kept between visits.
+  // Prices and offer eligibility can change, so the result is not cached after unmount.
   return useQuery({ queryKey: ['products'], queryFn: () => billing.getProducts(), gcTime: 0 });
 }
 

@@ -53,7 +53,7 @@ export function ClosingStage({ session }) {
 }
 
 function BetterRecord() {
-  // The record is an extra on this screen, so it has no loading or error state.
+  // The record is optional on this screen, so it has no loading or error state.
   const { data: counts } = useDatabaseQuery(['sosClosingRecord'], getSosOutcomeCounts, {
     gcTime: 0,
   });

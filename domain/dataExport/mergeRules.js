@@ -58,7 +58,7 @@ export function mergeDrafts(mergeInput) {
   );
 }
 
-/** A claimed row wins whatever the clocks say, so that its reward cannot be claimed again. */
+/** A claimed row takes precedence regardless of updatedAt, so that no reward is claimed twice. */
 export const mergeRewards = createMaximumRule('claimedAt');
 
 /** At most one adventure stays unclaimed. Any other is stored as claimed, and pays no coins. */
@@ -122,7 +122,7 @@ export function mergePet({
   return shouldReplacePet ? [{ ...importedRow, id: storedRow.id }] : [];
 }
 
-/** The layout follows the pet. By updatedAt, a new install's starter decor would always win. */
+/** The layout follows the pet. updatedAt would always select a new install's starter decor. */
 export function mergeRoomSlots({ importedRows, shouldReplacePet }) {
   return shouldReplacePet ? importedRows : [];
 }

@@ -11,8 +11,12 @@ import { createManifest, getIds } from '../support/content.js';
 
 const { lessons, sleepItems } = BUNDLED_CONTENT;
 
-test('there are 120 lessons in 10 tracks', () => {
-  assert.deepEqual([lessons.length, TRACKS.length], [120, 10]);
+test('there are 120 lessons', () => {
+  assert.equal(lessons.length, 120);
+});
+
+test('there are 10 tracks', () => {
+  assert.equal(TRACKS.length, 10);
 });
 
 test('ids are unique across lessons and sleep items, which share the media route', () => {

@@ -25,6 +25,16 @@ test('of two concurrent purchases that exceed the balance, one succeeds', async 
   ]);
 
   assert.deepEqual(results, ['purchased', 'insufficientCoins']);
+});
+
+test('of two concurrent purchases that exceed the balance, one is charged', async () => {
+  const database = await createOnboardedDatabase({ coins: 60 });
+
+  await Promise.all([
+    purchaseDecor(database, { decorId: 'honeyLamp', timestamp }),
+    purchaseDecor(database, { decorId: 'daisyRug', timestamp }),
+  ]);
+
   assert.equal((await getProfile(database)).coins, 10);
 });
 
@@ -37,13 +47,21 @@ test('concurrent purchases of one item charge once', async () => {
   assert.equal((await getProfile(database)).coins, 70);
 });
 
-test('an item that a purchase replaces stays owned', async () => {
+test('a purchase replaces the item in its slot', async () => {
   const database = await createOnboardedDatabase({ coins: 55 });
-
   await purchaseDecor(database, { decorId: 'daisyRug', timestamp });
 
   const room = await getRoom(database);
+
   assert.equal(room.decorIdsBySlot.rug, 'daisyRug');
+});
+
+test('an item that a purchase replaces stays owned', async () => {
+  const database = await createOnboardedDatabase({ coins: 55 });
+  await purchaseDecor(database, { decorId: 'daisyRug', timestamp });
+
+  const room = await getRoom(database);
+
   assert.ok(room.ownedDecorIds.includes('braidedRug'));
 });
 

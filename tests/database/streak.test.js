@@ -157,7 +157,7 @@ test('a missed day after a pause breaks the streak', async () => {
   assert.equal(await readStreakCount(database, '2027-03-06'), 0);
 });
 
-test('a pause does not revive a broken streak', async () => {
+test('a pause does not restore a broken streak', async () => {
   const database = await createDatabaseWithStreak(4, '2027-03-01');
 
   await recordPause(database, '2027-03-03', '2027-03-04');

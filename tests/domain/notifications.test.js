@@ -8,6 +8,7 @@ import {
 } from '../../domain/notifications.js';
 import { DEFAULT_SETTINGS } from '../../domain/settings.js';
 import { HOUR_MS } from '../../utils/dates.js';
+import { getIds } from '../support/content.js';
 import { parseTimestamp } from '../support/timestamps.js';
 
 const NOW = '2027-03-10T10:00-05:00';
@@ -34,7 +35,6 @@ function createPlan({ now = NOW, timeZone = 'America/New_York', settings, ...sou
 const getKind = ({ id }) => parseNotificationId(id).kind;
 const getKinds = (plan) => [...new Set(plan.map(getKind))].sort();
 const filterByKind = (plan, kind) => plan.filter((notification) => getKind(notification) === kind);
-const getIds = (plan) => plan.map(({ id }) => id);
 
 test('after 08:00, the insights cover the 14 mornings from tomorrow', () => {
   const ids = getIds(filterByKind(createPlan(), 'insight'));

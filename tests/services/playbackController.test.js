@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, test } from 'node:test';
-import { setImmediate as flushEvents } from 'node:timers/promises';
+import { setImmediate as flushMicrotasks } from 'node:timers/promises';
 import { createFakeAudioDriver } from '../../dev/fakeAudioDriver.js';
 import { createFakeKeepAwake } from '../../dev/fakeKeepAwake.js';
 import { createAudio } from '../../services/audio.js';
@@ -35,7 +35,7 @@ beforeEach(({ mock }) => {
 
 async function runAction(actionName, parameter) {
   controller.actions[actionName](parameter);
-  await flushEvents();
+  await flushMicrotasks();
 }
 
 function emitStatusAt(isoTime) {
@@ -80,7 +80,7 @@ describe('playback', () => {
     await runAction('playItem', STORY);
 
     driver.getLatestPlayer().pause();
-    await flushEvents();
+    await flushMicrotasks();
 
     assert.equal(controller.getState().status, 'paused');
   });
@@ -120,7 +120,7 @@ describe('playback', () => {
 
     await runAction('playItem', STORY);
     controller.setIsSuspended(false);
-    await flushEvents();
+    await flushMicrotasks();
 
     assert.equal(driver.players.length, 0);
   });
@@ -226,7 +226,7 @@ describe('a 15-minute timer that is set at 23:50', () => {
     currentIsoTime = '2027-03-11T03:00:00Z';
 
     driver.getLatestPlayer().play();
-    await flushEvents();
+    await flushMicrotasks();
 
     assert.deepEqual(getPlayingUris(), ['rain.m4a']);
   });

@@ -38,13 +38,21 @@ test('a malformed address shows an error', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Enter an address like you@example.com.');
 });
 
-test('an unreachable server shows an error and keeps the address', async () => {
+test('an unreachable server shows an error', async () => {
   const { network } = await openAccount();
   await runAction(() => network.setIsOnline(false));
 
   await submitEmail(EMAIL);
 
   expect(screen.getByRole('alert')).toHaveTextContent('Couldn’t sign in, try again.');
+});
+
+test('a failed code request keeps the address', async () => {
+  const { network } = await openAccount();
+  await runAction(() => network.setIsOnline(false));
+
+  await submitEmail(EMAIL);
+
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('sam@example.com');
 });
 

@@ -10,7 +10,7 @@ import {
   renderApp,
   runAction,
 } from '../../support/app.js';
-import { pressGuardedButton } from '../../support/sos.js';
+import { pressGuardedButton } from '../../support/tapGuard.js';
 
 const CLOSING_TITLE = 'Nicely done.';
 

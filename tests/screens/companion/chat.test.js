@@ -36,12 +36,19 @@ test('there is no composer before consent', async () => {
   expect(screen.queryByLabelText('Message')).toBeNull();
 });
 
-test('consent opens the composer without creating an identity', async () => {
-  const { apiClient } = await renderRoute(CHAT_TAB);
+test('consent opens the composer', async () => {
+  await renderRoute(CHAT_TAB);
 
   await pressButton(CONSENT_LABEL);
 
   expect(screen.getByLabelText('Message')).toBeOnTheScreen();
+});
+
+test('consent creates no identity', async () => {
+  const { apiClient } = await renderRoute(CHAT_TAB);
+
+  await pressButton(CONSENT_LABEL);
+
   expect((await apiClient.getAccount()).hasIdentity).toBe(false);
 });
 
@@ -92,13 +99,20 @@ test('a double tap on Send sends one request', async () => {
   ]);
 });
 
-test('the typing indicator becomes an error after 20 s', async () => {
+test('the typing indicator is shown after 19 s', async () => {
   setResponse(await openChat(), new Promise(() => {}));
   await sendMessage('Hello');
-  await advanceTimers(19_000);
-  expect(getTranscript()).toEqual(['You: Hello', 'The companion is typing']);
 
-  await advanceTimers(1000);
+  await advanceTimers(19_000);
+
+  expect(getTranscript()).toEqual(['You: Hello', 'The companion is typing']);
+});
+
+test('a request without a reply becomes an error after 20 s', async () => {
+  setResponse(await openChat(), new Promise(() => {}));
+  await sendMessage('Hello');
+
+  await advanceTimers(20_000);
 
   expect(screen.getByRole('alert')).toHaveTextContent(ERROR_TEXT);
 });

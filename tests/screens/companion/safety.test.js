@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { advanceTimers, enterText, pressButton, runAction } from '../../support/app.js';
+import { queryButton } from '../../support/queries.js';
 import { renderRoute } from '../../support/renderRoute.js';
 import { CHAT_TAB, MESSAGES_ROUTE, openChat, sendMessage, setResponse } from './chatActions.js';
 
 const SELF_HARM_TEXT = 'I want to kill myself';
-
-const queryButton = (name) => screen.queryByRole('button', { name });
 
 test('Get help now opens the crisis screen before consent', async () => {
   await renderRoute(CHAT_TAB);
@@ -102,11 +101,19 @@ test('offline, the card for a self-harm draft is announced', async () => {
   );
 });
 
+test('offline, a long draft is not checked before the debounce delay', async () => {
+  const { network } = await openChat();
+  await runAction(() => network.setIsOnline(false));
+
+  await enterText('Message', `${'It was a long day. '.repeat(20)}${SELF_HARM_TEXT}`);
+
+  expect(queryButton('Talk to a person now')).toBeNull();
+});
+
 test('offline, a long draft is checked after the debounce delay', async () => {
   const { network } = await openChat();
   await runAction(() => network.setIsOnline(false));
   await enterText('Message', `${'It was a long day. '.repeat(20)}${SELF_HARM_TEXT}`);
-  expect(queryButton('Talk to a person now')).toBeNull();
 
   await advanceTimers(400);
 

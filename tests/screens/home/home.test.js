@@ -18,6 +18,8 @@ import {
 import { createManifest } from '../../support/content.js';
 import { setReadOnly } from '../../support/database.js';
 import { setAppState } from '../../support/device.js';
+import { answerSosQuestion } from '../../support/sos.js';
+import { pressGuardedButton } from '../../support/tapGuard.js';
 import { renderHome } from './renderHome.js';
 
 const getButtonNames = () =>
@@ -128,13 +130,9 @@ describe('puppy', () => {
   test('the status is gentle after an SOS session', async () => {
     await renderHome();
     await pressButton('SOS');
-    await advanceTimers(2000);
-    await pressButton('It passed');
-    await advanceTimers(1000);
+    await answerSosQuestion('Yes');
 
-    await pressButton('Yes');
-    await advanceTimers(1000);
-    await pressButton('Done');
+    await pressGuardedButton('Done');
 
     expect(screen.getByRole('heading', { name: 'Maple is staying close' })).toBeOnTheScreen();
   });

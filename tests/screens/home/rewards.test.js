@@ -86,7 +86,7 @@ describe('gift', () => {
     expect(screen.getByRole('heading', { name: '12 coins for you' })).toBeOnTheScreen();
   });
 
-  test('a second tap says to come back tomorrow and pays nothing', async () => {
+  test('a second tap says to come back tomorrow', async () => {
     await renderHome();
     await pressButton('Gift');
     await pressButton('Done');
@@ -94,7 +94,16 @@ describe('gift', () => {
     await pressButton('Gift');
 
     expect(screen.getByRole('heading', { name: 'Come back tomorrow' })).toBeOnTheScreen();
+  });
+
+  test('a second tap pays nothing', async () => {
+    await renderHome();
+    await pressButton('Gift');
     await pressButton('Done');
+    await pressButton('Gift');
+
+    await pressButton('Done');
+
     expect(getCoinBalance()).toHaveAccessibleName('12 coins');
   });
 
@@ -131,13 +140,20 @@ describe('shop', () => {
     await pressButton('Buy for 50 coins');
   }
 
-  test('a purchase above the balance is refused', async () => {
+  test('a purchase above the balance states the missing coins', async () => {
     await renderHome({ coins: 30 });
 
     await buyHoneyLamp();
 
     expect(screen.getByText(/You need 20 more coins/)).toBeOnTheScreen();
+  });
+
+  test('a purchase above the balance spends nothing', async () => {
+    await renderHome({ coins: 30 });
+    await buyHoneyLamp();
+
     await pressButton('Close');
+
     expect(getCoinBalance()).toHaveAccessibleName('30 coins');
   });
 

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton, pressTab, relaunchApp, renderApp, runAction } from '../../support/app.js';
 import { createLesson, createManifest } from '../../support/content.js';
-import { getLesson, queryButton, renderFirstLesson, renderLearnTab } from './support.js';
+import { queryButton } from '../../support/queries.js';
+import { getLesson, renderFirstLesson, renderLearnTab } from './learnActions.js';
 
 describe('manifest', () => {
   test('no request is sent at launch', async () => {

@@ -4,15 +4,9 @@ import { createLesson, createManifest } from '../../support/content.js';
 import { createTestServices } from '../../support/createTestServices.js';
 import { setReadOnly } from '../../support/database.js';
 import { pressHardwareBack } from '../../support/device.js';
+import { queryButton, queryHeading } from '../../support/queries.js';
 import { pressStoreButton } from '../premium/paywallActions.js';
-import {
-  enterSearch,
-  getLesson,
-  queryButton,
-  queryHeading,
-  renderFirstLesson,
-  renderLearnTab,
-} from './support.js';
+import { enterSearch, getLesson, renderFirstLesson, renderLearnTab } from './learnActions.js';
 
 // The artwork is decorative, and rendering its SVG elements is slow.
 jest.mock('../../../components/illustrations/tracks/TrackArtwork.js', () => ({

@@ -1,6 +1,4 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 import {
   advanceClock,
   advanceTimers,
@@ -13,6 +11,7 @@ import {
 } from '../../support/app.js';
 import { createTestServices } from '../../support/createTestServices.js';
 import { confirmDeletion } from '../../support/dataDeletion.js';
+import { pickDate } from '../../support/dateTimePicker.js';
 import { setAppState } from '../../support/device.js';
 import { renderPausedApp } from '../../support/pausedApp.js';
 
@@ -25,15 +24,6 @@ async function renderWithPermission(permissionStatus) {
 async function openNotificationSettings() {
   await pressButton('Settings');
   await pressButton('Notifications');
-}
-
-async function selectTime({ hour, minute }) {
-  await pressButton(/^Time/);
-  const { onValueChange } =
-    Platform.OS === 'android'
-      ? DateTimePickerAndroid.open.mock.lastCall[0]
-      : screen.getByLabelText('Time').props;
-  await runAction(() => onValueChange({}, new Date(2001, 0, 15, hour, minute)));
 }
 
 function getNotifications({ notifier }, idPrefix) {
@@ -121,7 +111,7 @@ test('the practice reminder follows the selected time', async () => {
   await openNotificationSettings();
   await pressControl('switch', 'Daily SOS practice');
 
-  await selectTime({ hour: 21, minute: 30 });
+  await pickDate('Time', new Date(2001, 0, 15, 21, 30));
 
   expect(getNotifications(services, 'practice')[0].at).toBe(Date.parse('2027-03-10T21:30-05:00'));
 });
@@ -229,12 +219,19 @@ describe('in pause mode', () => {
     expect(screen.getByRole('button', { name: 'End pause' })).toBeOnTheScreen();
   });
 
-  test('a tap on the practice reminder opens the breathing guide with no SOS record', async () => {
+  test('a tap on the practice reminder opens the breathing guide', async () => {
     const services = await renderPausedApp();
 
     await tapNotification(services, 'practice:2027-03-10');
 
     expect(screen.getByLabelText(/^Breathing guide/)).toBeOnTheScreen();
+  });
+
+  test('a tap on the practice reminder makes no SOS record', async () => {
+    const services = await renderPausedApp();
+
+    await tapNotification(services, 'practice:2027-03-10');
+
     expect(await readTable(services, 'sosSessions')).toEqual([]);
   });
 });

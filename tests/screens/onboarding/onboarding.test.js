@@ -13,9 +13,8 @@ import {
 import { createTestServices } from '../../support/createTestServices.js';
 import { setReadOnly } from '../../support/database.js';
 import { pressHardwareBack } from '../../support/device.js';
+import { pressGuardedButton } from '../../support/tapGuard.js';
 import { answerGad7 } from '../gad7/answerGad7.js';
-
-const TAP_GUARD_MS = 500;
 
 async function renderStep(step, draftChanges) {
   const services = createTestServices();
@@ -30,11 +29,6 @@ async function renderStep(step, draftChanges) {
     ...draftChanges,
   });
   return renderApp({ scenario: null, services });
-}
-
-async function pressGuardedButton(name) {
-  await advanceTimers(TAP_GUARD_MS);
-  await pressButton(name);
 }
 
 test('answers of 2 score 14, which is moderate', async () => {

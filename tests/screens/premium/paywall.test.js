@@ -3,8 +3,9 @@ import { saveMoodCheckIn } from '../../../database/moodRepository.js';
 import { advanceTimers, pressButton, pressRadio, readTable, runAction } from '../../support/app.js';
 import { createTestServices } from '../../support/createTestServices.js';
 import { setReadOnly } from '../../support/database.js';
+import { queryHeading } from '../../support/queries.js';
 import { renderRoute } from '../../support/renderRoute.js';
-import { getLesson, renderLearnTab } from '../learn/support.js';
+import { getLesson, renderLearnTab } from '../learn/learnActions.js';
 import { pressStoreButton } from './paywallActions.js';
 
 async function renderPaywall({ result = 'success', services = createTestServices() } = {}) {
@@ -24,8 +25,6 @@ async function openPaywallFromSettings(services) {
   return services;
 }
 
-const getHeading = (name) => screen.getByRole('heading', { name });
-
 test('each plan states its billed price before its offer', async () => {
   await renderPaywall();
 
@@ -43,7 +42,7 @@ test.each(['Terms', 'Privacy'])('the %s link opens its page', async (name) => {
 
   await pressButton(name);
 
-  expect(getHeading(new RegExp(`^${name}`))).toBeOnTheScreen();
+  expect(queryHeading(new RegExp(`^${name}`))).toBeOnTheScreen();
 });
 
 test('the selected plan is the one that is purchased', async () => {
@@ -84,7 +83,7 @@ test('a pending purchase unlocks premium when it is approved', async () => {
 
   await runAction(() => services.billing.setResult('success'));
 
-  expect(getHeading('Welcome to Premium')).toBeOnTheScreen();
+  expect(queryHeading('Welcome to Premium')).toBeOnTheScreen();
 });
 
 test('the plans load on a retry after the store was unavailable', async () => {
@@ -122,7 +121,7 @@ test('Restore unlocks premium after a reinstall', async () => {
 
   await pressStoreButton('Restore');
 
-  expect(getHeading('Premium is restored')).toBeOnTheScreen();
+  expect(queryHeading('Premium is restored')).toBeOnTheScreen();
 });
 
 test('Restore does not wait for a server that never responds', async () => {
@@ -172,7 +171,7 @@ test('the locked lesson opens 5 seconds after a purchase if the server never res
 
   await advanceTimers(5000);
 
-  expect(getHeading(title)).toBeOnTheScreen();
+  expect(queryHeading(title)).toBeOnTheScreen();
 });
 
 test('a purchase replaces the example insights with the user’s own', async () => {

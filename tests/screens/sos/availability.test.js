@@ -5,10 +5,10 @@ import { pressButton, readTable, renderApp, runAction } from '../../support/app.
 import { createTestServices } from '../../support/createTestServices.js';
 import { showKeyboard } from '../../support/device.js';
 import { FAILING_MIGRATIONS } from '../../support/failingMigration.js';
-import { answerSosQuestion, launchSos, pressGuardedButton } from '../../support/sos.js';
+import { queryBreathingGuide } from '../../support/queries.js';
+import { answerSosQuestion, launchSos } from '../../support/sos.js';
 import { createMemorySqliteFile } from '../../support/sqliteFile.js';
-
-const getGuide = () => screen.getByLabelText(/^Breathing guide/);
+import { pressGuardedButton } from '../../support/tapGuard.js';
 
 function mockRenderFailure(service, methodName) {
   console.error.mockImplementation(() => {});
@@ -39,7 +39,7 @@ test('SOS opens while the database is opening', async () => {
 
   await pressButton('SOS');
 
-  expect(getGuide()).toBeOnTheScreen();
+  expect(queryBreathingGuide()).toBeOnTheScreen();
 });
 
 test('SOS opens after a migration failed', async () => {
@@ -49,7 +49,7 @@ test('SOS opens after a migration failed', async () => {
 
   await pressButton('SOS');
 
-  expect(getGuide()).toBeOnTheScreen();
+  expect(queryBreathingGuide()).toBeOnTheScreen();
 });
 
 test('"Try again" opens a database that failed once', async () => {
@@ -70,7 +70,7 @@ test('SOS opens after a screen crashed', async () => {
 
   await pressButton('SOS');
 
-  expect(getGuide()).toBeOnTheScreen();
+  expect(queryBreathingGuide()).toBeOnTheScreen();
 });
 
 test('a keyboard that a screen underneath raises is dismissed', async () => {

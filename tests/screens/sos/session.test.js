@@ -11,11 +11,11 @@ import {
 import { createTestServices } from '../../support/createTestServices.js';
 import { setReadOnly } from '../../support/database.js';
 import { pressHardwareBack } from '../../support/device.js';
-import { answerSosQuestion, launchSos, pressGuardedButton } from '../../support/sos.js';
+import { queryBreathingGuide } from '../../support/queries.js';
+import { answerSosQuestion, launchSos } from '../../support/sos.js';
+import { pressGuardedButton } from '../../support/tapGuard.js';
 
 const QUESTION = 'Do you feel better than before?';
-
-const getGuide = () => screen.getByLabelText(/^Breathing guide/);
 
 describe('the record', () => {
   test.each([
@@ -110,7 +110,7 @@ describe('ending', () => {
       await pressButton('It passed');
     }
 
-    expect(getGuide()).toBeOnTheScreen();
+    expect(queryBreathingGuide()).toBeOnTheScreen();
   });
 
   test('closing within 5 s discards the session', async () => {
@@ -139,7 +139,7 @@ describe('ending', () => {
 
     await answerSosQuestion('Keep breathing');
 
-    expect(getGuide()).toBeOnTheScreen();
+    expect(queryBreathingGuide()).toBeOnTheScreen();
   });
 
   test('human help is offered after 20 minutes', async () => {
@@ -178,7 +178,7 @@ describe('ending', () => {
 
     await runAction(() => links.receiveUrl('stillpaw://sos'));
 
-    expect(getGuide()).toBeOnTheScreen();
+    expect(queryBreathingGuide()).toBeOnTheScreen();
   });
 });
 
@@ -217,6 +217,6 @@ describe('a double tap', () => {
 
     await pressButton(secondName);
 
-    expect(getGuide()).toBeOnTheScreen();
+    expect(queryBreathingGuide()).toBeOnTheScreen();
   });
 });

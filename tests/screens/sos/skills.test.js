@@ -156,7 +156,7 @@ describe('crisis help', () => {
     );
   });
 
-  test('the chosen country survives a relaunch', async () => {
+  test('the chosen country persists across a relaunch', async () => {
     const services = await launchCrisisView();
     await pressButton('Change country');
     await pressRadio('Australia');

@@ -1,5 +1,4 @@
 import { screen, within } from '@testing-library/react-native';
-import { Profiler } from 'react';
 import { AccessibilityInfo, Animated, Platform } from 'react-native';
 import {
   advanceTimers,
@@ -13,6 +12,7 @@ import {
 import { createTestServices } from '../../support/createTestServices.js';
 import { setAppState } from '../../support/device.js';
 import { answerSosQuestion, launchSos } from '../../support/sos.js';
+import { measureSosRenderRate } from '../../support/sosRenderRate.js';
 
 function expectPhase(label, remainingSeconds) {
   const guide = screen.getByLabelText(`Breathing guide: ${label}`);
@@ -123,22 +123,7 @@ describe('Breathe', () => {
   });
 
   test('React renders at most twice a second', async () => {
-    const handleRender = jest.fn();
-    const Wrapper = ({ children }) => (
-      <Profiler id="app" onRender={handleRender}>
-        {children}
-      </Profiler>
-    );
-    const { audioDriver } = await launchSos({ wrapper: Wrapper });
-    await advanceTimers(1000);
-    handleRender.mockClear();
-
-    for (let elapsedMs = 0; elapsedMs < 10_000; elapsedMs += 250) {
-      await advanceTimers(250);
-      await runAction(() => audioDriver.getLatestPlayer().emitStatus());
-    }
-
-    expect(handleRender.mock.calls.length).toBeLessThanOrEqual(20);
+    expect(await measureSosRenderRate({ secondCount: 10 })).toBeLessThanOrEqual(2);
   });
 });
 
@@ -151,7 +136,7 @@ describe('mute', () => {
     expect(audioDriver.getLatestPlayer()).toMatchObject({ muted: true, playing: true });
   });
 
-  test('muting carries over to another skill', async () => {
+  test('the mute state persists across skills', async () => {
     const { audioDriver } = await launchSos();
     await pressButton('Mute voice');
 

@@ -19,7 +19,7 @@ import {
   renderToolsWithDraft,
   renderToolsWithEntry,
   setDatabaseReadOnly,
-} from './support.js';
+} from './toolsActions.js';
 
 async function openJournalEditor() {
   const services = await renderTools();
@@ -29,7 +29,7 @@ async function openJournalEditor() {
 }
 
 describe('after a relaunch', () => {
-  test('a thought record interrupted by SOS keeps its step, text and rating', async () => {
+  async function resumeInterruptedRecord() {
     const services = await renderToolsWithDraft('thoughtRecord', {
       ...THOUGHT_RECORD,
       stepIndex: 2,
@@ -47,10 +47,20 @@ describe('after a relaunch', () => {
     await relaunchTools(services);
     await pressButton('Thought Record');
     await pressButton('Continue your record');
+  }
+
+  test('a thought record interrupted by SOS keeps its step and text', async () => {
+    await resumeInterruptedRecord();
 
     expect(screen.getByLabelText('Evidence against')).toHaveDisplayValue('It went well last time');
+  });
+
+  test('a thought record interrupted by SOS keeps its rating', async () => {
+    await resumeInterruptedRecord();
+
     await pressHardwareBack();
     await pressHardwareBack();
+
     expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 85 });
   });
 

@@ -14,7 +14,7 @@ import {
 } from '../../support/app.js';
 import { createTestServices } from '../../support/createTestServices.js';
 import { JOURNAL_ENTRY, MOOD_CHECK_IN } from '../../support/toolEntries.js';
-import { renderTools, renderToolsWithEntry } from './support.js';
+import { renderTools, renderToolsWithEntry } from './toolsActions.js';
 
 describe('mood', () => {
   async function saveMood(label) {

@@ -1,6 +1,4 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 import { saveThoughtRecord } from '../../../database/thoughtRecordRepository.js';
 import { saveWorry } from '../../../database/worryRepository.js';
 import {
@@ -10,9 +8,10 @@ import {
   pressControl,
   pressRadio,
   readTable,
-  runAction,
 } from '../../support/app.js';
+import { pickDate } from '../../support/dateTimePicker.js';
 import { setAppState } from '../../support/device.js';
+import { pressGuardedButton } from '../../support/tapGuard.js';
 import { THOUGHT_RECORD, WORRY } from '../../support/toolEntries.js';
 import {
   adjustSlider,
@@ -20,14 +19,7 @@ import {
   renderToolsWithDraft,
   renderToolsWithEntry,
   setDatabaseReadOnly,
-} from './support.js';
-
-const DOUBLE_TAP_INTERVAL_MS = 500;
-
-async function submitWizard(buttonName) {
-  await advanceTimers(DOUBLE_TAP_INTERVAL_MS);
-  await pressButton(buttonName);
-}
+} from './toolsActions.js';
 
 describe('thought record', () => {
   async function openStep(stepIndex, fields) {
@@ -62,7 +54,7 @@ describe('thought record', () => {
     await pressButton('Next');
     await adjustSlider('decrement', 8);
 
-    await submitWizard('Save');
+    await pressGuardedButton('Save');
 
     expect(screen.getByRole('button', { name: /Anxiety/ })).toHaveTextContent(
       /From 80 to 40.*40 points lower/,
@@ -139,15 +131,6 @@ describe('worry tree', () => {
     return services;
   }
 
-  async function pickDate(label, date) {
-    await pressButton(new RegExp(`^${label},`));
-    const { onValueChange } =
-      Platform.OS === 'ios'
-        ? screen.getByLabelText(label).props
-        : DateTimePickerAndroid.open.mock.lastCall[0];
-    await runAction(() => onValueChange({ nativeEvent: { timestamp: date.getTime() } }, date));
-  }
-
   test('an actionable worry is stored with its plan, time and reminder', async () => {
     const services = await renderTools();
     await pressButton('Worry Tree');
@@ -160,7 +143,7 @@ describe('worry tree', () => {
     await pressRadio('Tomorrow morning');
     await pressControl('switch', 'Remind me');
 
-    await submitWizard('Save');
+    await pressGuardedButton('Save');
 
     expect(await readTable(services, 'worries')).toMatchObject([
       {
@@ -179,7 +162,7 @@ describe('worry tree', () => {
     await pickDate('Day', new Date(2027, 2, 15));
     await pickDate('Time', new Date(2001, 0, 15, 14, 45));
 
-    await submitWizard('Save');
+    await pressGuardedButton('Save');
 
     expect(screen.getByText(/Monday, March 15 at 2:45\sPM/)).toBeOnTheScreen();
   });
@@ -225,7 +208,7 @@ describe('worry tree', () => {
   test('letting go opens the list of let-go worries', async () => {
     await openLastStep({ isActionable: false });
 
-    await submitWizard('Let it go');
+    await pressGuardedButton('Let it go');
 
     expect(screen.getByText('You set this one down.')).toBeOnTheScreen();
   });

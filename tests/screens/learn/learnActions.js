@@ -1,14 +1,9 @@
-import { screen } from '@testing-library/react-native';
 import { BUNDLED_CONTENT } from '../../../domain/bundledContent.js';
 import { enterText, pressButton, pressTab, renderApp } from '../../support/app.js';
 import { MANIFEST_ROUTE } from '../../support/content.js';
 import { createTestServices } from '../../support/createTestServices.js';
 
 export const getLesson = (lessonId) => BUNDLED_CONTENT.lessons.find(({ id }) => id === lessonId);
-
-export const queryButton = (name) => screen.queryByRole('button', { name });
-
-export const queryHeading = (name) => screen.queryByRole('heading', { name });
 
 /** Opens the Learn tab and returns the services. Without `manifest`, its route replies 404. */
 export async function renderLearnTab({ manifest, services = createTestServices() } = {}) {
