@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { findScheduleEntry } from '../../domain/gad7Schedule.js';
-import { useGad7Schedule } from '../../hooks/useGad7Schedule.js';
 import { Button, Card, Heading, Typography } from '../ui/index.js';
 import { GAD7_CHECKPOINT_LABELS, GAD7_START_LABELS } from './gad7Labels.js';
 
@@ -17,9 +16,9 @@ const PROMPTS = {
   },
 };
 
-export function Gad7Prompt() {
+export function Gad7Prompt({ schedule }) {
   const navigation = useNavigation();
-  const dueEntry = findScheduleEntry(useGad7Schedule().schedule, 'due');
+  const dueEntry = findScheduleEntry(schedule, 'due');
   if (!dueEntry) {
     return null;
   }

@@ -3,6 +3,7 @@ import { Animated, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../../contexts/ReducedMotionContext.js';
 import { useAnimatedValue } from '../../hooks/useAnimatedValue.js';
+import { useGad7Schedule } from '../../hooks/useGad7Schedule.js';
 import { useHomeQuery } from '../../hooks/useHomeQuery.js';
 import { PetRoom } from '../pet/PetRoom.js';
 import { QueryView, Screen, useStyles } from '../ui/index.js';
@@ -16,6 +17,8 @@ export function HomeScreen() {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const homeQuery = useHomeQuery();
+  // Read alongside homeQuery, because a prompt that loads later would move the buttons below it.
+  const { schedule } = useGad7Schedule();
   const isMotionReduced = useReducedMotion();
   const scrollOffset = useAnimatedValue(0);
   const scrollViewRef = useRef(null);
@@ -41,7 +44,7 @@ export function HomeScreen() {
             homeState && (
               <>
                 <PetRoom homeState={homeState} onCelebrate={scrollToRoom} />
-                <HomeSections homeState={homeState} />
+                <HomeSections homeState={homeState} gad7Schedule={schedule} />
               </>
             )
           }

@@ -10,12 +10,12 @@ import { DailyInsightCard } from './DailyInsightCard.js';
 import { GoalsCard } from './GoalsCard.js';
 import { HomeActions } from './HomeActions.js';
 
-export function HomeSections({ homeState }) {
+export function HomeSections({ homeState, gad7Schedule }) {
   // False on the first render, so the first frame does not wait for the off-screen sections.
   const hasRendered = useDeferredValue(true, false);
   return (
     <View style={styles.sections}>
-      <Gad7Prompt />
+      <Gad7Prompt schedule={gad7Schedule} />
       <HomeActions homeState={homeState} />
       <GoalsCard goals={homeState.goals} reflectedGoalKinds={homeState.reflectedGoalKinds} />
       {hasRendered && <DeferredSections homeState={homeState} />}
