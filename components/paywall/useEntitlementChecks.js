@@ -2,6 +2,7 @@ import { useIsFetching, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { saveEntitlement } from '../../database/entitlementRepository.js';
+import { useLocalDate } from '../../hooks/useClockValue.js';
 import { REGISTRATION_KEY, useEntitlementsQuery } from '../../hooks/usePremium.js';
 import { fetchAccountEntitlement, registerPurchase } from '../../services/entitlementApi.js';
 import { HOUR_MS, SECOND_MS } from '../../utils/dates.js';
@@ -29,9 +30,11 @@ function useCacheWriter(source) {
 /** Caches the result of readEntitlement. A check that fails or is superseded changes nothing. */
 function useEntitlementCheck({ source, queryKey, readEntitlement, isEnabled }) {
   const writeCache = useCacheWriter(source);
+  const localDate = useLocalDate();
   return useQuery({
     ...CHECK_OPTIONS,
-    queryKey,
+    // A clock change can expire the cache, so a new localDate repeats the check.
+    queryKey: [...queryKey, localDate],
     enabled: isEnabled,
     async queryFn({ signal }) {
       const entitlement = await readEntitlement();

@@ -68,6 +68,14 @@ test.each([
   expect(relaunchedDevice.getProductId()).toBe(expectedProductId);
 });
 
+test('online, a clock change beyond the cache lifetime keeps premium', async () => {
+  const device = await launchDevice({ hasStorePurchase: true });
+
+  await advanceClock(device, { days: 8 });
+
+  expect(device.getProductId()).toBe('premium_yearly');
+});
+
 test('a refund removes premium at the next return to the foreground', async () => {
   const device = await launchDevice({ hasStorePurchase: true });
   await device.billing.revokePurchase();
