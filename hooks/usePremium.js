@@ -17,5 +17,7 @@ export function usePremium() {
     ({ epochMs }) => findTrustedEntitlement(entitlements, epochMs)?.source,
   );
   const entitlement = entitlements.find(({ source }) => source === trustedSource) ?? null;
-  return { hasPremium: entitlement !== null, isLoading: isPending, entitlement };
+  const hasPremium = entitlement !== null;
+  const isCacheExpired = !hasPremium && entitlements.length > 0;
+  return { hasPremium, isCacheExpired, isLoading: isPending, entitlement };
 }

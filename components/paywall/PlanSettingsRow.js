@@ -4,7 +4,10 @@ import { usePremium } from '../../hooks/usePremium.js';
 import { ListRow } from '../ui/index.js';
 import { PLAN_NAMES } from './planLabels.js';
 
-function formatSubtitle(entitlement) {
+function formatSubtitle({ entitlement, isCacheExpired }) {
+  if (isCacheExpired) {
+    return 'Go online to confirm your plan.';
+  }
   if (!entitlement) {
     return 'You’re on the free plan.';
   }
@@ -14,13 +17,13 @@ function formatSubtitle(entitlement) {
 
 export function PlanSettingsRow() {
   const navigation = useNavigation();
-  const { entitlement } = usePremium();
+  const premium = usePremium();
   return (
     <ListRow
       icon="star"
       tone="gold"
       title="Stillpaw Premium"
-      subtitle={formatSubtitle(entitlement)}
+      subtitle={formatSubtitle(premium)}
       onPress={() => navigation.navigate('Paywall')}
     />
   );

@@ -27,6 +27,7 @@ async function renderPremiumHook(services) {
   return {
     ...services,
     unmount,
+    isCacheExpired: () => result.current.isCacheExpired,
     getProductId: () => result.current.entitlement?.productId ?? null,
   };
 }
@@ -66,6 +67,15 @@ test.each([
   const relaunchedDevice = await renderPremiumHook(device);
 
   expect(relaunchedDevice.getProductId()).toBe(expectedProductId);
+});
+
+test('after 7 days offline, isCacheExpired is true', async () => {
+  const device = await launchDevice({ hasStorePurchase: true });
+  await runAction(() => device.network.setIsOnline(false));
+
+  await advanceClock(device, { days: 7 });
+
+  expect(device.isCacheExpired()).toBe(true);
 });
 
 test('online, a clock change beyond the cache lifetime keeps premium', async () => {
