@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { PALETTES, TEXT_STYLES } from '../components/ui/theme.js';
-import { DAY_MS, HOUR_MS } from '../utils/dates.js';
+import { DAY_MS, HOUR_MS, getLocalDate } from '../utils/dates.js';
+import { formatLocalDate, formatLocalTime } from '../utils/formatting.js';
 import { BILLING_RESULTS } from './fakeBilling.js';
 import { SCENARIO_NAMES } from './scenarios/index.js';
 
@@ -9,11 +10,11 @@ const CLOCK_STEPS_MS = { '+2 hours': 2 * HOUR_MS, '+1 day': DAY_MS };
 
 export function DevPanel({ services, onScenarioSelect, onClose }) {
   const { billing, clock, network } = services;
-  const [offsetMs, setOffsetMs] = useState(clock.getOffsetMs);
+  const [timestamp, setTimestamp] = useState(clock.getTimestamp);
 
   function advanceClock(stepName) {
     clock.advanceTime(CLOCK_STEPS_MS[stepName]);
-    setOffsetMs(clock.getOffsetMs());
+    setTimestamp(clock.getTimestamp());
   }
 
   return (
@@ -24,7 +25,7 @@ export function DevPanel({ services, onScenarioSelect, onClose }) {
         onSelect={onScenarioSelect}
       />
       <OptionGroup
-        title={`Clock (offset ${Math.round(offsetMs / HOUR_MS)} h)`}
+        title={`App clock (set to ${formatLocalDate(getLocalDate(timestamp))}, ${formatLocalTime(timestamp)})`}
         options={Object.keys(CLOCK_STEPS_MS)}
         onSelect={advanceClock}
       />

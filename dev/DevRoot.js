@@ -10,6 +10,7 @@ const SIDE_PANEL_MINIMUM_WIDTH = 760;
 export function DevRoot() {
   const hasSidePanel = useWindowDimensions().width >= SIDE_PANEL_MINIMUM_WIDTH && IS_BROWSER;
   const [services, setServices] = useState(null);
+  const [scenarioName, setScenarioName] = useState(LAUNCH_PARAMETERS.get('scenario'));
   const [launchError, setLaunchError] = useState(null);
   const [isModalOpen, setIsModalOpen] = useState(false);
 
@@ -20,14 +21,18 @@ export function DevRoot() {
     }
   }, []);
 
-  function loadScenario(scenarioName) {
+  function loadScenario(nextScenarioName) {
+    setScenarioName(nextScenarioName);
     setServices(null);
     setIsModalOpen(false);
-    launchServices(scenarioName).then(setServices, setLaunchError);
+    launchServices(nextScenarioName).then(setServices, setLaunchError);
   }
 
+  if (launchError) {
+    return <Text style={styles.status}>{String(launchError)}</Text>;
+  }
   if (!services) {
-    return <Text style={styles.status}>{launchError ? String(launchError) : ''}</Text>;
+    return <Text style={styles.status}>{scenarioName && `Loading scenario ${scenarioName}…`}</Text>;
   }
   return (
     <View style={[styles.fill, hasSidePanel && styles.desktop]}>
@@ -50,7 +55,7 @@ export function DevRoot() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  status: { margin: 60 },
+  status: { margin: 'auto', padding: 24, fontSize: 17 },
   desktop: {
     flexDirection: 'row',
     alignItems: 'center',
