@@ -8,6 +8,13 @@ import { ActivityRow } from './ActivityRow.js';
 
 const ENERGY_LABEL = `+${ENERGY_PER_GOAL} energy`;
 
+function formatGoalSubtitle({ isDone, hasReflection }) {
+  if (!isDone) {
+    return ENERGY_LABEL;
+  }
+  return hasReflection ? 'Done · reflection saved' : `Done · ${ENERGY_LABEL}`;
+}
+
 export function GoalsCard({ goals, reflectedGoalKinds }) {
   const navigation = useNavigation();
   const doneGoals = goals.filter((goal) => goal.isDone);
@@ -21,7 +28,10 @@ export function GoalsCard({ goals, reflectedGoalKinds }) {
           <ActivityRow
             kind={kind}
             title={ACTIVITIES[kind].goalTitle}
-            subtitle={isDone ? `Done · ${ENERGY_LABEL}` : ENERGY_LABEL}
+            subtitle={formatGoalSubtitle({
+              isDone,
+              hasReflection: reflectedGoalKinds.includes(kind),
+            })}
             isDone={isDone}
           />
           {kind === unreflectedGoal?.kind && (

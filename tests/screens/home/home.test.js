@@ -56,6 +56,16 @@ describe('goals', () => {
     expect(screen.getByText('My shoulders dropped.')).toBeOnTheScreen();
   });
 
+  test('a goal shows that its reflection was saved', async () => {
+    await renderHome({ activityKinds: ['breathe'] });
+    await pressButton('Add a reflection');
+    await enterText('Your reflection', 'My shoulders dropped.');
+
+    await pressButton('Save reflection');
+
+    expect(screen.getByText('Done · reflection saved')).toBeOnTheScreen();
+  });
+
   test('an empty reflection can be skipped', async () => {
     await renderHome({ activityKinds: ['breathe'] });
     await pressButton('Add a reflection');
