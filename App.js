@@ -26,13 +26,18 @@ export function App({ services }) {
         <SosHost>
           <CrashBoundary>
             <DatabaseGate>
-              <RootNavigator />
+              <DeferredNavigator />
             </DatabaseGate>
           </CrashBoundary>
         </SosHost>
       </SplashGate>
     </Providers>
   );
+}
+
+// Modules load on first use, so the navigator's load only after the SOS button has appeared.
+function DeferredNavigator() {
+  return <RootNavigator />;
 }
 
 export function Providers({ services, children }) {

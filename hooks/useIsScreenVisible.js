@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { useSosState } from '../contexts/SosContext.js';
 import { useIsInForeground } from './useAppState.js';
 
@@ -6,6 +7,7 @@ import { useIsInForeground } from './useAppState.js';
 export function useIsScreenVisible() {
   const isFocused = useIsFocused();
   const isInForeground = useIsInForeground();
-  const { isSosOpen } = useSosState();
+  // Deferred, so that the first frame of SOS does not wait for the covered screen to render.
+  const isSosOpen = useDeferredValue(useSosState().isSosOpen);
   return isFocused && isInForeground && !isSosOpen;
 }

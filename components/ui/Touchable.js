@@ -1,6 +1,8 @@
+import { useMemo } from 'react';
 import { Animated, Pressable } from 'react-native';
 import { useReducedMotion } from '../../contexts/ReducedMotionContext.js';
 import { useAnimatedValue } from '../../hooks/useAnimatedValue.js';
+import { interpolateRange } from '../../utils/animation.js';
 
 const PRESS_DURATION_MS = 110;
 
@@ -16,6 +18,14 @@ export function Touchable({
 }) {
   const pressProgress = useAnimatedValue(0);
   const isMotionReduced = useReducedMotion();
+  // A new interpolation on each render would rebuild the native animation graph.
+  const feedbackStyle = useMemo(
+    () =>
+      isMotionReduced
+        ? { opacity: interpolateRange(pressProgress, 1, 0.6) }
+        : { transform: [{ scale: interpolateRange(pressProgress, 1, 0.97) }] },
+    [isMotionReduced, pressProgress],
+  );
   if (!label) {
     throw new Error(`label must be a non-empty string, received ${JSON.stringify(label)}`);
   }
@@ -27,12 +37,6 @@ export function Touchable({
       useNativeDriver: true,
     }).start();
   }
-
-  const interpolatePress = (pressedValue) =>
-    pressProgress.interpolate({ inputRange: [0, 1], outputRange: [1, pressedValue] });
-  const feedbackStyle = isMotionReduced
-    ? { opacity: interpolatePress(0.6) }
-    : { transform: [{ scale: interpolatePress(0.97) }] };
 
   return (
     <AnimatedPressable

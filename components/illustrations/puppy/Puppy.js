@@ -4,7 +4,7 @@ import { BREED_STYLES } from './breedStyles.js';
 import { LyingPuppy } from './LyingPuppy.js';
 import { SittingPuppy } from './SittingPuppy.js';
 
-const SLEEPING_HEIGHT_RATIO = 0.62;
+export const SLEEPING_HEIGHT_RATIO = 0.62;
 
 /**
  * `pose` is 'sleeping' or a key of SITTING_POSES. The view is `size` wide and square, except that

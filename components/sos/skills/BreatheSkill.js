@@ -1,19 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import { useSettings } from '../../../contexts/SettingsContext.js';
-import { useReducedMotion } from '../../../contexts/ReducedMotionContext.js';
 import { useViewport } from '../../../contexts/ViewportContext.js';
 import { getCaption } from '../../../domain/cueSheets.js';
 import { GuideFrame } from '../../breathing/GuideFrame.js';
 import { BreathingOrb } from '../../illustrations/breathing/BreathingOrb.js';
-import { Puppy } from '../../illustrations/puppy/Puppy.js';
 import { FadeIn, Heading, ScrollContent, Typography } from '../../ui/index.js';
+import { BreathingPuppy } from './BreathingPuppy.js';
 import { VoiceStatus } from './VoiceStatus.js';
 import { useSosGuide } from './useSosGuide.js';
 
 export function BreatheSkill({ isMuted }) {
-  const { breed } = useSettings().settings;
   const { isCompact } = useViewport();
-  const isMotionReduced = useReducedMotion();
   const guide = useSosGuide({ cueSheetId: 'sos', isMuted });
   const caption = getCaption(guide.cueSheet, guide.positionMs);
 
@@ -37,12 +33,7 @@ export function BreatheSkill({ isMuted }) {
       <GuideFrame guide={guide}>
         <BreathingOrb expansion={guide.expansion} />
       </GuideFrame>
-      <Puppy
-        breed={breed}
-        pose="sleeping"
-        size={isCompact ? 104 : 180}
-        breathValue={isMotionReduced ? undefined : guide.expansion}
-      />
+      <BreathingPuppy expansion={guide.expansion} />
     </ScrollContent>
   );
 }
