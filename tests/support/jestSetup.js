@@ -21,6 +21,12 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
+// Shapes are most of the element tree and have no behavior. Tests of drawings unmock the package.
+jest.mock(
+  'react-native-svg',
+  () => new Proxy({ __esModule: true }, { get: (exports, name) => (exports[name] ??= () => null) }),
+);
+
 const PHONE_DIMENSIONS = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 const FRAME_DURATION_MS = 1000 / 60;

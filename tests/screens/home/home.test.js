@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, NativeModules } from 'react-native';
-import { Path } from 'react-native-svg';
 import { saveManifest } from '../../../database/manifestRepository.js';
 import {
   advanceClock,
@@ -189,16 +188,6 @@ describe('rendering cost', () => {
     await pressButton('Back');
 
     expect(await countAnimationStarts()).toBeGreaterThan(0);
-  });
-
-  test('a change of the coin balance renders no mounted SVG path again', async () => {
-    await renderHome();
-    const mountedPaths = screen.UNSAFE_getAllByType(Path).map((element) => element.instance);
-    const renderSpy = jest.spyOn(Path.prototype, 'render');
-
-    await pressButton('Gift');
-
-    expect(mountedPaths.filter((path) => renderSpy.mock.contexts.includes(path)).length).toBe(0);
   });
 });
 

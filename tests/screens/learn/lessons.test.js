@@ -8,12 +8,6 @@ import { queryButton, queryHeading } from '../../support/queries.js';
 import { pressStoreButton } from '../premium/paywallActions.js';
 import { enterSearch, getLesson, renderFirstLesson, renderLearnTab } from './learnActions.js';
 
-// The artwork is decorative, and rendering its SVG elements is slow.
-jest.mock('../../../components/illustrations/tracks/TrackArtwork.js', () => ({
-  TrackArtwork: () => null,
-  hasDarkArtwork: () => false,
-}));
-
 const CRISIS_HEADING = 'You don’t have to get through this alone.';
 
 async function renderAddedLesson(overrides) {

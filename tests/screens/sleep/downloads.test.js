@@ -3,11 +3,6 @@ import { advanceClock, pressButton, runAction } from '../../support/app.js';
 import { pressStoreButton } from '../premium/paywallActions.js';
 import { getPlayingUris, renderSleepTab } from './sleepActions.js';
 
-// The covers are decorative, and rendering their SVG elements is slow.
-jest.mock('../../../components/illustrations/sleep/SleepCover.js', () => ({
-  SleepCover: () => null,
-}));
-
 const WAVES_URI = 'file:///cache/media/slow-waves.m4a';
 
 const createHttpError = (status) => Object.assign(new Error(`Status ${status}`), { status });

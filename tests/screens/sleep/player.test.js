@@ -11,11 +11,6 @@ import { confirmDeletion } from '../../support/dataDeletion.js';
 import { setAppState } from '../../support/device.js';
 import { getPlayingUris, renderSleepTab } from './sleepActions.js';
 
-// The covers are decorative, and rendering their SVG elements is slow.
-jest.mock('../../../components/illustrations/sleep/SleepCover.js', () => ({
-  SleepCover: () => null,
-}));
-
 async function renderPlayer(title) {
   const services = await renderSleepTab();
   await pressButton(title);

@@ -3,6 +3,9 @@ import { ROUTES_BY_MODE } from '../../../navigation/routes.js';
 import { TabNavigator } from '../../../navigation/TabNavigator.js';
 import { pressButton, pressTab, readTable, renderApp, runAction } from '../../support/app.js';
 
+// Also renders the drawings of every screen through the real package.
+jest.unmock('react-native-svg');
+
 const TAB_NAMES = ['Home', 'Tools', 'Learn', 'Breathe & Sleep', 'Companion chat'];
 
 // Confirmation has no parameters that could open it, so it has a test of its own.
