@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { CHAT_DRAFT_KEY, saveUserMessage } from '../../database/companionRepository.js';
@@ -28,6 +29,7 @@ export function useConversation(messages) {
     id: random.createId(),
     text: '',
   }));
+  const textEditedDuringSaveRef = useRef('');
   const saveMutation = useDatabaseMutation(saveUserMessage);
   const { isReplyPending, requestReply } = useReplyRequest({
     onReply: handleReply,
@@ -59,6 +61,20 @@ export function useConversation(messages) {
     }
   }
 
+  function setDraftText(text) {
+    textEditedDuringSaveRef.current = text;
+    updateDraft({ text });
+  }
+
+  // The composer keeps sentText until it is stored, and the user may type on in the meantime.
+  function startNextDraft(sentText) {
+    const unsentText = textEditedDuringSaveRef.current.replace(sentText, '').trimStart();
+    resetDraft();
+    if (unsentText) {
+      updateDraft({ text: unsentText });
+    }
+  }
+
   function sendMessage(text) {
     if (isAtLimit) {
       openLimitScreen(text);
@@ -68,9 +84,10 @@ export function useConversation(messages) {
     if (message.hasCrisisCard) {
       openScreen('Crisis');
     }
+    textEditedDuringSaveRef.current = '';
     saveMutation.mutate(message, {
       onSuccess() {
-        resetDraft();
+        startNextDraft(text);
         requestReply(message);
       },
     });
@@ -82,7 +99,7 @@ export function useConversation(messages) {
     isAtLimit,
     isSending: saveMutation.isPending || isReplyPending,
     hasSaveError: saveMutation.isError,
-    setDraftText: (text) => updateDraft({ text }),
+    setDraftText,
     sendMessage,
     retryMessage: requestReply,
   };

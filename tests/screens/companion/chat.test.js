@@ -208,3 +208,13 @@ test('the same input moves above the keyboard and left of SOS', async () => {
   expect(screen.getByTestId('composer')).toHaveStyle({ marginBottom: 308, marginRight: 86 });
   expect(input).toBeOnTheScreen();
 });
+
+test('text typed while a message is being stored stays in the composer', async () => {
+  await openChat();
+  await enterText('Message', 'Hello.');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+  await enterText('Message', 'Hello. And one more thing');
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('And one more thing');
+});
