@@ -21,6 +21,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  reporters: [['summary', { summaryThreshold: 0 }]],
   testTimeout: 120_000,
   maxWorkers: '100%',
   workerIdleMemoryLimit: '2GB',
