@@ -27,7 +27,7 @@ export function GuideFrame({ guide, isSmall = false, children }) {
 const styles = StyleSheet.create({
   frame: {
     flexGrow: 1,
-    minHeight: 170,
+    minHeight: 140,
     maxHeight: 340,
     alignSelf: 'stretch',
     alignItems: 'center',

@@ -68,7 +68,7 @@ export function DataSettings() {
       {exportMutation.isError && (
         <Notice
           tone="red"
-          message="The export couldn’t be made. If your phone’s storage is full, free up a little."
+          message="The export couldn’t be made. If your phone’s storage is full, free up some space."
           actionLabel="Try again"
           onAction={() => exportMutation.mutate()}
           style={styles.message}

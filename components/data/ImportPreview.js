@@ -31,7 +31,7 @@ export function ImportPreview({ exportData, importMutation, onBack }) {
       {importMutation.isError && (
         <Notice
           tone="red"
-          message="The import didn’t finish, and nothing was changed. If your phone’s storage is full, free up a little."
+          message="The import didn’t finish, and nothing was changed. If your phone’s storage is full, free up some space."
         />
       )}
       <QueryView query={petQuery}>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useViewport } from '../../contexts/ViewportContext.js';
 import { getGad7Band } from '../../domain/gad7.js';
 import {
   Card,
@@ -25,6 +26,7 @@ const CHECKPOINT_CAPTIONS = {
 /** `comparison` is a result of getGad7Comparison. Day 1 needs only { result: { checkpoint, total } }. */
 export function Gad7ResultView({ comparison, isLate = false, children }) {
   const navigation = useNavigation();
+  const { isCompact } = useViewport();
   const { result, baselineResult } = comparison;
   const { checkpoint, total } = result;
   const band = getGad7Band(total);
@@ -33,6 +35,17 @@ export function Gad7ResultView({ comparison, isLate = false, children }) {
     isLate || checkpoint === 'extra'
       ? `Taken ${formatGad7ResultDate(result)}`
       : CHECKPOINT_CAPTIONS[checkpoint];
+  const crisisLink = band === 'severe' && (
+    <ListGroup>
+      <ListRow
+        icon="heart"
+        tone="red"
+        title="Get help now"
+        subtitle="That’s a lot to carry. If it feels like too much, talk to someone today."
+        onPress={() => navigation.navigate('Crisis')}
+      />
+    </ListGroup>
+  );
 
   return (
     <FadeIn style={styles.content}>
@@ -40,6 +53,8 @@ export function Gad7ResultView({ comparison, isLate = false, children }) {
         <Typography variant="overline">{`${GAD7_CHECKPOINT_LABELS[checkpoint]} · ${caption}`}</Typography>
         <Heading>{title}</Heading>
       </View>
+      {/* On a small screen the link comes first, so that it needs no scrolling. */}
+      {isCompact && crisisLink}
       <Card>
         <Gad7Gauge totalScore={total} />
         <Heading variant="section" align="center">{`${GAD7_BAND_LABELS[band]} anxiety`}</Heading>
@@ -47,17 +62,7 @@ export function Gad7ResultView({ comparison, isLate = false, children }) {
           {`A snapshot, not a diagnosis. ${getReferralMessage(comparison)}`}
         </Typography>
       </Card>
-      {band === 'severe' && (
-        <ListGroup>
-          <ListRow
-            icon="heart"
-            tone="red"
-            title="Get help now"
-            subtitle="That’s a lot to carry. If it feels like too much, talk to someone today."
-            onPress={() => navigation.navigate('Crisis')}
-          />
-        </ListGroup>
-      )}
+      {!isCompact && crisisLink}
       {baselineResult && <Gad7ChangeCard comparison={comparison} explanation={explanation} />}
       {checkpoint === 'day7' && !isLate && (
         <Notice message="This check covers some of the same days as your first, so day 30 will tell you more." />

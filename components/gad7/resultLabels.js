@@ -60,7 +60,7 @@ export function describeGad7Result({ result, baselineResult, previousResult }) {
   if (recentChange?.direction === 'higher') {
     return {
       title: 'It sounds like it’s been harder lately.',
-      explanation: `It’s also ${recentChange.difference} points higher than the check before. ${INCREASE_EXPLANATION}`,
+      explanation: `It’s ${recentChange.difference} points higher than the check before. ${INCREASE_EXPLANATION}`,
     };
   }
   if (overallChange.direction === 'lower') {
@@ -70,7 +70,7 @@ export function describeGad7Result({ result, baselineResult, previousResult }) {
     const { title, explanation } = describeDecrease(result.total);
     return {
       title,
-      explanation: `It’s also ${Math.abs(recentChange.difference)} points lower than the check before. ${explanation}`,
+      explanation: `It’s ${Math.abs(recentChange.difference)} points lower than the check before. ${explanation}`,
     };
   }
   return describeUnchangedScore(result.total);

@@ -40,7 +40,7 @@ export function MoodByTagCard({ sampleSize, groups, highestKeys }) {
         <Button
           isSmall
           variant="tonal"
-          label="Add a check-in"
+          label="Check in with tags"
           onPress={() => navigation.navigate('MoodCheckIn')}
         />
       )}

@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Line, Path } from 'react-native-svg';
+import Svg, { Circle, Defs, G, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 import { MOOD_SCORES } from '../../domain/mood.js';
 import { smoothDailyAverages, splitAtMissingDays } from '../../domain/moodTrend.js';
 import { addCalendarDays, countCalendarDays } from '../../utils/dates.js';
@@ -121,10 +121,17 @@ export function MoodTrendChart({ dailyAverages, startDate, dayCount }) {
 
 function Segment({ points }) {
   const colors = useColors();
+  const gradientId = useId();
   const curvePath = buildCurvePath(points);
   return (
     <G>
-      <Path d={`${curvePath}V${PLOT_HEIGHT}H${points[0].x}Z`} fill={colors.green} opacity={0.15} />
+      <Defs>
+        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+          <Stop offset={0} stopColor={colors.green} stopOpacity={0.22} />
+          <Stop offset={1} stopColor={colors.green} stopOpacity={0} />
+        </LinearGradient>
+      </Defs>
+      <Path d={`${curvePath}V${PLOT_HEIGHT}H${points[0].x}Z`} fill={`url(#${gradientId})`} />
       <Path
         d={curvePath}
         fill="none"

@@ -5,20 +5,20 @@ import { Typography } from '../ui/index.js';
 export function PaywallFooter({ renewalTerms }) {
   return (
     <View style={styles.footer}>
-      <Typography variant="secondaryStrong" align="center">
-        SOS and crisis help are free, always.
-      </Typography>
       {renewalTerms && (
         <Typography variant="caption" align="center" style={styles.terms}>
           {renewalTerms}
         </Typography>
       )}
+      <Typography variant="secondaryStrong" align="center">
+        SOS and crisis help are free, always.
+      </Typography>
       <LegalLinks />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { marginTop: 2 },
-  terms: { marginTop: 6 },
+  footer: { marginTop: -4 },
+  terms: { marginBottom: 10 },
 });

@@ -13,7 +13,7 @@ export function DatabaseGate({ children }) {
     return (
       <FailureScreen
         title="We couldn’t open your entries"
-        message="Nothing has been deleted, and SOS works as always. If your phone’s storage is full, free up a little and try again."
+        message="Nothing has been deleted, and SOS works as always. If your phone’s storage is full, free up some space and try again."
         onRetry={() => profileQuery.refetch()}
       />
     );

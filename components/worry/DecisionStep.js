@@ -13,6 +13,8 @@ export function DecisionStep({ form }) {
   const { isCompact } = useViewport();
   const playHaptic = useHaptics();
   const selectedOption = OPTIONS.find((option) => option.isActionable === form.values.isActionable);
+  const willClearPlan = form.values.isActionable === false && Boolean(form.values.plan);
+  const compactTreeHeight = willClearPlan ? 72 : 156;
 
   function selectOption({ isActionable }) {
     playHaptic('selection');
@@ -25,12 +27,13 @@ export function DecisionStep({ form }) {
         {`“${form.values.text.trim()}”`}
       </Typography>
       <View style={styles.tree}>
-        <ForkedTree activeBranch={selectedOption?.branch} height={isCompact ? 156 : 262} />
+        <ForkedTree
+          activeBranch={selectedOption?.branch}
+          height={isCompact ? compactTreeHeight : 262}
+        />
       </View>
       <FieldError message={form.errors.isActionable} align="center" />
-      {form.values.isActionable === false && Boolean(form.values.plan) && (
-        <Notice message="Letting it go also clears the step you wrote." />
-      )}
+      {willClearPlan && <Notice message="Letting it go also clears the step you wrote." />}
       <View role="radiogroup" aria-label="Can I act on it?" style={styles.options}>
         {OPTIONS.map((option) => (
           <OptionCard

@@ -188,6 +188,8 @@ export async function captureLoading({ app, captureState }) {
     const database = await globalThis.services.databaseConnection.getDatabase();
     database.selectNoFrom = () => ({ executeTakeFirst: () => new Promise(() => {}) });
   });
+  // The query for the previous date is cached.
+  await app.advanceClock({ days: 1 });
   await app.pressButton('End pause');
   await app.getControl('tab', 'Home').waitFor();
   await captureState('home-loading');

@@ -5,7 +5,7 @@ export async function captureMonth({ app, captureState }) {
   await captureState('progress');
   await app.pressButton('See the details');
   await captureState('detail-chart');
-  await app.scrollToText('Trouble relaxing');
+  await app.scrollToText('Becoming easily annoyed');
   await captureState('detail-items');
   await app.scrollToText('Every check');
   await captureState('detail-results');
