@@ -24,7 +24,8 @@ export const StarField = memo(function StarField() {
       preserveAspectRatio="xMidYMin slice"
       style={[StyleSheet.absoluteFill, styles.backdrop]}
     >
-      <G opacity={0.6}>
+      {/* `opacity` on a group would make Android allocate a bitmap as large as the screen. */}
+      <G fillOpacity={0.6}>
         {STARS.map(([x, y, radius]) => (
           <Sparkle key={x} x={x} y={y} radius={radius} color="#F6E7BC" />
         ))}
