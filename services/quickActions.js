@@ -1,3 +1,4 @@
+import { requireNativeModule } from 'expo';
 import * as QuickActions from 'expo-quick-actions';
 import { Platform } from 'react-native';
 
@@ -9,21 +10,21 @@ const SOS_ACTION = {
   icon: Platform.select({ ios: 'symbol:lifepreserver', android: 'ic_launcher' }),
 };
 
-// QuickActions.initial is a constant, and Android can mount the app again in the same runtime.
-let isLaunchActionPending = QuickActions.initial?.id === SOS_ACTION.id;
+// Replaces QuickActions.initial, which is empty under the iOS scene life cycle, and is wrong on
+// Android when the process has outlived its activity or the task has outlived its process.
+const pendingActionModule = requireNativeModule('PendingQuickAction');
 
 export const quickActions = {
   registerSosAction: () => QuickActions.setItems([SOS_ACTION]),
 
   /** Calls `listener` once for each use of the action, including the use that launched the app. */
   subscribeToSosAction(listener) {
-    const subscription = QuickActions.addListener(({ id }) => {
-      if (id === SOS_ACTION.id) {
-        listener();
-      }
+    const subscription = QuickActions.addListener(() => {
+      // Android can mount the app again in the same runtime, which must not repeat this action.
+      pendingActionModule.consumePendingAction();
+      listener();
     });
-    if (isLaunchActionPending) {
-      isLaunchActionPending = false;
+    if (pendingActionModule.consumePendingAction()) {
       listener();
     }
     return () => subscription.remove();

@@ -5,7 +5,7 @@ import { createTestServices } from '../../support/createTestServices.js';
 jest.mock('expo', () => {
   const expo = jest.requireActual('expo');
   const requireNativeModule = (name) =>
-    name === 'StoreBilling' ? {} : expo.requireNativeModule(name);
+    ['PendingQuickAction', 'StoreBilling'].includes(name) ? {} : expo.requireNativeModule(name);
   return { ...expo, requireNativeModule };
 });
 
