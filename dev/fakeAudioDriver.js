@@ -2,7 +2,7 @@ import { createEmitter } from '../utils/emitter.js';
 
 /** The part of expo-audio's AudioPlayer that the audio service uses. Its position follows real time. */
 function createFakePlayer(uri, driver) {
-  const statusUpdates = createEmitter();
+  let statusUpdates = createEmitter();
   let anchor = { positionMs: 0, monotonicMs: 0 };
 
   function setPlaybackState(isPlaying, positionMs = player.currentTime * 1000) {
@@ -33,7 +33,10 @@ function createFakePlayer(uri, driver) {
     },
     pause: () => setPlaybackState(false),
     seekTo: async (seconds) => setPlaybackState(player.playing, seconds * 1000),
-    addListener: (eventName, listener) => ({ remove: statusUpdates.addListener(listener) }),
+    addListener: (eventName, listener) => statusUpdates.addListener(listener),
+    removeAllListeners() {
+      statusUpdates = createEmitter();
+    },
     setActiveForLockScreen: (isActive, metadata, controls) =>
       Object.assign(player, { lockScreenMetadata: metadata, lockScreenControls: controls }),
     clearLockScreenControls: () => Object.assign(player, { lockScreenMetadata: null }),
@@ -53,12 +56,16 @@ function createFakePlayer(uri, driver) {
 export function createFakeAudioDriver() {
   const driver = {
     audioMode: null,
+    areOtherAppsStopped: false,
     // While true, play throws, as on iOS during a phone call.
     isSessionBusy: false,
     players: [],
     resolveAssetUri: async (assetModule) => String(assetModule),
     async setAudioMode(audioMode) {
       driver.audioMode = audioMode;
+    },
+    stopOtherApps() {
+      driver.areOtherAppsStopped = true;
     },
     createPlayer(uri) {
       driver.players.push(createFakePlayer(uri, driver));

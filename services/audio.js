@@ -37,7 +37,6 @@ function createPlayback(driver, options) {
   const { asset, uri, isLooping = false, startPositionMs = 0, lockScreen, onStatus } = options;
   const playerProperties = { loop: isLooping, muted: options.isMuted ?? false };
   let player = null;
-  let statusSubscription = null;
   let state = 'loading';
   let isSessionBusy = false;
 
@@ -73,8 +72,11 @@ function createPlayback(driver, options) {
     if (state === 'stopped') {
       return;
     }
+    if (options.shouldStopOtherApps) {
+      driver.stopOtherApps();
+    }
     player = Object.assign(driver.createPlayer(sourceUri), playerProperties);
-    statusSubscription = player.addListener('playbackStatusUpdate', (playerStatus) =>
+    player.addListener('playbackStatusUpdate', (playerStatus) =>
       reportStatus(getNextState(state, playerStatus, player), playerStatus.currentTime * 1000),
     );
     if (lockScreen) {
@@ -112,8 +114,7 @@ function createPlayback(driver, options) {
 
     stopPlayback() {
       reportStatus('stopped');
-      statusSubscription?.remove();
-      statusSubscription = null;
+      player?.removeAllListeners('playbackStatusUpdate');
       player?.pause();
       player?.clearLockScreenControls();
       // remove only unregisters the player from the module; release frees the native object.
@@ -131,11 +132,11 @@ export function createAudio(driver) {
   return {
     /**
      * Stops the current playback and starts a bundled `asset` or a `uri`. The other options are
-     * isLooping, isMuted, startPositionMs, lockScreen: { title, canSeek }, hasPriority and
-     * onStatus({ state, positionMs, isSessionBusy }). `state` is 'loading', 'playing', 'paused',
-     * 'finished', 'failed' or 'stopped', which is final. isSessionBusy marks a pause in which the
-     * system refused to play. While playing, onStatus is called twice a second, in the background
-     * too. Until a playback with hasPriority is stopped, one without stops at once.
+     * isLooping, isMuted, startPositionMs, lockScreen: { title, canSeek }, hasPriority,
+     * shouldStopOtherApps and onStatus({ state, positionMs, isSessionBusy }). `state` is 'loading',
+     * 'playing', 'paused', 'finished', 'failed' or 'stopped', which is final. isSessionBusy marks a
+     * pause in which the system refused to play. While playing, onStatus is called twice a second,
+     * in the background too. Until a playback with hasPriority is stopped, one without stops at once.
      */
     startPlayback(options) {
       const playback = createPlayback(driver, options);

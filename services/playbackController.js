@@ -90,6 +90,8 @@ export function createPlaybackController({ audio, clock, keepAwake }) {
       isLooping,
       startPositionMs: positionMs,
       lockScreen: { title, canSeek: !isLooping },
+      // A podcast that resumed after a sleep story would wake the user.
+      shouldStopOtherApps: true,
       onStatus: handleStatus,
     });
   }

@@ -54,6 +54,12 @@ describe('playback', () => {
     assert.deepEqual(getPlayingUris(), ['lesson.m4a']);
   });
 
+  test('an item stops the audio of other apps permanently', async () => {
+    await runAction('playItem', STORY);
+
+    assert.equal(driver.areOtherAppsStopped, true);
+  });
+
   test('the lock screen shows the title of the item', async () => {
     await runAction('playItem', STORY);
 
