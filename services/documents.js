@@ -28,7 +28,8 @@ export const documents = {
   /** `page` is { width, height, margin } in points. Android reads the margin from the @page rule. */
   async sharePdf({ fileName, html, page: { width, height, margin } }) {
     const margins = { top: margin, right: margin, bottom: margin, left: margin };
-    const { uri } = await printToFileAsync({ html, width, height, margins });
+    // Without textZoom, Android's web view applies the system font scale, which overflows the page.
+    const { uri } = await printToFileAsync({ html, width, height, margins, textZoom: 100 });
     const file = prepareOutputFile(fileName);
     await new File(uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });

@@ -8,6 +8,8 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
+const A4_PAGE = { width: 595, height: 842, margin: 36 };
+
 const getSharedFile = () => new File(shareAsync.mock.lastCall[0]);
 
 function createCacheFile(directoryName) {
@@ -27,11 +29,18 @@ test('a second shareJson with the same fileName shares the new text', async () =
 
 test('sharePdf shares the printed file under fileName', async () => {
   printToFileAsync.mockResolvedValue({ uri: createCacheFile('Print').uri });
-  const page = { width: 595, height: 842, margin: 36 };
 
-  await documents.sharePdf({ fileName: 'summary.pdf', html: '<p></p>', page });
+  await documents.sharePdf({ fileName: 'summary.pdf', html: '<p></p>', page: A4_PAGE });
 
   expect(getSharedFile()).toMatchObject({ name: 'summary.pdf', exists: true });
+});
+
+test('sharePdf overrides the system font scale', async () => {
+  printToFileAsync.mockResolvedValue({ uri: createCacheFile('Print').uri });
+
+  await documents.sharePdf({ fileName: 'summary.pdf', html: '<p></p>', page: A4_PAGE });
+
+  expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ textZoom: 100 }));
 });
 
 test('pickFile returns null when the picker is canceled', async () => {
