@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useBackupExclusion } from './useBackupExclusion.js';
-import { useDeletionError } from './useDataDeletion.js';
+import { useDeletionError, useDeletionRecovery } from './useDataDeletion.js';
 
 export function StorageMaintenance() {
   const { documents } = useServices();
   const navigation = useNavigation();
   const deletionError = useDeletionError();
   useBackupExclusion();
+  useDeletionRecovery();
 
   useEffect(() => {
     documents.removeTemporaryFiles().catch(() => {

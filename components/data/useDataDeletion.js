@@ -4,8 +4,9 @@ import {
   useMutationState,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useServices } from '../../contexts/ServicesContext.js';
-import { deleteAllData } from '../../services/dataDeletion.js';
+import { deleteAllData, resumeDeletion } from '../../services/dataDeletion.js';
 
 const MUTATION_KEY = ['dataDeletion'];
 
@@ -38,6 +39,17 @@ export function useDataDeletion() {
     mutationKey: MUTATION_KEY,
     mutationFn: () => deleteAllData(services, () => clearQueryCache(queryClient)),
   });
+}
+
+/** On mount, completes a deletion that a kill of the app interrupted. */
+export function useDeletionRecovery() {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    resumeDeletion(services, () => clearQueryCache(queryClient)).catch(() => {
+      // The deletion stays pending, so the next launch retries.
+    });
+  }, [services, queryClient]);
 }
 
 /** Returns the DeletionError of the latest deletion, whichever component started it, or null. */

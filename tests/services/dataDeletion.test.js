@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { saveDraft } from '../../database/draftRepository.js';
-import { deleteAllData } from '../../services/dataDeletion.js';
+import { getScenario } from '../../dev/scenarios/index.js';
+import { deleteAllData, resumeDeletion } from '../../services/dataDeletion.js';
 import { createTestServices } from '../support/createTestServices.js';
 import { selectAllRows } from '../support/database.js';
+
+const STORE_NAMES = ['database', 'settings', 'media', 'documents', 'notifications', 'credentials'];
 
 const clearQueryCache = async () => {};
 
@@ -49,14 +52,7 @@ test('a failure to delete the database leaves every store unchanged', async () =
 
   await assert.rejects(deleteAllData(services, clearQueryCache), { storeNames: ['database'] });
 
-  assert.deepEqual(await getPopulatedStoreNames(services), [
-    'database',
-    'settings',
-    'media',
-    'documents',
-    'notifications',
-    'credentials',
-  ]);
+  assert.deepEqual(await getPopulatedStoreNames(services), STORE_NAMES);
 });
 
 for (const [serviceName, methodName, storeName] of [
@@ -75,3 +71,41 @@ for (const [serviceName, methodName, storeName] of [
     assert.deepEqual(await getPopulatedStoreNames(services), [storeName]);
   });
 }
+
+test('deleteAllData succeeds when the pending flag cannot be written', async () => {
+  const services = await createPopulatedServices();
+  services.settingsStore.setIsDeletionPending = rejectCall;
+
+  await deleteAllData(services, clearQueryCache);
+
+  assert.deepEqual(await getPopulatedStoreNames(services), []);
+});
+
+test('resumeDeletion empties the stores that an interruption left', async () => {
+  const services = await createPopulatedServices();
+  await assert.rejects(deleteAllData(services, rejectCall));
+
+  await resumeDeletion(services, clearQueryCache);
+
+  assert.deepEqual(await getPopulatedStoreNames(services), []);
+});
+
+test('resumeDeletion keeps a setting that was changed after a complete deletion', async () => {
+  const services = await createPopulatedServices();
+  await deleteAllData(services, clearQueryCache);
+  await services.settingsStore.writeSettings({ theme: 'dark' });
+
+  await resumeDeletion(services, clearQueryCache);
+
+  assert.deepEqual(await getPopulatedStoreNames(services), ['settings']);
+});
+
+test('resumeDeletion deletes nothing while a profile exists', async () => {
+  const services = await createPopulatedServices();
+  await getScenario('onboarded')(services);
+  await services.settingsStore.setIsDeletionPending(true);
+
+  await resumeDeletion(services, clearQueryCache);
+
+  assert.deepEqual(await getPopulatedStoreNames(services), STORE_NAMES);
+});
