@@ -4,6 +4,7 @@ import { QueryProvider } from '../../../contexts/QueryProvider.js';
 import { ServicesContext } from '../../../contexts/ServicesContext.js';
 import { getScenario } from '../../../dev/scenarios/index.js';
 import { usePremium } from '../../../hooks/usePremium.js';
+import { DAY_MS, HOUR_MS } from '../../../utils/dates.js';
 import { advanceClock, advanceTimers, runAction } from '../../support/app.js';
 import { createTestServices } from '../../support/createTestServices.js';
 import { setAppState } from '../../support/device.js';
@@ -93,6 +94,36 @@ test('a refund removes premium at the next return to the foreground', async () =
   await returnToForeground();
 
   expect(device.getProductId()).toBeNull();
+});
+
+describe('a subscription that is canceled 3 days before its expiry', () => {
+  // Both stores list a canceled subscription until it expires, and emit no event when it does.
+  async function launchInLastHour() {
+    const device = await launchDevice({ hasStorePurchase: true });
+    const { billing, clock } = device;
+    const expiresAt = clock.getTimestamp().epochMs + 3 * DAY_MS;
+    const entitlement = { ...(await billing.getEntitlement()), expiresAt };
+    billing.getEntitlement = async () =>
+      clock.getTimestamp().epochMs < expiresAt ? entitlement : null;
+    await advanceClock(device, { days: 2, hours: 23, minutes: 30 });
+    return device;
+  }
+
+  test('keeps premium until the expiry', async () => {
+    const device = await launchInLastHour();
+
+    await returnToForeground();
+
+    expect(device.getProductId()).toBe('premium_yearly');
+  });
+
+  test('loses premium at the hourly check after the expiry', async () => {
+    const device = await launchInLastHour();
+
+    await advanceTimers(HOUR_MS);
+
+    expect(device.getProductId()).toBeNull();
+  });
 });
 
 test('a failed store check changes nothing', async () => {
