@@ -39,11 +39,20 @@ export function countCalendarDays(startDate, endDate) {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 }
 
-/** Returns the timestamp of a wall-clock time in the zone that getUtcOffsetMinutes(epochMs) describes. */
+/**
+ * Returns the timestamp of a wall-clock time in the zone that getUtcOffsetMinutes(epochMs) describes.
+ * At a DST transition, a skipped time moves forward and a repeated time is its first occurrence.
+ */
 export function resolveLocalTime({ localDate, hour = 0, minute = 0 }, getUtcOffsetMinutes) {
   const wallClockMs = Date.parse(`${localDate}T00:00:00Z`) + hour * HOUR_MS + minute * MINUTE_MS;
-  // The offset depends on the instant, so a first estimate selects the side of a DST transition.
-  const estimatedEpochMs = wallClockMs - getUtcOffsetMinutes(wallClockMs) * MINUTE_MS;
-  const utcOffsetMinutes = getUtcOffsetMinutes(estimatedEpochMs);
-  return { epochMs: wallClockMs - utcOffsetMinutes * MINUTE_MS, utcOffsetMinutes };
+  const resolveWithOffsetAt = (epochMs) =>
+    createTimestamp(wallClockMs - getUtcOffsetMinutes(epochMs) * MINUTE_MS, getUtcOffsetMinutes);
+  const isExact = (timestamp) => getWallClockDate(timestamp).getTime() === wallClockMs;
+
+  const previousOffsetResult = resolveWithOffsetAt(wallClockMs - DAY_MS);
+  if (isExact(previousOffsetResult)) {
+    return previousOffsetResult;
+  }
+  const nextOffsetResult = resolveWithOffsetAt(wallClockMs + DAY_MS);
+  return isExact(nextOffsetResult) ? nextOffsetResult : previousOffsetResult;
 }

@@ -36,3 +36,19 @@ test('resolveLocalTime uses the old offset at midnight before a DST transition',
 
   assert.deepEqual(timestamp, parseTimestamp('2027-10-03T00:00+10:00'));
 });
+
+for (const [description, timeZone, localDate, hour, expectedTime] of [
+  ['skipped', 'America/New_York', '2027-03-14', 2, '03:30-04:00'],
+  ['skipped', 'America/Santiago', '2027-09-05', 0, '01:30-03:00'],
+  ['skipped', 'Europe/Berlin', '2027-03-28', 2, '03:30+02:00'],
+  ['repeated', 'America/New_York', '2027-11-07', 1, '01:30-04:00'],
+  ['repeated', 'Europe/Berlin', '2027-10-31', 2, '02:30+02:00'],
+]) {
+  test(`resolveLocalTime resolves the ${description} ${hour}:30 in ${timeZone} to ${expectedTime}`, () => {
+    const { getUtcOffsetMinutes } = createFakeClock({ timeZone });
+
+    const timestamp = resolveLocalTime({ localDate, hour, minute: 30 }, getUtcOffsetMinutes);
+
+    assert.deepEqual(timestamp, parseTimestamp(`${localDate}T${expectedTime}`));
+  });
+}
