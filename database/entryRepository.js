@@ -1,5 +1,6 @@
 import { recordActivity } from './activityRepository.js';
 import { deleteDraft } from './draftRepository.js';
+import { sql } from './kysely.cjs';
 
 // Operations on the tables whose rows have id, createdAt, utcOffsetMinutes and updatedAt.
 
@@ -10,6 +11,15 @@ export async function getEntry(database, tableName, id) {
     .where('id', '=', id)
     .executeTakeFirst();
   return row ?? null;
+}
+
+/** updatedAt increases even if the clock moved backward, because an import keeps the greater one. */
+export async function updateEntry(database, tableName, { id, values, timestamp }) {
+  await database
+    .updateTable(tableName)
+    .set({ ...values, updatedAt: sql`max(updatedAt + 1, ${timestamp.epochMs})` })
+    .where('id', '=', id)
+    .execute();
 }
 
 /**
@@ -24,17 +34,23 @@ export function saveEntry(
   const { epochMs, utcOffsetMinutes } = timestamp;
   return database.transaction().execute(async (transaction) => {
     const storedRow = await getEntry(transaction, tableName, id);
-    const changes = { ...values, updatedAt: epochMs };
     if (!storedRow) {
       await transaction
         .insertInto(tableName)
-        .values({ id, createdAt: epochMs, utcOffsetMinutes, ...insertValues, ...changes })
+        .values({
+          id,
+          createdAt: epochMs,
+          updatedAt: epochMs,
+          utcOffsetMinutes,
+          ...insertValues,
+          ...values,
+        })
         .execute();
       if (activityKind) {
         await recordActivity(transaction, { kind: activityKind, timestamp });
       }
     } else if (Object.keys(values).some((column) => values[column] !== storedRow[column])) {
-      await transaction.updateTable(tableName).set(changes).where('id', '=', id).execute();
+      await updateEntry(transaction, tableName, { id, values, timestamp });
     }
     await deleteDraft(transaction, draftKey);
   });

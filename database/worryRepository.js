@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { getInitialWorryStatus, normalizeWorry, worrySchema } from '../domain/worry.js';
-import { deleteEntry, getEntry, saveEntry } from './entryRepository.js';
+import { deleteEntry, getEntry, saveEntry, updateEntry } from './entryRepository.js';
 import { selectPage } from './pagination.js';
 
 const parseRow = (row) => ({
@@ -25,12 +25,8 @@ export async function saveWorry(database, { id, draftKey, timestamp, ...fields }
   });
 }
 
-export async function setWorryStatus(database, { id, status, timestamp }) {
-  await database
-    .updateTable('worries')
-    .set({ status, updatedAt: timestamp.epochMs })
-    .where('id', '=', id)
-    .execute();
+export function setWorryStatus(database, { id, status, timestamp }) {
+  return updateEntry(database, 'worries', { id, values: { status }, timestamp });
 }
 
 export function deleteWorry(database, { id }) {

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { hasCompanionConsent } from '../../database/companionRepository.js';
+import { saveJournalEntry } from '../../database/journalRepository.js';
 import { sql } from '../../database/kysely.cjs';
+import { saveWorry, setWorryStatus } from '../../database/worryRepository.js';
 import { CONSENT_NOTICE_VERSION } from '../../domain/companion.js';
 import { selectAllRows } from '../support/database.js';
 import {
@@ -13,8 +15,11 @@ import {
   exportDatabase,
   importText,
 } from '../support/dataExport.js';
-import { createOnboardedDatabase } from '../support/rewards.js';
+import { createOnboardedDatabase, getNoonTimestamp } from '../support/rewards.js';
+import { JOURNAL_ENTRY, WORRY } from '../support/toolEntries.js';
 
+const FUTURE_TIMESTAMP = getNoonTimestamp('2027-04-01');
+const CORRECTED_TIMESTAMP = getNoonTimestamp('2027-03-10');
 const ENTITLEMENT_ROW = {
   source: 'store',
   store: 'apple',
@@ -110,6 +115,32 @@ for (const [description, columns, expectedBodies] of [
     assert.deepEqual(await selectColumn(database, 'journalEntries', 'body'), expectedBodies);
   });
 }
+
+test('an import keeps an edit that was saved after the clock moved backward', async () => {
+  const database = await createOnboardedDatabase();
+  await saveJournalEntry(database, { ...JOURNAL_ENTRY, timestamp: FUTURE_TIMESTAMP });
+  const text = await exportDatabase(database);
+  await saveJournalEntry(database, {
+    ...JOURNAL_ENTRY,
+    body: 'Edited',
+    timestamp: CORRECTED_TIMESTAMP,
+  });
+
+  await importText(database, text);
+
+  assert.deepEqual(await selectColumn(database, 'journalEntries', 'body'), ['Edited']);
+});
+
+test('an import keeps a worry status that was set after the clock moved backward', async () => {
+  const database = await createOnboardedDatabase();
+  await saveWorry(database, { ...WORRY, timestamp: FUTURE_TIMESTAMP });
+  const text = await exportDatabase(database);
+  await setWorryStatus(database, { id: WORRY.id, status: 'done', timestamp: CORRECTED_TIMESTAMP });
+
+  await importText(database, text);
+
+  assert.deepEqual(await selectColumn(database, 'worries', 'status'), ['done']);
+});
 
 for (const [takenAt, expectedCheckpoints] of [
   [4, { imported: 'day1', stored: 'extra' }],
