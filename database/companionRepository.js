@@ -9,6 +9,7 @@ import { detectSelfHarm } from '../domain/selfHarm.js';
 import { getLocalDate } from '../utils/dates.js';
 import { deleteDraft } from './draftRepository.js';
 import { selectPage } from './pagination.js';
+import { truncateWriteAheadLog } from './writeAheadLog.js';
 
 export const CHAT_DRAFT_KEY = 'chatMessage';
 
@@ -134,4 +135,5 @@ export function saveRefusal(database, { userMessageId, timestamp }) {
 
 export async function deleteChatHistory(database) {
   await database.deleteFrom('chatMessages').execute();
+  await truncateWriteAheadLog(database);
 }

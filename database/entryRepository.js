@@ -1,6 +1,7 @@
 import { recordActivity } from './activityRepository.js';
 import { deleteDraft } from './draftRepository.js';
 import { sql } from './kysely.cjs';
+import { truncateWriteAheadLog } from './writeAheadLog.js';
 
 // Operations on the tables whose rows have id, createdAt, utcOffsetMinutes and updatedAt.
 
@@ -57,9 +58,10 @@ export function saveEntry(
 }
 
 /** Deletes row `id` and its unsaved edits, whose draft key is the id. */
-export function deleteEntry(database, tableName, id) {
-  return database.transaction().execute(async (transaction) => {
+export async function deleteEntry(database, tableName, id) {
+  await database.transaction().execute(async (transaction) => {
     await transaction.deleteFrom(tableName).where('id', '=', id).execute();
     await deleteDraft(transaction, id);
   });
+  await truncateWriteAheadLog(database);
 }

@@ -3,6 +3,7 @@ import { getLocalDate } from '../utils/dates.js';
 import { recordActivity } from './activityRepository.js';
 import { deleteDraft } from './draftRepository.js';
 import { selectPage } from './pagination.js';
+import { truncateWriteAheadLog } from './writeAheadLog.js';
 
 export function getReflectionDraftKey(kind) {
   return `goalReflection:${kind}`;
@@ -28,6 +29,7 @@ export function saveReflection(database, { id, kind, text, timestamp }) {
 
 export async function deleteReflection(database, { id }) {
   await database.deleteFrom('goalReflections').where('id', '=', id).execute();
+  await truncateWriteAheadLog(database);
 }
 
 export function getReflectionPage(database, cursor) {

@@ -1,0 +1,9 @@
+import { sql } from './kysely.cjs';
+
+/**
+ * secure_delete overwrites only the latest version of a page, so deleted text stays on disk until
+ * the log is written to the main file and emptied. SQLite rejects this inside a transaction.
+ */
+export async function truncateWriteAheadLog(database) {
+  await sql`pragma wal_checkpoint(truncate)`.execute(database);
+}
