@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 const MINIMUM_SECRET_LENGTH = 32;
 
-const textSchema = v.pipe(v.string(), v.nonEmpty());
+export const textSchema = v.pipe(v.string(), v.nonEmpty());
 const urlSchema = v.pipe(v.string(), v.url());
 
 const environmentSchema = v.object({

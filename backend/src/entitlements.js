@@ -1,16 +1,9 @@
-import { sql } from 'kysely';
 import { isCheckTrusted } from '../../domain/entitlement.js';
 import { DAY_MS, MINUTE_MS } from '../../utils/dates.js';
+import { insertHolder, selectUserPurchases, updatePurchase } from './purchases.js';
 
-const MAXIMUM_ACCOUNT_COUNT = 1;
-const MAXIMUM_GUEST_COUNT = 5;
 const MAXIMUM_CHECK_INTERVAL_MS = DAY_MS;
 const RETRY_INTERVAL_MS = 5 * MINUTE_MS;
-
-const matchPurchase =
-  ({ store, purchaseId }) =>
-  (builder) =>
-    builder.and({ store, purchaseId });
 
 function getCheckIntervalMs(expiresAt, epochMs) {
   if (expiresAt === null) {
@@ -34,31 +27,6 @@ function createStateColumns({ productId, isActive, expiresAt }, epochMs) {
   };
 }
 
-function selectUserRows(database, userId) {
-  return database
-    .selectFrom('entitlements')
-    .selectAll()
-    .where('userId', '=', userId)
-    .orderBy('attachedAt', 'desc')
-    .execute();
-}
-
-/** Serializes the writes to one purchase, which could otherwise miscount holders or deadlock. */
-async function lockPurchase(transaction, { purchaseId }) {
-  await sql`select pg_advisory_xact_lock(hashtext(${purchaseId}))`.execute(transaction);
-}
-
-/** Updates the row of every holder, unless it has the result of a check that began after epochMs. */
-async function updatePurchase(transaction, { purchase, columns, epochMs }) {
-  await lockPurchase(transaction, purchase);
-  await transaction
-    .updateTable('entitlements')
-    .set(columns)
-    .where(matchPurchase(purchase))
-    .where('checkedAt', '<=', new Date(epochMs))
-    .execute();
-}
-
 async function checkPurchase(database, row, { purchaseVerifier, epochMs, log }) {
   let columns;
   try {
@@ -75,23 +43,24 @@ async function checkPurchase(database, row, { purchaseVerifier, epochMs, log }) 
 }
 
 async function getCheckedRows(database, context) {
-  const rows = await selectUserRows(database, context.userId);
+  const rows = await selectUserPurchases(database, context.userId);
   const dueRows = rows.filter(({ nextCheckAt }) => nextCheckAt.getTime() <= context.epochMs);
   if (dueRows.length === 0) {
     return rows;
   }
   await Promise.all(dueRows.map((row) => checkPurchase(database, row, context)));
-  return selectUserRows(database, context.userId);
+  return selectUserPurchases(database, context.userId);
 }
 
 /**
- * Returns { store, productId, expiresAt } or null, after verifying each purchase whose check is due.
- * `context` is { userId, purchaseVerifier, epochMs, log }.
+ * Returns { store, productId, expiresAt } or null for the user of a request, after verifying each
+ * purchase whose check is due.
  */
-export async function getEntitlement(database, context) {
-  const rows = await getCheckedRows(database, context);
+export async function getEntitlement({ user, log }, { database, clock, purchaseVerifier }) {
+  const { epochMs } = clock.getTimestamp();
+  const rows = await getCheckedRows(database, { userId: user.id, purchaseVerifier, epochMs, log });
   const activeRow = rows.find(
-    ({ isActive, checkedAt }) => isActive && isCheckTrusted(checkedAt.getTime(), context.epochMs),
+    ({ isActive, checkedAt }) => isActive && isCheckTrusted(checkedAt.getTime(), epochMs),
   );
   if (!activeRow) {
     return null;
@@ -100,44 +69,8 @@ export async function getEntitlement(database, context) {
   return { store, productId, expiresAt: expiresAt?.getTime() ?? null };
 }
 
-/** Takes the parameters of getEntitlement. */
-export async function hasPremium(database, context) {
-  return (await getEntitlement(database, context)) !== null;
-}
-
-/** Detaches the least recent holders above the limits. The user of newRow counts as the most recent. */
-async function deleteExcessHolders(transaction, newRow) {
-  const holders = await transaction
-    .selectFrom('entitlements')
-    .innerJoin('users', 'users.id', 'entitlements.userId')
-    .select(['userId', 'email'])
-    .where(matchPurchase(newRow))
-    .orderBy((builder) => builder('userId', '=', newRow.userId), 'desc')
-    .orderBy('attachedAt', 'desc')
-    .execute();
-  const excessUserIds = [
-    ...holders.filter(({ email }) => email !== null).slice(MAXIMUM_ACCOUNT_COUNT),
-    ...holders.filter(({ email }) => email === null).slice(MAXIMUM_GUEST_COUNT),
-  ].map(({ userId }) => userId);
-  if (excessUserIds.length > 0) {
-    await transaction
-      .deleteFrom('entitlements')
-      .where(matchPurchase(newRow))
-      .where('userId', 'in', excessUserIds)
-      .execute();
-  }
-}
-
-async function insertHolder(transaction, row) {
-  await lockPurchase(transaction, row);
-  await transaction
-    .insertInto('entitlements')
-    .values(row)
-    .onConflict((conflict) =>
-      conflict.constraint('entitlementsKey').doUpdateSet({ attachedAt: row.attachedAt }),
-    )
-    .execute();
-  await deleteExcessHolders(transaction, row);
+export async function hasPremium(request, dependencies) {
+  return request.user !== null && (await getEntitlement(request, dependencies)) !== null;
 }
 
 /** Records a verified `state` for all holders, and attaches the purchase to userId if it is active. */
@@ -151,11 +84,4 @@ export async function recordPurchase(database, { userId, store, purchaseId, stat
       await insertHolder(transaction, { ...purchase, ...columns, userId, attachedAt });
     }
   });
-}
-
-/** Copies the guest's purchases to the account. The caller then deletes the guest. */
-export async function transferGuestPurchases(transaction, { guestId, accountId, epochMs }) {
-  for (const row of await selectUserRows(transaction, guestId)) {
-    await insertHolder(transaction, { ...row, userId: accountId, attachedAt: new Date(epochMs) });
-  }
 }

@@ -6,6 +6,7 @@ import { connectToDatabase, migrateDatabase } from './database.js';
 import { createMailer } from './mailer.js';
 import { createPurchaseVerifier } from './purchaseVerifier.js';
 import { addGracefulShutdown } from './shutdown.js';
+import { readStoreConfiguration } from './storeConfiguration.js';
 
 const clock = { getTimestamp: () => ({ epochMs: Date.now(), utcOffsetMinutes: 0 }) };
 
@@ -18,7 +19,7 @@ async function startServer() {
     configuration,
     database,
     mailer: createMailer(configuration.mail),
-    purchaseVerifier: createPurchaseVerifier(process.env),
+    purchaseVerifier: createPurchaseVerifier(readStoreConfiguration(process.env)),
   });
   app.addHook('onClose', () => database.destroy());
   scheduleCleanup(app, { database, clock });

@@ -42,7 +42,7 @@ const schema = {
 };
 
 export async function registerCompanionRoutes(app, dependencies) {
-  const { database, clock, companionModel, purchaseVerifier } = dependencies;
+  const { database, clock, companionModel } = dependencies;
   const limitPremiumMessages = createRateLimitHook(app, PREMIUM_MESSAGES_PER_USER);
 
   async function createReply(messages) {
@@ -55,8 +55,8 @@ export async function registerCompanionRoutes(app, dependencies) {
     };
   }
 
-  async function requirePremium({ user, log }, epochMs) {
-    if (!(await hasPremium(database, { userId: user.id, purchaseVerifier, epochMs, log }))) {
+  async function requirePremium(request) {
+    if (!(await hasPremium(request, dependencies))) {
       throw new HttpError(402, 'daily_limit', `messageCount exceeds ${DAILY_MESSAGE_LIMIT}`);
     }
   }
@@ -71,7 +71,7 @@ export async function registerCompanionRoutes(app, dependencies) {
     // The entitlement matters only above the limit, so most requests skip its query.
     const countedDate = await reserveMessage(database, { userId, localDate });
     if (!countedDate) {
-      await requirePremium(request, epochMs);
+      await requirePremium(request);
       await limitPremiumMessages(request, reply);
       return createReply(messages);
     }

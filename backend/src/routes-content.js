@@ -18,15 +18,8 @@ const ITEMS_BY_MEDIA_ID = new Map(
     .map((item) => [item.id, item]),
 );
 
-export async function registerContentRoutes(app, { database, clock, purchaseVerifier }) {
+export async function registerContentRoutes(app, dependencies) {
   await app.register(fastifyStatic, { root: MEDIA_DIRECTORY, serve: false, cacheControl: false });
-
-  async function checkPremium({ user, log }) {
-    const { epochMs } = clock.getTimestamp();
-    return (
-      user !== null && hasPremium(database, { userId: user.id, purchaseVerifier, epochMs, log })
-    );
-  }
 
   app.get('/content/manifest', async (request, reply) => {
     reply.headers({ etag: MANIFEST_ETAG, 'cache-control': 'no-cache' });
@@ -42,7 +35,9 @@ export async function registerContentRoutes(app, { database, clock, purchaseVeri
     if (!item) {
       throw new HttpError(404, 'media_not_found', 'params.id matches no item with an audioUrl');
     }
-    if (isLocked(item, { hasPremium: await checkPremium(request) })) {
+    // hasPremium can wait for a store, which must not delay free media.
+    const requiresPremium = isLocked(item, { hasPremium: false });
+    if (requiresPremium && !(await hasPremium(request, dependencies))) {
       throw new HttpError(403, 'premium_required', `Media ${item.id} requires premium`);
     }
     // A shared cache must not serve premium media to another user.

@@ -12,7 +12,9 @@ const VERIFICATIONS_PER_USER = {
   keyGenerator: (request) => request.user.id,
 };
 
-export async function registerEntitlementRoutes(app, { database, clock, purchaseVerifier }) {
+export async function registerEntitlementRoutes(app, dependencies) {
+  const { database, clock, purchaseVerifier } = dependencies;
+
   /** Returns { store, purchaseId, state }, or null if the store did not issue the token. */
   async function verifyPurchase({ store, productId, token }, epochMs) {
     try {
@@ -32,10 +34,8 @@ export async function registerEntitlementRoutes(app, { database, clock, purchase
     }
   }
 
-  async function readEntitlement({ user, log }) {
-    const { epochMs } = clock.getTimestamp();
-    const context = { userId: user.id, purchaseVerifier, epochMs, log };
-    return { entitlement: await getEntitlement(database, context) };
+  async function readEntitlement(request) {
+    return { entitlement: await getEntitlement(request, dependencies) };
   }
 
   app.get('/entitlement', { onRequest: app.requireUser }, readEntitlement);

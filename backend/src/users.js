@@ -1,4 +1,4 @@
-import { transferGuestPurchases } from './entitlements.js';
+import { transferGuestPurchases } from './purchases.js';
 import { createSession } from './sessions.js';
 
 /** Creates a user without an email address, and returns its session token. */

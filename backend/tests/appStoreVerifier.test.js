@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { Status } from '@apple/app-store-server-library';
-import { createPurchaseVerifier } from '../src/purchaseVerifier.js';
+import { readStoreConfiguration } from '../src/storeConfiguration.js';
 import { createSigningAuthority } from './support/certificates.js';
 import { STORE_ENVIRONMENT, appleAuthority, verifyAgainstStore } from './support/storeServer.js';
 
@@ -122,7 +122,7 @@ for (const [value, expectedStatusCode] of [
   });
 }
 
-test('a transaction that the App Store does not know is rejected', async () => {
+test('a transaction id that the App Store does not find is rejected', async () => {
   const responses = {
     [`${PRODUCTION_URL}/transactions/1000`]: { status: 404, body: { errorCode: 4040010 } },
   };
@@ -142,7 +142,7 @@ test('an App Store outage is not reported as an invalid purchase', async () => {
 
 test('a malformed key is reported by the name of its variable', () => {
   assert.throws(
-    () => createPurchaseVerifier({ ...STORE_ENVIRONMENT, APPLE_PRIVATE_KEY: 'key' }, assert.fail),
+    () => readStoreConfiguration({ ...STORE_ENVIRONMENT, APPLE_PRIVATE_KEY: 'key' }),
     /APPLE_PRIVATE_KEY must satisfy/,
   );
 });

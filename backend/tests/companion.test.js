@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createFakeToken } from '../../dev/fakePurchases.js';
 import { countStatusCodes, createTestBackend } from './support/backend.js';
 
 const USER_MESSAGE = { role: 'user', text: 'Hello' };
@@ -138,13 +137,8 @@ test('the counted date does not move backward with the offset', async () => {
 
 test('above the daily limit, a premium user gets 20 replies a minute', async () => {
   const backend = createTestBackend();
-  const token = await createGuestAtLimit(backend);
-  const purchase = {
-    productId: 'premium_yearly',
-    purchasedAt: backend.clock.getTimestamp().epochMs,
-  };
-  const body = { store: 'apple', productId: purchase.productId, token: createFakeToken(purchase) };
-  await backend.sendRequest('POST', '/entitlement', { token, body });
+  const token = await backend.createPremiumToken();
+  await countStatusCodes(10, () => backend.sendMessage(token));
 
   const counts = await countStatusCodes(22, () => backend.sendMessage(token));
 

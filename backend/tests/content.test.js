@@ -1,23 +1,11 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { createFakeToken } from '../../dev/fakePurchases.js';
-import { PRODUCT_IDS } from '../../domain/entitlement.js';
+import { DAY_MS } from '../../utils/dates.js';
 import { createTestBackend } from './support/backend.js';
 
 const FREE_MEDIA_PATH = '/media/panic-01';
 const PREMIUM_MEDIA_PATH = '/media/slow-waves';
-
-async function createPremiumToken({ clock, createGuestToken, sendRequest }) {
-  const token = await createGuestToken();
-  const productId = PRODUCT_IDS.lifetime;
-  const purchaseToken = createFakeToken({ productId, purchasedAt: clock.getTimestamp().epochMs });
-  await sendRequest('POST', '/entitlement', {
-    token,
-    body: { store: 'apple', productId, token: purchaseToken },
-  });
-  return token;
-}
 
 test('the manifest lists lessons, sleep items and insights without a token', async () => {
   const response = await createTestBackend().sendRequest('GET', '/content/manifest');
@@ -48,6 +36,17 @@ test('free media is served without a token', async () => {
   assert.ok(
     response.rawPayload.equals(readFileSync(new URL('../media/panic-01.m4a', import.meta.url))),
   );
+});
+
+test('free media is served without a request to the store', async (testContext) => {
+  const backend = createTestBackend();
+  const token = await backend.createPremiumToken();
+  backend.clock.advanceTime(2 * DAY_MS);
+  const { mock } = testContext.mock.method(backend.purchaseVerifier, 'getPurchaseState');
+
+  await backend.sendRequest('GET', FREE_MEDIA_PATH, { token });
+
+  assert.equal(mock.callCount(), 0);
 });
 
 test('a range request returns only that range', async () => {
@@ -83,7 +82,7 @@ test('premium media returns 403 without an entitlement', async () => {
 
 test('premium media is served with an entitlement', async () => {
   const backend = createTestBackend();
-  const token = await createPremiumToken(backend);
+  const token = await backend.createPremiumToken();
 
   const response = await backend.sendRequest('GET', PREMIUM_MEDIA_PATH, { token });
 
@@ -103,7 +102,7 @@ for (const [path, expectedHeader] of [
 
 test('premium media is excluded from shared caches', async () => {
   const backend = createTestBackend();
-  const token = await createPremiumToken(backend);
+  const token = await backend.createPremiumToken();
 
   const response = await backend.sendRequest('GET', PREMIUM_MEDIA_PATH, { token });
 

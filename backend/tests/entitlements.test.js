@@ -89,7 +89,7 @@ test('a purchase moves to the account that sent it last', async () => {
   assert.deepEqual(results, [false, true]);
 });
 
-test('a purchase leaves its account when a guest that holds it signs in to another', async () => {
+test('a purchase is detached from its account when a guest that holds it signs in to another', async () => {
   const { backend, token: guestToken } = await createPremiumGuest();
   const firstToken = await backend.createAccountToken('sam@example.com');
   await postPurchase(backend, firstToken);
@@ -135,7 +135,7 @@ for (const [hourCount, expectedResult] of [
   });
 }
 
-test('a renewal arrives at expiry, even if the last check is recent', async () => {
+test('a renewal is recorded at expiry, even if the last check is recent', async () => {
   const backend = createTestBackend();
   backend.clock.setTime('2027-03-17T14:00:00Z');
   const { token } = await createPremiumGuest(backend);
@@ -190,7 +190,7 @@ test('the eleventh verification in five minutes is refused', async () => {
   assert.deepEqual(counts, { 200: 10, 429: 1 });
 });
 
-test('a renewal that is charged after the expiry arrives within minutes', async (testContext) => {
+test('a renewal that is charged after the expiry is recorded within 6 minutes', async (testContext) => {
   const { backend, token } = await createPremiumGuest();
   backend.clock.setTime('2027-03-17T15:01:00Z');
   testContext.mock.method(backend.purchaseVerifier, 'getPurchaseState', () => EXPIRED_STATE, {

@@ -28,22 +28,19 @@ async function createSmtpBackend(testContext, { deliveryError, configuration } =
   return { ...createTestBackend({ mailer, configuration }), emails };
 }
 
-const sendCodeRequest = (backend) =>
-  backend.sendRequest('POST', '/auth/request-code', { body: { email: EMAIL } });
-
 const readCode = ({ source }) => source.match(/^Subject: (\d{6}) /m)[1];
 
 test('the email goes to the requested address only', async (testContext) => {
   const backend = await createSmtpBackend(testContext);
 
-  await sendCodeRequest(backend);
+  await backend.sendCodeRequest(EMAIL);
 
   assert.deepEqual(backend.emails[0].recipients, ['sam@example.com']);
 });
 
 test('the code that arrives over SMTP signs in', async (testContext) => {
   const backend = await createSmtpBackend(testContext);
-  await sendCodeRequest(backend);
+  await backend.sendCodeRequest(EMAIL);
   const body = { email: EMAIL, code: readCode(backend.emails[0]) };
 
   const response = await backend.sendRequest('POST', '/auth/verify', { body });
@@ -54,7 +51,7 @@ test('the code that arrives over SMTP signs in', async (testContext) => {
 test('the text part and the HTML part both contain the code', async (testContext) => {
   const backend = await createSmtpBackend(testContext);
 
-  await sendCodeRequest(backend);
+  await backend.sendCodeRequest(EMAIL);
 
   const [email] = backend.emails;
   const code = readCode(email);
@@ -64,7 +61,7 @@ test('the text part and the HTML part both contain the code', async (testContext
 test('a rejected delivery gets 502', async (testContext) => {
   const backend = await createSmtpBackend(testContext, { deliveryError: new Error('Rejected') });
 
-  const response = await sendCodeRequest(backend);
+  const response = await backend.sendCodeRequest(EMAIL);
 
   assert.equal(response.statusCode, 502);
 });
@@ -76,7 +73,7 @@ test('a rejection is logged without the address that it quotes', async (testCont
     configuration: { logger: { stream: { write: (line) => logLines.push(line) } } },
   });
 
-  await sendCodeRequest(backend);
+  await backend.sendCodeRequest(EMAIL);
 
   assert.match(logLines.join(''), /SMTP delivery failed/);
   assert.doesNotMatch(logLines.join(''), /sam@example/);

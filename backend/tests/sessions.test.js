@@ -89,14 +89,22 @@ test('signing in with the token of another account keeps that account', async ()
   assert.equal((await backend.readTable('users')).length, 2);
 });
 
-test('logout revokes only the session that sent it', async () => {
+test('logout revokes the session that sent it', async () => {
+  const backend = createTestBackend();
+  const token = await backend.createAccountToken(EMAIL);
+
+  await backend.sendRequest('POST', '/auth/logout', { token });
+
+  assert.equal((await backend.sendMessage(token)).statusCode, 401);
+});
+
+test('logout keeps the other sessions of the account', async () => {
   const backend = createTestBackend();
   const token = await backend.createAccountToken(EMAIL);
   const otherToken = await backend.createAccountToken(EMAIL);
 
   await backend.sendRequest('POST', '/auth/logout', { token });
 
-  assert.equal((await backend.sendMessage(token)).statusCode, 401);
   assert.equal((await backend.sendMessage(otherToken)).statusCode, 200);
 });
 

@@ -11,10 +11,6 @@ function verifyCode(backend, code, email = EMAIL) {
   return backend.sendRequest('POST', '/auth/verify', { body: { email, code } });
 }
 
-function sendCodeRequest(backend, email, options) {
-  return backend.sendRequest('POST', '/auth/request-code', { body: { email }, ...options });
-}
-
 async function submitIncorrectCodes(backend, attemptCount) {
   const code = await backend.requestCode(EMAIL);
   await countStatusCodes(attemptCount, () => verifyCode(backend, getIncorrectCode(code)));
@@ -32,7 +28,7 @@ test('the emailed code returns a token that authenticates', async () => {
 
 test('an address is trimmed and lower-cased', async () => {
   const backend = createTestBackend();
-  await sendCodeRequest(backend, '  Sam@Example.COM ');
+  await backend.sendCodeRequest('  Sam@Example.COM ');
 
   await verifyCode(backend, backend.mailer.getLatestCode(EMAIL), 'SAM@example.com\n');
 
@@ -49,7 +45,7 @@ test('a second sign-in uses the same account', async () => {
 });
 
 test('a malformed address gets 400', async () => {
-  const response = await sendCodeRequest(createTestBackend(), 'sam@example.com, eve@example.com');
+  const response = await createTestBackend().sendCodeRequest('sam@example.com, eve@example.com');
 
   assert.equal(response.statusCode, 400);
 });
@@ -159,7 +155,7 @@ test('a code request gets the same reply with and without an account', async () 
   await backend.createAccountToken(EMAIL);
   const emails = [EMAIL, 'unknown@example.com'];
 
-  const counts = await countStatusCodes(2, (index) => sendCodeRequest(backend, emails[index]));
+  const counts = await countStatusCodes(2, (index) => backend.sendCodeRequest(emails[index]));
 
   assert.deepEqual(counts, { 204: 2 });
 });
@@ -168,7 +164,7 @@ test('an address gets 5 codes an hour across IP addresses', async () => {
   const backend = createTestBackend();
 
   const counts = await countStatusCodes(8, (index) =>
-    sendCodeRequest(backend, EMAIL, { remoteAddress: `192.0.2.${index}` }),
+    backend.sendCodeRequest(EMAIL, { remoteAddress: `192.0.2.${index}` }),
   );
 
   assert.deepEqual(counts, { 204: 5, 429: 3 });
@@ -176,10 +172,10 @@ test('an address gets 5 codes an hour across IP addresses', async () => {
 
 test('the limit per address resets after an hour', async () => {
   const backend = createTestBackend();
-  await countStatusCodes(6, () => sendCodeRequest(backend, EMAIL));
+  await countStatusCodes(6, () => backend.sendCodeRequest(EMAIL));
   backend.clock.advanceTime(HOUR_MS);
 
-  const counts = await countStatusCodes(6, () => sendCodeRequest(backend, EMAIL));
+  const counts = await countStatusCodes(6, () => backend.sendCodeRequest(EMAIL));
 
   assert.deepEqual(counts, { 204: 5, 429: 1 });
 });
@@ -188,7 +184,7 @@ test('an IP address gets 30 codes an hour across email addresses', async () => {
   const backend = createTestBackend();
 
   const counts = await countStatusCodes(32, (index) =>
-    sendCodeRequest(backend, `user${index}@example.com`),
+    backend.sendCodeRequest(`user${index}@example.com`),
   );
 
   assert.deepEqual(counts, { 204: 30, 429: 2 });

@@ -1,7 +1,9 @@
 import { after, beforeEach } from 'node:test';
 import { createBackendDependencies } from '../../../dev/createBackendDependencies.js';
 import { createFakeClock } from '../../../dev/fakeClock.js';
+import { createFakeToken } from '../../../dev/fakePurchases.js';
 import { createTemporaryDatabase } from '../../../dev/postgres.js';
+import { PRODUCT_IDS } from '../../../domain/entitlement.js';
 import { buildApp } from '../../src/app.js';
 import { migrateDatabase } from '../../src/database.js';
 
@@ -37,8 +39,21 @@ export function createTestBackend(overrides) {
     return (await sendRequest('POST', '/auth/guest')).json().token;
   }
 
+  async function createPremiumToken() {
+    const token = await createGuestToken();
+    const productId = PRODUCT_IDS.lifetime;
+    const purchaseToken = createFakeToken({ productId, purchasedAt: clock.getTimestamp().epochMs });
+    const body = { store: 'apple', productId, token: purchaseToken };
+    await sendRequest('POST', '/entitlement', { token, body });
+    return token;
+  }
+
+  function sendCodeRequest(email, options) {
+    return sendRequest('POST', '/auth/request-code', { body: { email }, ...options });
+  }
+
   async function requestCode(email) {
-    await sendRequest('POST', '/auth/request-code', { body: { email } });
+    await sendCodeRequest(email);
     return dependencies.mailer.getLatestCode(email);
   }
 
@@ -47,8 +62,8 @@ export function createTestBackend(overrides) {
     return (await sendRequest('POST', '/auth/verify', { token: guestToken, body })).json().token;
   }
 
-  function sendMessage(token, { text = 'Hello', headers } = {}) {
-    const body = { messages: [{ role: 'user', text }] };
+  function sendMessage(token, { headers } = {}) {
+    const body = { messages: [{ role: 'user', text: 'Hello' }] };
     return sendRequest('POST', '/companion/messages', { token, headers, body });
   }
 
@@ -59,6 +74,8 @@ export function createTestBackend(overrides) {
     app,
     sendRequest,
     createGuestToken,
+    createPremiumToken,
+    sendCodeRequest,
     requestCode,
     createAccountToken,
     sendMessage,

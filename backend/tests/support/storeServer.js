@@ -2,6 +2,7 @@ import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createPurchaseVerifier } from '../../src/purchaseVerifier.js';
+import { readStoreConfiguration } from '../../src/storeConfiguration.js';
 import { createTestBackend } from './backend.js';
 import { createSigningAuthority } from './certificates.js';
 
@@ -42,8 +43,8 @@ export async function verifyAgainstStore(proof, responsesByUrl, environmentOverr
   }
 
   try {
-    const environment = { ...STORE_ENVIRONMENT, ...environmentOverrides };
-    const purchaseVerifier = createPurchaseVerifier(environment, fetchFromLoopback);
+    const configuration = readStoreConfiguration({ ...STORE_ENVIRONMENT, ...environmentOverrides });
+    const purchaseVerifier = createPurchaseVerifier(configuration, fetchFromLoopback);
     const backend = createTestBackend({ purchaseVerifier });
     const token = await backend.createGuestToken();
     return await backend.sendRequest('POST', '/entitlement', { token, body: proof });
