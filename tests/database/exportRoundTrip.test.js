@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import * as fc from 'fast-check';
+import fc from 'fast-check';
 import { saveUserMessage } from '../../database/companionRepository.js';
-import { createDatabaseConnection } from '../../database/connection.js';
 import { saveDraft } from '../../database/draftRepository.js';
 import { saveJournalEntry } from '../../database/journalRepository.js';
 import { saveMoodCheckIn } from '../../database/moodRepository.js';
@@ -10,12 +10,12 @@ import { renamePet } from '../../database/petRepository.js';
 import { saveReflection } from '../../database/reflectionRepository.js';
 import { saveSafetyPlanItem } from '../../database/safetyPlanRepository.js';
 import { saveWorry } from '../../database/worryRepository.js';
+import { createFakeClock } from '../../dev/fakeClock.js';
 import { getScenario } from '../../dev/scenarios/index.js';
 import { TABLE_DESCRIPTIONS } from '../../domain/dataExport/tables.js';
-import { HOUR_MS } from '../../utils/dates.js';
-import { selectAllRows } from '../support/database.js';
+import { createTestDatabase, selectAllRows } from '../support/database.js';
 import { exportDatabase, importText } from '../support/dataExport.js';
-import { createMemorySqliteFile } from '../support/sqliteFile.js';
+import { createOnboardedDatabase } from '../support/rewards.js';
 
 const PROPERTY_OPTIONS = { seed: 20270310, numRuns: 8, endOnFailure: true };
 
@@ -30,42 +30,38 @@ const TEXT_WRITERS = [
   (database, entry) => renamePet(database, { ...entry, petName: entry.text }),
 ];
 
-const historyArbitrary = fc.record({
-  epochMs: fc.integer({ min: Date.UTC(2027, 0), max: Date.UTC(2040, 0) }),
-  utcOffsetMinutes: fc.constantFrom(-720, -300, 0, 345, 840),
-  randomFraction: fc.double({ min: 0, max: 0.99, noNaN: true }),
-  writes: fc.array(
-    fc.record({
-      writeText: fc.constantFrom(...TEXT_WRITERS),
-      text: fc
-        .string({ unit: 'binary', maxLength: 20 })
-        .filter((text) => text.trim() !== '' && !text.includes('\0')),
-      delayHours: fc.nat(200),
+const writesArbitrary = fc.array(
+  fc.record({
+    writeText: fc.constantFrom(...TEXT_WRITERS),
+    text: fc
+      .string({ unit: 'binary', maxLength: 20 })
+      .filter((text) => text.trim() !== '' && !text.includes('\0')),
+    timestamp: fc.record({
+      epochMs: fc.integer({ min: Date.UTC(2027, 0), max: Date.UTC(2040, 0) }),
+      utcOffsetMinutes: fc.constantFrom(-720, -300, 0, 345, 840),
     }),
-    { maxLength: 40, size: 'max' },
-  ),
-});
+  }),
+  { maxLength: 40, size: 'max' },
+);
 
-/** Seeds a month of use that ends at epochMs, applies `writes`, and stores one draft. */
-async function createSeededConnection({ epochMs, utcOffsetMinutes, randomFraction, writes }) {
-  const databaseConnection = createDatabaseConnection(createMemorySqliteFile());
-  let idCount = 0;
-  const createId = () => `id-${(idCount += 1)}`;
-  await getScenario('day30')({
-    databaseConnection,
-    clock: {
-      getTimestamp: () => ({ epochMs, utcOffsetMinutes }),
-      getUtcOffsetMinutes: () => utcOffsetMinutes,
-    },
-    random: { createId, getFraction: () => randomFraction },
-  });
-  const database = await databaseConnection.getDatabase();
-  for (const { writeText, text, delayHours } of writes) {
-    const timestamp = { epochMs: epochMs + delayHours * HOUR_MS, utcOffsetMinutes };
-    await writeText(database, { id: createId(), text, timestamp });
+async function createDatabaseWithWrites(writes) {
+  const database = await createOnboardedDatabase();
+  for (const { writeText, text, timestamp } of writes) {
+    await writeText(database, { id: randomUUID(), text, timestamp });
   }
-  await saveDraft(database, 'journalEntry', { id: createId(), body: 'Half a sentence' });
-  return databaseConnection;
+  return database;
+}
+
+/** Seeds the day30 scenario and one draft. */
+async function createMonthDatabase(timeZone = 'UTC') {
+  const database = await createTestDatabase();
+  await getScenario('day30')({
+    databaseConnection: { getDatabase: async () => database },
+    clock: createFakeClock({ now: '2027-03-10T12:00:00Z', timeZone }),
+    random: { createId: randomUUID },
+  });
+  await saveDraft(database, 'journalEntry', { id: randomUUID(), body: 'Half a sentence' });
+  return database;
 }
 
 /** Takes the table names from SQLite, so a table without a description is included. */
@@ -80,46 +76,62 @@ async function readUserTables(database) {
   return rowsByTableName;
 }
 
-async function assertRoundTrip(connection) {
-  const expectedTables = await readUserTables(await connection.getDatabase());
-  const text = await exportDatabase(await connection.getDatabase());
-  await connection.deleteDatabase();
+async function assertRoundTrip(database) {
+  const restoredDatabase = await createTestDatabase();
 
-  await importText(await connection.getDatabase(), text, { shouldReplacePet: true });
+  await importText(restoredDatabase, await exportDatabase(database), { shouldReplacePet: true });
 
-  const restoredTables = await readUserTables(await connection.getDatabase());
-  for (const [tableName, expectedRows] of Object.entries(expectedTables)) {
-    assert.ok(expectedRows.length > 0, `the day30 scenario seeds no row in ${tableName}`);
-    assert.deepEqual(restoredTables[tableName], expectedRows, `${tableName} was not restored`);
-  }
+  assert.deepEqual(await readUserTables(restoredDatabase), await readUserTables(database));
 }
 
-test('export, delete and import restore every table', () =>
+async function assertIdempotentImport(database, shouldReplacePet) {
+  const expectedTables = await readUserTables(database);
+
+  await importText(database, await exportDatabase(database), { shouldReplacePet });
+
+  assert.deepEqual(await readUserTables(database), expectedTables);
+}
+
+test('a month of use has a row in every table, so the round trip covers all of them', async () => {
+  const tables = await readUserTables(await createMonthDatabase());
+
+  const emptyTableNames = Object.keys(tables).filter((name) => tables[name].length === 0);
+
+  assert.deepEqual(emptyTableNames, []);
+});
+
+for (const timeZone of ['Pacific/Pago_Pago', 'Pacific/Kiritimati']) {
+  test(`an import restores a month of use in ${timeZone}`, async () => {
+    await assertRoundTrip(await createMonthDatabase(timeZone));
+  });
+}
+
+test('an import restores arbitrary text and timestamps', () =>
   fc.assert(
-    fc.asyncProperty(historyArbitrary, async (history) =>
-      assertRoundTrip(await createSeededConnection(history)),
+    fc.asyncProperty(writesArbitrary, async (writes) =>
+      assertRoundTrip(await createDatabaseWithWrites(writes)),
     ),
     PROPERTY_OPTIONS,
   ));
 
 test('the round trip fails for a table that is missing from TABLE_DESCRIPTIONS', async () => {
-  const connection = await createSeededConnection(fc.sample(historyArbitrary, PROPERTY_OPTIONS)[0]);
-  const database = await connection.getDatabase();
+  const database = await createOnboardedDatabase();
   await database.schema.createTable('dreams').addColumn('id', 'text').execute();
   await database.insertInto('dreams').values({ id: 'dream' }).execute();
 
-  await assert.rejects(assertRoundTrip(connection), /dreams was not restored/);
+  await assert.rejects(assertRoundTrip(database), /dreams/);
 });
 
-test('importing a file whose rows are all stored changes no table', () =>
+for (const shouldReplacePet of [false, true]) {
+  test(`importing a stored month changes nothing with shouldReplacePet = ${shouldReplacePet}`, async () => {
+    await assertIdempotentImport(await createMonthDatabase(), shouldReplacePet);
+  });
+}
+
+test('importing stored arbitrary text changes nothing', () =>
   fc.assert(
-    fc.asyncProperty(historyArbitrary, fc.boolean(), async (history, shouldReplacePet) => {
-      const database = await (await createSeededConnection(history)).getDatabase();
-      const expectedTables = await readUserTables(database);
-
-      await importText(database, await exportDatabase(database), { shouldReplacePet });
-
-      assert.deepEqual(await readUserTables(database), expectedTables);
-    }),
+    fc.asyncProperty(writesArbitrary, fc.boolean(), async (writes, shouldReplacePet) =>
+      assertIdempotentImport(await createDatabaseWithWrites(writes), shouldReplacePet),
+    ),
     PROPERTY_OPTIONS,
   ));

@@ -56,32 +56,6 @@ const stepArbitrary = fc.record({
   utcOffsetMinutes: fc.constantFrom(-480, 0, 330, 780),
 });
 
-/** Runs each step as a double tap, and calls assertInvariant(database) after it. */
-async function runSteps(steps, assertInvariant) {
-  const database = await createOnboardedDatabase();
-  let { epochMs } = getNoonTimestamp('2027-03-10');
-  for (const [index, step] of steps.entries()) {
-    epochMs += step.clockDeltaHours * HOUR_MS;
-    const runAction = (id) =>
-      ACTIONS[step.actionName](database, {
-        ...step,
-        id,
-        timestamp: { epochMs, utcOffsetMinutes: step.utcOffsetMinutes },
-        getRandomFraction: () => step.randomPercentage / 100,
-      });
-    await Promise.all([runAction(`${index}-first`), runAction(`${index}-second`)]);
-    await assertInvariant(database);
-  }
-}
-
-function checkInvariant(assertInvariant) {
-  const stepsArbitrary = fc.noBias(fc.array(stepArbitrary, { minLength: 80, maxLength: 120 }));
-  return fc.assert(
-    fc.asyncProperty(stepsArbitrary, (steps) => runSteps(steps, assertInvariant)),
-    { seed: 20270310, numRuns: 12, endOnFailure: true },
-  );
-}
-
 async function calculateExpectedCoinCount(database) {
   const { weekPlanClaimedAt } = await getProfile(database);
   const gifts = await selectAllRows(database, 'giftClaims');
@@ -96,22 +70,56 @@ async function calculateExpectedCoinCount(database) {
   return sumRewardCoins([...gifts, ...claimedRewards]) + weekPlanCoinCount - spentCoinCount;
 }
 
-test('coins equal each reward paid once minus purchases, and are never negative', () =>
-  checkInvariant(async (database) => {
-    const { coins } = await getProfile(database);
+async function readBalances(database) {
+  const goals = (await selectAllRows(database, 'dailyActivities')).filter(isGoalActivity);
+  const adventures = await selectAllRows(database, 'adventures');
+  return {
+    coinCount: (await getProfile(database)).coins,
+    expectedCoinCount: await calculateExpectedCoinCount(database),
+    energy: (await getPet(database)).energy,
+    uncappedEnergy: 20 * goals.length - 50 * adventures.length,
+  };
+}
 
-    assert.equal(coins, await calculateExpectedCoinCount(database));
-    assert.ok(coins >= 0);
-  }));
+/** Runs each step twice concurrently, and returns the steps with the balances after each. */
+async function runSteps(steps) {
+  const database = await createOnboardedDatabase();
+  const results = [];
+  let { epochMs } = getNoonTimestamp('2027-03-10');
+  for (const [stepIndex, step] of steps.entries()) {
+    epochMs += step.clockDeltaHours * HOUR_MS;
+    const runAction = (id) =>
+      ACTIONS[step.actionName](database, {
+        ...step,
+        id,
+        timestamp: { epochMs, utcOffsetMinutes: step.utcOffsetMinutes },
+        getRandomFraction: () => step.randomPercentage / 100,
+      });
+    await Promise.all([runAction(`${stepIndex}-first`), runAction(`${stepIndex}-second`)]);
+    results.push({ stepIndex, ...step, ...(await readBalances(database)) });
+  }
+  return results;
+}
 
-test('energy stays within 0 to 100 and never exceeds what distinct goals paid', () =>
-  checkInvariant(async (database) => {
-    const { energy } = await getPet(database);
-    const goalCount = (await selectAllRows(database, 'dailyActivities')).filter(
-      isGoalActivity,
-    ).length;
-    const adventureCount = (await selectAllRows(database, 'adventures')).length;
+const sequenceArbitrary = fc.noBias(fc.array(stepArbitrary, { minLength: 80, maxLength: 120 }));
+const sequences = fc.sample(sequenceArbitrary, { seed: 20270310, numRuns: 12 });
+const stepResults = (await Promise.all(sequences.map(runSteps))).flat();
 
-    assert.ok(energy >= 0 && energy <= 100);
-    assert.ok(energy <= 20 * goalCount - 50 * adventureCount);
-  }));
+for (const [description, isValid] of [
+  [
+    'coins equal each reward paid once minus purchases',
+    ({ coinCount, expectedCoinCount }) => coinCount === expectedCoinCount,
+  ],
+  ['coins are not negative', ({ coinCount }) => coinCount >= 0],
+  ['energy is from 0 to 100', ({ energy }) => energy >= 0 && energy <= 100],
+  [
+    'energy is at most what distinct goals paid minus adventures',
+    ({ energy, uncappedEnergy }) => energy <= uncappedEnergy,
+  ],
+]) {
+  test(`after every step, ${description}`, () => {
+    const invalidResult = stepResults.find((result) => !isValid(result));
+
+    assert.equal(invalidResult, undefined);
+  });
+}
