@@ -19,19 +19,19 @@ test('a tag with two check-ins has no average and is listed last', () => {
   ]);
 });
 
-test('the tag with the highest average is named', () => {
+test('highestKeys contains the tag with the highest average', () => {
   const { highestKeys } = summarizeTags([WORK_TAG, { tag: 'Friends', count: 3, averageScore: 4 }]);
 
   assert.deepEqual(highestKeys, ['Friends']);
 });
 
-test('the only tag with an average is not named the highest', () => {
+test('highestKeys is empty when only one tag has an average', () => {
   const { highestKeys } = summarizeTags([WORK_TAG, { tag: 'News', count: 2, averageScore: 1 }]);
 
   assert.deepEqual(highestKeys, []);
 });
 
-test('no tag is named the highest when all rounded averages are equal', () => {
+test('highestKeys is empty when all rounded averages are equal', () => {
   const { highestKeys } = summarizeTags([WORK_TAG, { tag: 'News', count: 25, averageScore: 2.04 }]);
 
   assert.deepEqual(highestKeys, []);

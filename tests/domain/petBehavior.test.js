@@ -29,46 +29,46 @@ function getStatusAt(time, overrides) {
   });
 }
 
-test('the puppy is ready at 50 energy', () => {
+test('getPetStatus is ready at 50 energy', () => {
   assert.equal(getStatusAt('10:00', { pet: { energy: 50 } }), 'ready');
 });
 
-test('the puppy sleeps from 21:00', () => {
+test('getPetStatus is sleeping from 21:00', () => {
   assert.equal(getStatusAt('21:00'), 'sleeping');
 });
 
-test('the puppy is awake from 06:00', () => {
+test('getPetStatus is idle from 06:00', () => {
   assert.equal(getStatusAt('06:00'), 'idle');
 });
 
-test('the puppy stays away at night until the adventure ends', () => {
+test('getPetStatus is away at night until the adventure ends', () => {
   const adventure = { startedAt: getEpochMsAt('21:00'), endsAt: getEpochMsAt('23:00') };
 
   assert.equal(getStatusAt('22:00', { adventure }), 'away');
 });
 
-test('the puppy is gentle after an SOS session, also at night', () => {
+test('getPetStatus is gentle after an SOS session, also at night', () => {
   assert.equal(
     getStatusAt('03:20', { latestSosSession: { startedAt: getEpochMsAt('03:00') } }),
     'gentle',
   );
 });
 
-test('the puppy is gentle after a low mood', () => {
+test('getPetStatus is gentle after a mood score of 2', () => {
   assert.equal(
     getStatusAt('10:00', { latestMood: { score: 2, createdAt: getEpochMsAt('09:00') } }),
     'gentle',
   );
 });
 
-test('a neutral mood does not make the puppy gentle', () => {
+test('getPetStatus is idle after a mood score of 3', () => {
   assert.equal(
     getStatusAt('10:00', { latestMood: { score: 3, createdAt: getEpochMsAt('09:00') } }),
     'idle',
   );
 });
 
-test('the gentle status ends after three hours', () => {
+test('getPetStatus is idle three hours after an SOS session', () => {
   assert.equal(
     getStatusAt('12:00', { latestSosSession: { startedAt: getEpochMsAt('09:00') } }),
     'idle',
