@@ -1,4 +1,5 @@
 import { SECOND_MS } from '../utils/dates.js';
+import { sumValues } from '../utils/math.js';
 
 const createPhase = (name, secondCount) => ({ name, durationMs: secondCount * SECOND_MS });
 
@@ -14,7 +15,7 @@ export const BREATHING_PATTERNS = {
 };
 
 export function sumPhaseDurations(phases) {
-  return phases.reduce((totalMs, { durationMs }) => totalMs + durationMs, 0);
+  return sumValues(phases.map((phase) => phase.durationMs));
 }
 
 /** Returns the phase of the repeating `pattern` that contains positionMs. */

@@ -1,4 +1,4 @@
-import definitions from '../content/breathingCues.json' with { type: 'json' };
+import CUE_DEFINITIONS from '../content/breathingCues.json' with { type: 'json' };
 import { MINUTE_MS } from '../utils/dates.js';
 import { BREATHING_PATTERNS, sumPhaseDurations } from './breathing.js';
 
@@ -7,7 +7,12 @@ const SUPPORT_OFFSET_MS = 6000;
 
 /** A cue sheet is the one source of a voice track and of its captions. */
 export function getCueSheet(cueSheetId) {
-  const { pattern: patternName, cycleCount, phaseCues, supportSentences } = definitions[cueSheetId];
+  const {
+    pattern: patternName,
+    cycleCount,
+    phaseCues,
+    supportSentences,
+  } = CUE_DEFINITIONS[cueSheetId];
   const pattern = BREATHING_PATTERNS[patternName];
   const cycleDurationMs = sumPhaseDurations(pattern);
   return {

@@ -1,4 +1,5 @@
 import { countCalendarDays } from '../utils/dates.js';
+import { sumValues } from '../utils/math.js';
 
 /** Splits dailyAverages, sorted by localDate, into segments of consecutive days. */
 export function splitAtMissingDays(dailyAverages) {
@@ -14,7 +15,7 @@ export function splitAtMissingDays(dailyAverages) {
 
 /** Returns the mean of a non-empty dailyAverages. Each day has the same weight. */
 export function calculateMeanMood(dailyAverages) {
-  return dailyAverages.reduce((sum, day) => sum + day.averageScore, 0) / dailyAverages.length;
+  return sumValues(dailyAverages.map((day) => day.averageScore)) / dailyAverages.length;
 }
 
 /** Returns a moving average of consecutive days. Weights fall linearly over `radius` days each way. */

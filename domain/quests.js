@@ -1,5 +1,6 @@
 import QUEST_POOLS from '../content/quests.json' with { type: 'json' };
 import { addCalendarDays, countCalendarDays } from '../utils/dates.js';
+import { sumValues } from '../utils/math.js';
 import { GOAL_KINDS, isGoalActivity } from './goals.js';
 import { getCyclicItem, getDayNumber } from './rotation.js';
 
@@ -46,5 +47,5 @@ export function calculateQuestProgress(quest, activities) {
 }
 
 export function sumRewardCoins(rewards) {
-  return rewards.reduce((sum, reward) => sum + reward.coins, 0);
+  return sumValues(rewards.map((reward) => reward.coins));
 }

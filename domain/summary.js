@@ -1,4 +1,5 @@
 import { addCalendarDays, countCalendarDays } from '../utils/dates.js';
+import { sumValues } from '../utils/math.js';
 
 export const SUMMARY_WEEK_COUNTS = [4, 12];
 
@@ -35,7 +36,7 @@ export function selectSummaryResults(schedule, latestResult) {
 /** dailyCounts lists { localDate, outcome, sessionCount }. The last week can be partial. */
 export function summarizeSosSessions(dailyCounts, { startDate, dayCount }) {
   const countSessions = (isIncluded) =>
-    dailyCounts.filter(isIncluded).reduce((sum, row) => sum + row.sessionCount, 0);
+    sumValues(dailyCounts.filter(isIncluded).map((row) => row.sessionCount));
   const countOutcome = (outcome) => countSessions((row) => row.outcome === outcome);
   const getWeekIndex = (localDate) =>
     Math.floor(countCalendarDays(startDate, localDate) / WEEK_DAY_COUNT);

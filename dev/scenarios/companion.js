@@ -5,10 +5,10 @@ import {
   saveUserMessage,
 } from '../../database/companionRepository.js';
 import { DAY_MS, MINUTE_MS } from '../../utils/dates.js';
+import { MINIMUM_HISTORY_AGE_MS } from './timeline.js';
 
 const HISTORY_MESSAGE_COUNT = 5000;
 const HISTORY_MESSAGES_PER_DAY = 6;
-const HISTORY_END_DAY_OFFSET = 31;
 
 // Each exchange is [message, reply].
 const EXCHANGES_BY_DAY_INDEX = {
@@ -62,15 +62,14 @@ export async function seedCompanionDay({ services, database, dayIndex, getTimest
 export async function seedCompanionHistory({ services, database, historyScale, timestamp }) {
   const texts = Object.values(EXCHANGES_BY_DAY_INDEX).flat(2);
   const messageCount = Math.round(HISTORY_MESSAGE_COUNT * historyScale);
-  const firstDayOffset =
-    HISTORY_END_DAY_OFFSET + Math.ceil(messageCount / HISTORY_MESSAGES_PER_DAY);
-
+  const dayCount = Math.ceil(messageCount / HISTORY_MESSAGES_PER_DAY);
+  const firstSentAt = timestamp.epochMs - MINIMUM_HISTORY_AGE_MS - dayCount * DAY_MS;
   const rows = Array.from({ length: messageCount }, (_, index) => {
-    const dayOffset = firstDayOffset - Math.floor(index / HISTORY_MESSAGES_PER_DAY);
+    const dayOffset = Math.floor(index / HISTORY_MESSAGES_PER_DAY);
     const minuteOffset = index % HISTORY_MESSAGES_PER_DAY;
     return {
       id: services.random.createId(),
-      sentAt: timestamp.epochMs - dayOffset * DAY_MS + minuteOffset * MINUTE_MS,
+      sentAt: firstSentAt + dayOffset * DAY_MS + minuteOffset * MINUTE_MS,
       utcOffsetMinutes: timestamp.utcOffsetMinutes,
       role: index % 2 === 0 ? 'user' : 'assistant',
       text: texts[index % texts.length],

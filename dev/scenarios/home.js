@@ -8,8 +8,8 @@ import { purchaseDecor } from '../../database/shopRepository.js';
 import { claimWeekPlanReward } from '../../database/weekPlanRepository.js';
 import { getGoalKinds } from '../../domain/goals.js';
 import { getLocalDate } from '../../utils/dates.js';
+import { TODAY_INDEX } from './timeline.js';
 
-const TODAY_INDEX = 30;
 const STREAK_START_INDEX = 24;
 
 const PURCHASED_DECOR_IDS = [

@@ -6,6 +6,7 @@ import { seedLearnDay } from './learn.js';
 import { seedOnboarding } from './onboarding.js';
 import { seedPremium } from './premium.js';
 import { seedSosDay, seedSosHistory } from './sos.js';
+import { TODAY_INDEX } from './timeline.js';
 import { seedToolsDay, seedToolsHistory } from './tools.js';
 
 // Home is last, because it spends the energy and coins that the day's activities earned.
@@ -17,14 +18,13 @@ const DAY_SEEDS = [
   seedCompanionDay,
   seedHomeDay,
 ];
-const LAST_DAY_INDEX = 30;
 
 /** Seeds onboarding 30 days ago, then each day up to today, in chronological order. */
 async function seedMonth(context) {
   const { clock } = context.services;
   const today = getLocalDate(context.timestamp);
-  for (let dayIndex = 0; dayIndex <= LAST_DAY_INDEX; dayIndex += 1) {
-    const localDate = addCalendarDays(today, dayIndex - LAST_DAY_INDEX);
+  for (let dayIndex = 0; dayIndex <= TODAY_INDEX; dayIndex += 1) {
+    const localDate = addCalendarDays(today, dayIndex - TODAY_INDEX);
     // Returns the timestamp of a time on this day, limited to the present.
     const getTimestampAt = (hour, minute = 0) => {
       const timestamp = resolveLocalTime({ localDate, hour, minute }, clock.getUtcOffsetMinutes);

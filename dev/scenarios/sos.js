@@ -1,6 +1,7 @@
 import { saveSosSession } from '../../database/sosRepository.js';
 import { SOS_TOOLS } from '../../domain/sos.js';
 import { HOUR_MS, MINUTE_MS } from '../../utils/dates.js';
+import { MINIMUM_HISTORY_AGE_MS } from './timeline.js';
 
 const SESSIONS_BY_DAY_INDEX = {
   1: { hour: 3, minuteCount: 14, tool: 'breathe', outcome: 'little' },
@@ -13,6 +14,7 @@ const SESSIONS_BY_DAY_INDEX = {
 };
 
 const HISTORY_SESSION_COUNT = 2000;
+const HISTORY_INTERVAL_MS = 19 * HOUR_MS;
 const HISTORY_OUTCOMES = ['yes', 'little', 'yes', 'no', 'skipped'];
 
 function saveSession(database, services, { startTimestamp, minuteCount, tool, outcome }) {
@@ -39,9 +41,9 @@ export async function seedSosDay({ services, database, dayIndex, getTimestampAt 
 export async function seedSosHistory({ services, database, timestamp, historyScale }) {
   await database.transaction().execute(async (transaction) => {
     for (let index = 0; index < HISTORY_SESSION_COUNT * historyScale; index += 1) {
-      const ageHours = 31 * 24 + index * 19;
+      const ageMs = MINIMUM_HISTORY_AGE_MS + index * HISTORY_INTERVAL_MS;
       await saveSession(transaction, services, {
-        startTimestamp: { ...timestamp, epochMs: timestamp.epochMs - ageHours * HOUR_MS },
+        startTimestamp: { ...timestamp, epochMs: timestamp.epochMs - ageMs },
         minuteCount: 3 + (index % 11),
         tool: SOS_TOOLS[index % SOS_TOOLS.length],
         outcome: HISTORY_OUTCOMES[index % HISTORY_OUTCOMES.length],

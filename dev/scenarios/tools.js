@@ -7,10 +7,10 @@ import { saveWorry, setWorryStatus } from '../../database/worryRepository.js';
 import { getCreationDate } from '../../domain/entries.js';
 import { getCyclicItem } from '../../domain/rotation.js';
 import { DAY_MS, HOUR_MS } from '../../utils/dates.js';
+import { MINIMUM_HISTORY_AGE_MS } from './timeline.js';
 import ENTRIES from './toolsEntries.json' with { type: 'json' };
 
 const SAFETY_PLAN_DAY_INDEX = 6;
-const HISTORY_OFFSET_MS = 32 * DAY_MS;
 
 const getMoodTags = (score, index) => getCyclicItem(ENTRIES.moodTagsByScore[score], index);
 
@@ -64,7 +64,7 @@ export async function seedToolsDay({ services, database, dayIndex, getTimestampA
 async function insertHistory(context, { tableName, rowCount, intervalMs, createFields }) {
   const { services, database, historyScale, timestamp } = context;
   const rows = Array.from({ length: Math.round(rowCount * historyScale) }, (_, index) => {
-    const createdAt = timestamp.epochMs - HISTORY_OFFSET_MS - index * intervalMs;
+    const createdAt = timestamp.epochMs - MINIMUM_HISTORY_AGE_MS - index * intervalMs;
     const row = {
       id: services.random.createId(),
       createdAt,

@@ -66,9 +66,9 @@ export function mergeAdventures(mergeInput) {
   const selectedRows = mergeRewards(mergeInput);
   const selectedIds = new Set(selectedRows.map((row) => row.id));
   const unchangedRows = mergeInput.storedRows.filter((row) => !selectedIds.has(row.id));
-  const runningRow = [...unchangedRows, ...selectedRows].find((row) => row.claimedAt === null);
+  const unclaimedRow = [...unchangedRows, ...selectedRows].find((row) => row.claimedAt === null);
   return selectedRows.map((row) =>
-    row === runningRow ? row : { ...row, claimedAt: row.claimedAt ?? row.endsAt },
+    row === unclaimedRow ? row : { ...row, claimedAt: row.claimedAt ?? row.endsAt },
   );
 }
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import { test } from 'node:test';
-import cueDefinitions from '../../content/breathingCues.json' with { type: 'json' };
-import skills from '../../content/sosSkills.json' with { type: 'json' };
+import CUE_DEFINITIONS from '../../content/breathingCues.json' with { type: 'json' };
+import SOS_SKILLS from '../../content/sosSkills.json' with { type: 'json' };
 import { getCueSheet } from '../../domain/cueSheets.js';
 
 test('the SOS cue sheet lasts 10 minutes', () => {
@@ -17,8 +17,8 @@ test('the SOS cue sheet has at least 20 different supportive sentences', () => {
 
 test('every cue sheet and skill step has a bundled track', () => {
   const trackIds = [
-    ...Object.keys(cueDefinitions),
-    ...Object.values(skills)
+    ...Object.keys(CUE_DEFINITIONS),
+    ...Object.values(SOS_SKILLS)
       .flat()
       .map(({ id }) => id),
   ];
