@@ -1,6 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { measureLoudness, runFfmpeg, runProgram } from './programs.js';
+import { synthesizeSentences } from './synthesis.js';
 
 const SAMPLE_RATE = 32_000;
 const BYTES_PER_MS = (2 * SAMPLE_RATE) / 1000;
@@ -8,7 +9,7 @@ const TARGET_LOUDNESS_LUFS = -19;
 const PCM_INPUT_ARGUMENTS = ['-f', 's16le', '-ar', SAMPLE_RATE, '-ac', 1, '-i', '-'];
 
 /** Decodes a WAV file into { pcm, durationMs }. */
-export function readClip(wavPath) {
+function readClip(wavPath) {
   const { stdout: pcm } = runProgram('sox', [
     '-R',
     wavPath,
@@ -21,6 +22,12 @@ export function readClip(wavPath) {
     '-',
   ]);
   return { pcm, durationMs: Math.ceil(pcm.length / BYTES_PER_MS) };
+}
+
+/** Returns each item of `sentences` with `clip`, the speech of its `text`. */
+export function addClips(sentences) {
+  const wavPaths = synthesizeSentences(sentences.map(({ text }) => text));
+  return sentences.map((sentence, index) => ({ ...sentence, clip: readClip(wavPaths[index]) }));
 }
 
 /**
@@ -60,14 +67,20 @@ export function writeTimedTrack({ cues, durationMs, outputPath }) {
   );
 }
 
-/** Writes `segments`, an array of { clip, pauseMs }, one after another. Returns the duration in ms. */
-export function writeSequentialTrack({ segments, outputPath }) {
+/** Converts `segments`, an array of { clip, pauseMs }, to consecutive cues from startMs to endMs. */
+export function sequenceSegments(segments, startMs = 0) {
   const cues = [];
-  let durationMs = 0;
+  let endMs = startMs;
   for (const { clip, pauseMs } of segments) {
-    cues.push({ clip, startMs: durationMs });
-    durationMs += clip.durationMs + Math.round(pauseMs);
+    cues.push({ clip, startMs: endMs });
+    endMs += clip.durationMs + pauseMs;
   }
-  writeTimedTrack({ cues, durationMs, outputPath });
-  return durationMs;
+  return { cues, endMs };
+}
+
+/** Writes `segments` one after another, and returns the duration in ms. */
+export function writeSequentialTrack({ segments, outputPath }) {
+  const { cues, endMs } = sequenceSegments(segments);
+  writeTimedTrack({ cues, durationMs: endMs, outputPath });
+  return endMs;
 }

@@ -1,14 +1,10 @@
 import SLEEP_ITEMS from '../../content/sleepItems.json' with { type: 'json' };
+import { selectItemsByIds } from './selection.js';
 
 /** Returns the items of `kinds` that `ids` names, or all items of `kinds` when `ids` is empty. */
 export function selectSleepItems({ kinds, ids }) {
   const items = SLEEP_ITEMS.filter(({ kind }) => kinds.includes(kind));
-  const validIds = items.map(({ id }) => id);
-  const invalidId = ids.find((id) => !validIds.includes(id));
-  if (invalidId) {
-    throw new Error(`ID must be one of ${validIds.join(', ')}, received ${invalidId}`);
-  }
-  return ids.length === 0 ? items : items.filter(({ id }) => ids.includes(id));
+  return selectItemsByIds(items, ids);
 }
 
 /** Returns the path from the project root: the app bundles free items, the backend serves the rest. */

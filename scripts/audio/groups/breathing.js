@@ -1,8 +1,8 @@
-import definitions from '../../../content/breathingCues.json' with { type: 'json' };
+import CUE_DEFINITIONS from '../../../content/breathingCues.json' with { type: 'json' };
 import { sumPhaseDurations } from '../../../domain/breathing.js';
 import { getCueSheet, getPhaseCue } from '../../../domain/cueSheets.js';
-import { readClip, writeTimedTrack } from '../assembly.js';
-import { synthesizeSentences } from '../synthesis.js';
+import { addClips, writeTimedTrack } from '../assembly.js';
+import { selectItemsByIds } from '../selection.js';
 
 function listCycleCues(cueSheet, cycleIndex) {
   const { pattern, cycleDurationMs } = cueSheet;
@@ -12,22 +12,20 @@ function listCycleCues(cueSheet, cycleIndex) {
   }));
 }
 
-function renderTrack(cueSheetId) {
-  const cueSheet = getCueSheet(cueSheetId);
+function renderTrack(cueSheet) {
   const phaseCues = Array.from({ length: cueSheet.cycleCount }, (_, cycleIndex) =>
     listCycleCues(cueSheet, cycleIndex),
   );
   const cues = [...phaseCues.flat(), ...cueSheet.supportCues].sort(
     (first, second) => first.startMs - second.startMs,
   );
-  const wavPaths = synthesizeSentences(cues.map(({ text }) => text));
   writeTimedTrack({
-    cues: cues.map(({ startMs }, index) => ({ startMs, clip: readClip(wavPaths[index]) })),
+    cues: addClips(cues),
     durationMs: cueSheet.durationMs,
-    outputPath: `assets/audio/voice/${cueSheetId}.m4a`,
+    outputPath: `assets/audio/voice/${cueSheet.id}.m4a`,
   });
 }
 
 export function renderTracks(ids) {
-  (ids.length > 0 ? ids : Object.keys(definitions)).forEach(renderTrack);
+  selectItemsByIds(Object.keys(CUE_DEFINITIONS).map(getCueSheet), ids).forEach(renderTrack);
 }

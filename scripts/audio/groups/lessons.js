@@ -3,8 +3,8 @@ import NARRATION_DURATIONS_SEC from '../../../content/narrationDurations.json' w
 import { BUNDLED_CONTENT } from '../../../domain/bundledContent.js';
 import { getMediaFileName } from '../../../domain/media.js';
 import { SECOND_MS } from '../../../utils/dates.js';
-import { readClip, writeSequentialTrack } from '../assembly.js';
-import { synthesizeSentences } from '../synthesis.js';
+import { addClips, writeSequentialTrack } from '../assembly.js';
+import { selectItemsByIds } from '../selection.js';
 
 const SENTENCE_PAUSE_MS = 550;
 const PARAGRAPH_PAUSE_MS = 1300;
@@ -38,19 +38,18 @@ function createScript({ title, body, keyIdea, exercise }) {
 
 /** Writes the lesson's audio file and returns its duration in ms. */
 function renderLesson(lesson) {
-  const script = createScript(lesson);
-  const wavPaths = synthesizeSentences(script.map(({ text }) => text));
   return writeSequentialTrack({
-    segments: script.map(({ pauseMs }, index) => ({ clip: readClip(wavPaths[index]), pauseMs })),
+    segments: addClips(createScript(lesson)),
     outputPath: `backend/media/${getMediaFileName(lesson.id)}`,
   });
 }
 
 /** Without ids, it renders the first lesson of each track. */
 export function renderTracks(ids) {
-  const lessons = BUNDLED_CONTENT.lessons.filter((lesson) =>
-    ids.length === 0 ? lesson.order === 1 : ids.includes(lesson.id),
-  );
+  const lessons =
+    ids.length === 0
+      ? BUNDLED_CONTENT.lessons.filter((lesson) => lesson.order === 1)
+      : selectItemsByIds(BUNDLED_CONTENT.lessons, ids);
   const durationsSec = { ...NARRATION_DURATIONS_SEC };
   for (const lesson of lessons) {
     durationsSec[lesson.id] = Math.round(renderLesson(lesson) / SECOND_MS);

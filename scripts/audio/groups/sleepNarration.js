@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
+import { SECOND_MS } from '../../../utils/dates.js';
 import { sumValues } from '../../../utils/math.js';
-import { readClip, writeTimedTrack } from '../assembly.js';
+import { addClips, sequenceSegments, writeTimedTrack } from '../assembly.js';
 import { getSleepAudioPath, selectSleepItems } from '../sleepCatalog.js';
-import { synthesizeSentences } from '../synthesis.js';
 
 const LEADING_SILENCE_MS = 800;
 const MINIMUM_PAUSE_MS = 700;
@@ -30,10 +30,9 @@ function calculatePausesMs(sentences, silenceMs) {
 
 /** The pauses fill whatever the speech leaves of item.durationSec, so the catalog stays exact. */
 function renderNarration(item) {
-  const durationMs = item.durationSec * 1000;
-  const sentences = readSentences(item.id);
-  const clips = synthesizeSentences(sentences.map(({ text }) => text)).map(readClip);
-  const speechMs = sumValues(clips.map((clip) => clip.durationMs));
+  const durationMs = item.durationSec * SECOND_MS;
+  const sentences = addClips(readSentences(item.id));
+  const speechMs = sumValues(sentences.map(({ clip }) => clip.durationMs));
   const pausesMs = calculatePausesMs(sentences, durationMs - LEADING_SILENCE_MS - speechMs);
   const shortestPauseMs = Math.min(...pausesMs);
   if (shortestPauseMs < MINIMUM_PAUSE_MS) {
@@ -42,12 +41,8 @@ function renderNarration(item) {
     );
   }
 
-  const cues = [];
-  let startMs = LEADING_SILENCE_MS;
-  clips.forEach((clip, index) => {
-    cues.push({ clip, startMs });
-    startMs += clip.durationMs + pausesMs[index];
-  });
+  const segments = sentences.map(({ clip }, index) => ({ clip, pauseMs: pausesMs[index] }));
+  const { cues } = sequenceSegments(segments, LEADING_SILENCE_MS);
   writeTimedTrack({ cues, durationMs, outputPath: getSleepAudioPath(item) });
 }
 

@@ -1,19 +1,16 @@
-import skills from '../../../content/sosSkills.json' with { type: 'json' };
-import { readClip, writeSequentialTrack } from '../assembly.js';
-import { synthesizeSentences } from '../synthesis.js';
+import SOS_SKILLS from '../../../content/sosSkills.json' with { type: 'json' };
+import { addClips, writeSequentialTrack } from '../assembly.js';
+import { selectItemsByIds } from '../selection.js';
 
 const SENTENCE_PAUSE_MS = 1000;
 
 export function renderTracks(ids) {
-  const steps = Object.values(skills)
+  const steps = Object.values(SOS_SKILLS)
     .flat()
     .filter((step) => step.speech);
-  for (const { id, speech } of steps.filter((step) => ids.length === 0 || ids.includes(step.id))) {
+  for (const { id, speech } of selectItemsByIds(steps, ids)) {
     writeSequentialTrack({
-      segments: synthesizeSentences(speech).map((wavPath) => ({
-        clip: readClip(wavPath),
-        pauseMs: SENTENCE_PAUSE_MS,
-      })),
+      segments: addClips(speech.map((text) => ({ text, pauseMs: SENTENCE_PAUSE_MS }))),
       outputPath: `assets/audio/voice/${id}.m4a`,
     });
   }
