@@ -17,7 +17,7 @@ export function SosCrisisLayer({ onClose }) {
   const goBack = viewName === 'crisis' ? onClose : () => setViewName('crisis');
 
   return (
-    <View style={StyleSheet.absoluteFill} onAccessibilityEscape={goBack}>
+    <View collapsable={false} style={StyleSheet.absoluteFill} onAccessibilityEscape={goBack}>
       <StatusBar style={isDarkScheme ? 'light' : 'dark'} />
       <SosBackHandler onBack={goBack} />
       <CrashBoundary key={viewName} fallback={<CrisisFallbackView onClose={goBack} />}>

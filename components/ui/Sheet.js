@@ -9,8 +9,9 @@ import { useStyles } from './useTheme.js';
 export function Sheet({ onClose, action, contentStyle, children }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  // Without collapsable={false}, Fabric flattens the view and drops VoiceOver's escape gesture.
   return (
-    <View style={styles.container} onAccessibilityEscape={() => onClose()}>
+    <View collapsable={false} style={styles.container} onAccessibilityEscape={() => onClose()}>
       <Pressable
         role="button"
         aria-label="Close"
