@@ -1,6 +1,4 @@
 import * as SplashScreen from 'expo-splash-screen';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { CrashBoundary } from './components/startup/CrashBoundary.js';
 import { DatabaseGate } from './components/startup/DatabaseGate.js';
@@ -42,24 +40,20 @@ function DeferredNavigator() {
 
 export function Providers({ services, children }) {
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ServicesContext value={services}>
-          <QueryProvider>
-            <SettingsProvider>
-              <ColorSchemeProvider>
-                <ReducedMotionProvider>
-                  <ViewportProvider>
-                    <SosProvider>{children}</SosProvider>
-                  </ViewportProvider>
-                </ReducedMotionProvider>
-              </ColorSchemeProvider>
-            </SettingsProvider>
-          </QueryProvider>
-        </ServicesContext>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <ServicesContext value={services}>
+        <QueryProvider>
+          <SettingsProvider>
+            <ColorSchemeProvider>
+              <ReducedMotionProvider>
+                <ViewportProvider>
+                  <SosProvider>{children}</SosProvider>
+                </ViewportProvider>
+              </ReducedMotionProvider>
+            </ColorSchemeProvider>
+          </SettingsProvider>
+        </QueryProvider>
+      </ServicesContext>
+    </SafeAreaProvider>
   );
 }
-
-const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,4 +1,5 @@
-import axios from 'axios';
+// A default import would evaluate axios at launch, which the production entry does not.
+import { create as createAxios } from 'axios';
 
 /** Keeps each download as a blob URL until the page reloads. */
 export function createFakeBrowserMediaCache() {
@@ -12,7 +13,7 @@ export function createFakeBrowserMediaCache() {
   return {
     getFileUri: async (mediaId) => urisById.get(mediaId) ?? null,
     async downloadFile({ mediaId, url, headers, onProgress }) {
-      const { data: blob } = await axios.get(url, {
+      const { data: blob } = await createAxios().get(url, {
         headers,
         responseType: 'blob',
         onDownloadProgress: ({ progress = 0 }) => onProgress(progress),

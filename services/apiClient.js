@@ -11,21 +11,27 @@ function createAuthHeaders(credentials) {
 
 /** A null baseUrl makes every request fail. `adapter` replaces the transport of axios. */
 export function createApiClient({ baseUrl, tokenStore, clock, adapter }) {
-  const httpClient = createAxios({ adapter, timeout: REQUEST_TIMEOUT_MS });
   const accountChanges = createEmitter();
   const enqueueWrite = createSerialQueue();
   let revision = 0;
   let pendingCredentials = null;
+  let httpClient = null;
+
+  // Created on first use, so that launch does not evaluate axios.
+  function getHttpClient() {
+    httpClient ??= createAxios({ adapter, timeout: REQUEST_TIMEOUT_MS });
+    return httpClient;
+  }
 
   function getAbsoluteUrl(path) {
     if (baseUrl === null) {
       throw new Error(`baseUrl is null, so ${path} is unreachable`);
     }
-    return httpClient.getUri({ baseURL: baseUrl, url: path, allowAbsoluteUrls: false });
+    return getHttpClient().getUri({ baseURL: baseUrl, url: path, allowAbsoluteUrls: false });
   }
 
   async function sendWithCredentials({ path, headers, ...axiosOptions }, credentials) {
-    return httpClient.request({
+    return getHttpClient().request({
       ...axiosOptions,
       url: getAbsoluteUrl(path),
       headers: {
