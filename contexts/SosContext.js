@@ -5,35 +5,44 @@ import { Keyboard } from 'react-native';
 const SosStateContext = createContext(null);
 const SosActionsContext = createContext(null);
 
+const BREATHING_OPTIONS = { tool: 'breathe', isPractice: false };
+
+/** A closed request describes the session that the SOS button will open. */
+function createClosedRequest(sessionIndex) {
+  return { ...BREATHING_OPTIONS, sessionIndex, isOpen: false, hasEnded: false };
+}
+
 /** A session in progress continues. A practice or an ended session is replaced by a new session. */
-function getNextRequest(currentRequest, { tool, isPractice }) {
-  if (currentRequest && !currentRequest.isPractice && !currentRequest.hasEnded) {
-    return currentRequest;
+function openRequest(request, options) {
+  if (request.isOpen && !request.isPractice && !request.hasEnded) {
+    return request;
   }
-  const sessionIndex = currentRequest ? currentRequest.sessionIndex + 1 : 0;
-  return { tool, isPractice, sessionIndex, hasEnded: false };
+  if (!request.isOpen && !options.isPractice) {
+    return { ...request, isOpen: true };
+  }
+  return { ...options, sessionIndex: request.sessionIndex + 1, isOpen: true, hasEnded: false };
 }
 
 export function SosProvider({ children }) {
-  const [request, setRequest] = useState(null);
+  const [request, setRequest] = useState(() => createClosedRequest(0));
   const [isLauncherVisible, setIsLauncherVisible] = useState(true);
 
   const state = useMemo(
-    () => ({ isSosOpen: request !== null, request, isLauncherVisible }),
+    () => ({ isSosOpen: request.isOpen, request, isLauncherVisible }),
     [request, isLauncherVisible],
   );
   const actions = useMemo(() => {
     function openOverlay(options) {
       Keyboard.dismiss();
-      setRequest((currentRequest) => getNextRequest(currentRequest, options));
+      setRequest((currentRequest) => openRequest(currentRequest, options));
     }
     return {
-      openSos: () => openOverlay({ tool: 'breathe', isPractice: false }),
+      openSos: () => openOverlay(BREATHING_OPTIONS),
       /** Opens one of SOS_TOOLS with no outcome question and no session record. */
       openSkillPractice: (tool) => openOverlay({ tool, isPractice: true }),
-      closeSos: () => setRequest(null),
+      closeSos: () => setRequest(({ sessionIndex }) => createClosedRequest(sessionIndex + 1)),
       setHasSessionEnded: (hasEnded) =>
-        setRequest((currentRequest) => currentRequest && { ...currentRequest, hasEnded }),
+        setRequest((currentRequest) => ({ ...currentRequest, hasEnded })),
       setIsLauncherVisible,
     };
   }, []);

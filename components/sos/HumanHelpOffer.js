@@ -19,10 +19,10 @@ const CHECK_INTERVAL_MS = 5 * SECOND_MS;
 const INTRODUCTION = 'This is a long one.';
 const OFFER = 'Talk to a person, if you’d like';
 
-export function HumanHelpOffer({ startTimestamp, onHelpPress }) {
+export function HumanHelpOffer({ getDurationMs, onHelpPress }) {
   const [isDismissed, setIsDismissed] = useState(false);
   const isDue = useClockValue(
-    ({ epochMs }) => epochMs - startTimestamp.epochMs >= OFFER_DELAY_MS,
+    (timestamp) => getDurationMs(timestamp) >= OFFER_DELAY_MS,
     CHECK_INTERVAL_MS,
   );
   useAnnouncement(`${INTRODUCTION} ${OFFER}`, isDue);

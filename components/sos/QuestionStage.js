@@ -10,8 +10,8 @@ import { SOS_OUTCOME_LABELS, SOS_OUTCOME_MOOD_SCORES } from './sosLabels.js';
 
 const QUESTION = 'Do you feel better than before?';
 
-function formatElapsedTime({ startTimestamp, endedAt }) {
-  const minuteCount = Math.floor((endedAt - startTimestamp.epochMs) / MINUTE_MS);
+function formatElapsedTime({ durationMs }) {
+  const minuteCount = Math.floor(durationMs / MINUTE_MS);
   return minuteCount > 0
     ? `You stayed for ${formatCount(minuteCount, 'minute')}`
     : 'You took a moment';

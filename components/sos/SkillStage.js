@@ -12,10 +12,10 @@ const TOOL_OPTIONS = SOS_TOOLS.map((tool) => ({ value: tool, label: SOS_TOOL_LAB
 const OPENING_GUARD_MS = 1000;
 
 export function SkillStage({ session, isMuted, isCrisisOpen, onHelpPress }) {
-  const { tool, startTimestamp } = session.record;
+  const { tool } = session.record;
   return (
     <>
-      <HumanHelpOffer startTimestamp={startTimestamp} onHelpPress={onHelpPress} />
+      <HumanHelpOffer getDurationMs={session.getDurationMs} onHelpPress={onHelpPress} />
       {tool === 'breathe' ? (
         <BreatheSkill isMuted={isMuted} />
       ) : (

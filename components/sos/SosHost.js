@@ -1,3 +1,4 @@
+import { Activity } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSosState } from '../../contexts/SosContext.js';
 import { FloatingSosLauncher } from './SosLauncher.js';
@@ -15,7 +16,12 @@ export function SosHost({ children }) {
         {children}
       </View>
       {isLauncherVisible && !isSosOpen && <FloatingSosLauncher />}
-      {isSosOpen && <SosOverlay request={request} />}
+      {/* React renders the next session while idle, and runs none of its effects until it opens. */}
+      <Activity key={request.sessionIndex} mode={isSosOpen ? 'visible' : 'hidden'}>
+        <View aria-hidden={!isSosOpen} style={StyleSheet.absoluteFill}>
+          <SosOverlay initialTool={request.tool} isPractice={request.isPractice} />
+        </View>
+      </Activity>
     </>
   );
 }

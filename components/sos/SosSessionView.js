@@ -16,8 +16,15 @@ const STAGE_COMPONENTS = {
   support: SupportStage,
 };
 
-export function SosSessionView({ request, isMuted, isCrisisOpen, onMutedChange, onHelpPress }) {
-  const session = useSosSession(request);
+export function SosSessionView({
+  initialTool,
+  isPractice,
+  isMuted,
+  isCrisisOpen,
+  onMutedChange,
+  onHelpPress,
+}) {
+  const session = useSosSession({ initialTool, isPractice });
   // Every stage and the crisis view have their Close button at the same position.
   const isCloseGuarded = useTapGuard({
     resetKey: isCrisisOpen ? 'crisis' : session.stage,

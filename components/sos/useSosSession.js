@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useSosActions } from '../../contexts/SosContext.js';
 import { deleteSosSession, saveSosSession } from '../../database/sosRepository.js';
@@ -10,26 +10,37 @@ const DISCARD_WINDOW_MS = 5000;
  * The state of one session. `stage` is 'skill', 'question', 'closing' (after Yes or A little) or
  * 'support' (after No). No transition waits for the database, and none depends on its success.
  */
-export function useSosSession({ tool: initialTool, isPractice }) {
+export function useSosSession({ initialTool, isPractice }) {
   const { clock, random } = useServices();
   const { closeSos, setHasSessionEnded } = useSosActions();
-  const { mutate: saveRecord, status: saveStatus } = useDatabaseMutation((database, values) =>
+  const { mutate: writeRecord, status: saveStatus } = useDatabaseMutation((database, values) =>
     isPractice ? null : saveSosSession(database, values),
   );
   const { mutate: deleteRecord } = useDatabaseMutation(deleteSosSession);
   const [stage, setStage] = useState('skill');
-  const [openedAtMs] = useState(() => clock.getMonotonicMs());
-  const [initialRecord] = useState(() => ({
-    id: random.createId(),
-    startTimestamp: clock.getTimestamp(),
-    endedAt: null,
-    tool: initialTool,
-    outcome: 'skipped',
-  }));
-  const [record, setRecord] = useState(initialRecord);
+  const [record, setRecord] = useState({ tool: initialTool, outcome: 'skipped', durationMs: null });
+  const [id] = useState(() => random.createId());
+  const startRef = useRef(null);
 
-  // Written at the start, so that a session during which the app is killed is in the history.
-  useEffect(() => saveRecord(initialRecord), [saveRecord, initialRecord]);
+  function saveRecord({ tool, outcome, durationMs }) {
+    const startTimestamp = startRef.current.timestamp;
+    const endedAt = durationMs === null ? null : startTimestamp.epochMs + durationMs;
+    writeRecord({ id, startTimestamp, endedAt, tool, outcome });
+  }
+
+  const saveCurrentRecord = useEffectEvent(() => saveRecord(record));
+  useEffect(() => {
+    startRef.current = { timestamp: clock.getTimestamp(), monotonicMs: clock.getMonotonicMs() };
+    // Written at the start, so that a session during which the app is killed is in the history.
+    // The timeout moves the write out of the task that shows the guide.
+    const timeoutId = setTimeout(() => saveCurrentRecord());
+    return () => clearTimeout(timeoutId);
+  }, [clock]);
+
+  /** Returns 0 before the session opens, and after the clock is set to before its start. */
+  function getDurationMs({ epochMs }) {
+    return startRef.current ? Math.max(0, epochMs - startRef.current.timestamp.epochMs) : 0;
+  }
 
   function enterStage(nextStage, changes) {
     const nextRecord = { ...record, ...changes };
@@ -40,8 +51,7 @@ export function useSosSession({ tool: initialTool, isPractice }) {
   }
 
   function askOutcome() {
-    const endedAt = Math.max(clock.getTimestamp().epochMs, record.startTimestamp.epochMs);
-    enterStage('question', { endedAt });
+    enterStage('question', { durationMs: getDurationMs(clock.getTimestamp()) });
   }
 
   function closeSession() {
@@ -54,8 +64,8 @@ export function useSosSession({ tool: initialTool, isPractice }) {
   function requestClose() {
     if (isPractice || stage !== 'skill') {
       closeSession();
-    } else if (clock.getMonotonicMs() - openedAtMs < DISCARD_WINDOW_MS) {
-      deleteRecord({ id: record.id });
+    } else if (clock.getMonotonicMs() - startRef.current.monotonicMs < DISCARD_WINDOW_MS) {
+      deleteRecord({ id });
       closeSos();
     } else {
       askOutcome();
@@ -67,6 +77,7 @@ export function useSosSession({ tool: initialTool, isPractice }) {
     stage,
     record,
     saveStatus,
+    getDurationMs,
     askOutcome,
     requestClose,
     retrySave: () => saveRecord(record),

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 import { createDatabaseConnection } from '../../../database/connection.js';
-import { pressButton, readTable, renderApp, runAction } from '../../support/app.js';
+import { pressButton, readTable, relaunchApp, renderApp, runAction } from '../../support/app.js';
 import { createTestServices } from '../../support/createTestServices.js';
 import { showKeyboard } from '../../support/device.js';
 import { FAILING_MIGRATIONS } from '../../support/failingMigration.js';
@@ -117,9 +117,16 @@ describe('a crash inside the overlay', () => {
   async function launchCrashingSos() {
     const services = await renderApp();
     mockRenderFailure(services.random, 'createId');
+    await relaunchApp(services);
     await pressButton('SOS');
     return services;
   }
+
+  test('shows the breathing pace as text', async () => {
+    await launchCrashingSos();
+
+    expect(screen.getByText('Out for')).toBeOnTheScreen();
+  });
 
   test('leaves the voice playing', async () => {
     const { audioDriver } = await launchCrashingSos();
