@@ -55,9 +55,11 @@ export async function registerCompanionRoutes(app, dependencies) {
     };
   }
 
-  async function requirePremium(request) {
+  async function requirePremium(request, localDate) {
     if (!(await hasPremium(request, dependencies))) {
-      throw new HttpError(402, 'daily_limit', `messageCount exceeds ${DAILY_MESSAGE_LIMIT}`);
+      throw new HttpError(402, 'daily_limit', `messageCount exceeds ${DAILY_MESSAGE_LIMIT}`, {
+        details: { localDate },
+      });
     }
   }
 
@@ -71,7 +73,7 @@ export async function registerCompanionRoutes(app, dependencies) {
     // The entitlement matters only above the limit, so most requests skip its query.
     const countedDate = await reserveMessage(database, { userId, localDate });
     if (!countedDate) {
-      await requirePremium(request);
+      await requirePremium(request, localDate);
       await limitPremiumMessages(request, reply);
       return createReply(messages);
     }

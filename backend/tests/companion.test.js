@@ -114,6 +114,16 @@ test('the limit holds past UTC midnight', async () => {
   assert.equal(response.statusCode, 402);
 });
 
+test('a refusal names the local date of the limit', async () => {
+  const backend = createTestBackend();
+  const token = await createGuestAtLimit(backend, NEW_YORK);
+  backend.clock.setTime('2027-03-10T23:59-05:00');
+
+  const response = await backend.sendMessage(token, NEW_YORK);
+
+  assert.deepEqual(response.json().details, { localDate: '2027-03-10' });
+});
+
 test('the limit resets at local midnight', async () => {
   const backend = createTestBackend();
   const token = await createGuestAtLimit(backend, NEW_YORK);

@@ -3,16 +3,26 @@ import { useServices } from '../../contexts/ServicesContext.js';
 import { getContextMessages, saveRefusal, saveReply } from '../../database/companionRepository.js';
 import { useDatabaseMutation } from '../../hooks/useDatabase.js';
 import { usePremium } from '../../hooks/usePremium.js';
+import { getLocalDate } from '../../utils/dates.js';
 
 const MUTATION_KEY = ['companionReply'];
 const DAILY_LIMIT_STATUS = 402;
+
+/**
+ * With a fast device clock, a refusal just after midnight is for the server's previous date. A
+ * refusal that names no date applies to localDate.
+ */
+function isRefusalForDate(response, localDate) {
+  const refusedDate = response?.data?.details?.localDate ?? localDate;
+  return response?.status === DAILY_LIMIT_STATUS && refusedDate === localDate;
+}
 
 /**
  * requestReply(message) fetches and stores the reply to a stored message, one request at a time. It
  * calls onReply({ reply, flagged }, message), or onRefusal(message) at the server's daily limit.
  */
 export function useReplyRequest({ onReply, onRefusal }) {
-  const { apiClient, databaseConnection, random } = useServices();
+  const { apiClient, clock, databaseConnection, random } = useServices();
   const queryClient = useQueryClient();
   const { hasPremium } = usePremium();
   const replyMutation = useDatabaseMutation(saveReply);
@@ -38,9 +48,10 @@ export function useReplyRequest({ onReply, onRefusal }) {
     },
 
     // Any other error leaves the message without a reply, for which the list offers a retry. With
-    // premium, the status means only that the server has yet to learn of the purchase.
+    // premium, a refusal means only that the server has yet to learn of the purchase.
     async onError(error, message) {
-      if (error.response?.status === DAILY_LIMIT_STATUS && !hasPremium) {
+      const today = getLocalDate(clock.getTimestamp());
+      if (isRefusalForDate(error.response, today) && !hasPremium) {
         await refusalMutation.mutateAsync({ userMessageId: message.id });
         onRefusal(message);
       }

@@ -177,6 +177,17 @@ test('a message that the server refuses at its limit returns to the draft', asyn
   expect(getTranscript()).toEqual([]);
 });
 
+test.each([
+  ['2027-03-10', '0 left today'],
+  ['2027-03-09', '10 left today'],
+])('on 2027-03-10, a refusal for %s shows "%s"', async (localDate, expectedText) => {
+  setResponse(await openChat(), { status: 402, data: { details: { localDate } } });
+
+  await sendMessage('Hello');
+
+  expect(screen.getByText(expectedText, { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
 test('Clear history deletes the messages', async () => {
   await openChat();
   await sendMessage('Hello');
