@@ -15,6 +15,7 @@ export function SignedInView({ email, deletionMutation }) {
       message:
         'We’ll erase your email address and its link to Premium. Your entries stay on this phone. A subscription continues until you cancel it in your app store.',
       confirmLabel: 'Delete my account',
+      cancelLabel: 'Keep my account',
       isDestructive: true,
     });
     if (isConfirmed) {

@@ -13,6 +13,7 @@ export function CompanionOptionsSheet({ navigation }) {
       title: 'Clear chat history?',
       message: 'Every message will be deleted from this phone. This can’t be undone.',
       confirmLabel: 'Delete messages',
+      cancelLabel: 'Keep them',
       isDestructive: true,
     });
     if (isConfirmed) {

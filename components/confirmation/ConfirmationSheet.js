@@ -6,7 +6,7 @@ import { Button, Heading, Sheet, Typography } from '../ui/index.js';
 export function ConfirmationSheet({ navigation }) {
   // A later request can arrive during the closing animation; this sheet keeps its own.
   const [request] = useState(useConfirmationRequest());
-  const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, resolve } = request;
+  const { title, message, confirmLabel, cancelLabel, isDestructive, resolve } = request;
   const isGuarded = useTapGuard({ isGuardedOnMount: Boolean(request.hasTapGuard) });
 
   // Covers the backdrop, the swipe and Android back. It has no effect on a settled promise.

@@ -41,7 +41,7 @@ const TOOL_LINKS = {
   },
   stop: { title: 'Practice STOP', icon: 'pause-circle', tone: 'green' },
   thoughtRecord: {
-    title: 'Start a Thought Record',
+    title: 'Start a thought record',
     icon: 'search',
     tone: 'purple',
     routeName: 'ThoughtRecord',

@@ -12,7 +12,7 @@ export function SearchCrisisCard() {
 
   return (
     <Card tone="red">
-      <Heading variant="section">You deserve a person for this</Heading>
+      <Heading variant="section">Talk to a person now</Heading>
       <Typography>{MESSAGE}</Typography>
       <Button
         icon="phone"
