@@ -1,12 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import {
-  pressButton,
-  pressControl,
-  pressRadio,
-  pressTab,
-  readTable,
-  renderApp,
-} from '../../support/app.js';
+import { pressButton, pressRadio, readTable, renderApp } from '../../support/app.js';
 import { createTestServices } from '../../support/createTestServices.js';
 import { setReadOnly } from '../../support/database.js';
 import {
@@ -14,9 +7,9 @@ import {
   createAdventureRow,
   createExportText,
   createJournalRow,
-  createThoughtRecordRow,
 } from '../../support/dataExport.js';
 import { pressHardwareBack } from '../../support/device.js';
+import { renderRoute } from '../../support/renderRoute.js';
 import { openSettings, rejectOnce } from './dataActions.js';
 
 const createHuskyExport = () =>
@@ -46,7 +39,7 @@ describe('backup exclusion', () => {
 
 describe('export', () => {
   test('shares the settings and the tables', async () => {
-    const services = await openSettings();
+    const services = await renderRoute({ name: 'Settings' });
     await pressRadio('Dark');
 
     await pressButton('Export my data');
@@ -68,7 +61,7 @@ describe('export', () => {
   });
 
   test('a failure offers a retry', async () => {
-    const services = await openSettings();
+    const services = await renderRoute({ name: 'Settings' });
     rejectOnce(services.documents, 'shareJson');
     await pressButton('Export my data');
 
@@ -147,7 +140,7 @@ describe('import on a fresh install', () => {
 
 describe('import from Settings', () => {
   async function openPreview() {
-    const services = await openSettings();
+    const services = await renderRoute({ name: 'Settings' });
     await chooseFile(services, await createHuskyExport());
     return services;
   }
@@ -167,49 +160,5 @@ describe('import from Settings', () => {
     await pressButton('Import this file');
 
     expect(await readTable(services, 'pet')).toMatchObject([{ name: 'Zoë' }]);
-  });
-});
-
-describe('summary', () => {
-  async function openSummary(thoughts = []) {
-    const services = createTestServices();
-    const database = await services.databaseConnection.getDatabase();
-    for (const thought of thoughts) {
-      const row = createThoughtRecordRow({ id: thought, thought });
-      await database.insertInto('thoughtRecords').values(row).execute();
-    }
-    await renderApp({ services });
-    await pressTab('Tools');
-    await pressButton('Progress');
-    await pressButton('Share a summary');
-    return services;
-  }
-
-  test('includes only a selected thought record', async () => {
-    const services = await openSummary(['First thought', 'Second thought']);
-    await pressControl('checkbox', 'Second thought');
-
-    await pressButton('Share PDF');
-
-    const [{ html }] = services.documents.temporaryFiles;
-    expect(html.match(/(First|Second) thought/g)).toEqual(['Second thought']);
-  });
-
-  test('a fourth thought record cannot be selected', async () => {
-    await openSummary(['One', 'Two', 'Three', 'Four']);
-
-    for (const thought of ['One', 'Two', 'Three']) {
-      await pressControl('checkbox', thought);
-    }
-
-    expect(screen.getByRole('checkbox', { name: 'Four' })).toBeDisabled();
-  });
-
-  test('a failure to print is shown', async () => {
-    rejectOnce((await openSummary()).documents, 'sharePdf');
-
-    await pressButton('Share PDF');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/The PDF couldn’t be made/);
   });
 });

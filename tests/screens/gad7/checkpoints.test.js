@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { saveDraft } from '../../../database/draftRepository.js';
 import { getGad7DraftKey } from '../../../database/gad7Repository.js';
+import { getScenario } from '../../../dev/scenarios/index.js';
+import { DAY_MS } from '../../../utils/dates.js';
 import {
   advanceClock,
   advanceTimers,
@@ -10,7 +12,9 @@ import {
   renderApp,
   runAction,
 } from '../../support/app.js';
+import { createTestServices } from '../../support/createTestServices.js';
 import { setReadOnly } from '../../support/database.js';
+import { renderRoute } from '../../support/renderRoute.js';
 import { answerGad7 } from './answerGad7.js';
 
 // The onboarded scenario has a day-1 score of 14, taken on March 10.
@@ -22,14 +26,16 @@ async function renderHome({ elapsedDayCount }) {
 
 /** Opens the day-7 questionnaire with a draft from day 7 that has `answers` and is at the last item. */
 async function renderDraft(answers, { elapsedDayCount = 7 } = {}) {
-  const services = await renderHome({ elapsedDayCount });
+  const services = createTestServices();
+  await getScenario('onboarded')(services);
+  services.clock.advanceTime(elapsedDayCount * DAY_MS);
   await saveDraft(await services.databaseConnection.getDatabase(), getGad7DraftKey('day7'), {
     editDate: '2027-03-17',
     itemIndex: 6,
     answers,
   });
-  await pressButton('Take the day-7 check');
-  return services;
+  const route = { name: 'Gad7Questionnaire', params: { checkpoint: 'day7' } };
+  return renderRoute(route, { scenario: null, services });
 }
 
 function getOfferedCheckLabels() {

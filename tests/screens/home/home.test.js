@@ -17,6 +17,7 @@ import {
 import { createManifest } from '../../support/content.js';
 import { setReadOnly } from '../../support/database.js';
 import { setAppState } from '../../support/device.js';
+import { renderPausedApp } from '../../support/pausedApp.js';
 import { answerSosQuestion } from '../../support/sos.js';
 import { pressGuardedButton } from '../../support/tapGuard.js';
 import { renderHome } from './renderHome.js';
@@ -238,7 +239,7 @@ describe('pause mode', () => {
   });
 
   test('a launch during a pause shows only SOS and End pause', async () => {
-    await renderApp({ scenario: 'paused' });
+    await renderPausedApp();
 
     expect(getButtonNames()).toEqual(['SOS', 'End pause']);
   });

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, pressTab, relaunchApp, renderApp, runAction } from '../../support/app.js';
-import { createLesson, createManifest } from '../../support/content.js';
+import { pressButton, renderApp, runAction } from '../../support/app.js';
+import { MANIFEST_ROUTE, createLesson, createManifest } from '../../support/content.js';
+import { createTestServices } from '../../support/createTestServices.js';
 import { queryButton } from '../../support/queries.js';
-import { getLesson, renderFirstLesson, renderLearnTab } from './learnActions.js';
+import { getLesson, renderLearnTab, renderLesson, renderTrack } from './learnActions.js';
 
 describe('manifest', () => {
   test('no request is sent at launch', async () => {
@@ -13,11 +14,16 @@ describe('manifest', () => {
 
   test('an added lesson remains after an offline relaunch', async () => {
     const manifest = createManifest({ lessons: [createLesson()] });
-    const services = await renderLearnTab({ manifest });
+    const services = createTestServices();
+    services.apiClient.routeHandlers[MANIFEST_ROUTE] = () => ({
+      data: manifest,
+      headers: { etag: '"1"' },
+    });
+    await renderLearnTab({ services });
     await runAction(() => services.network.setIsOnline(false));
 
-    await relaunchApp(services);
-    await pressTab('Learn');
+    screen.unmount();
+    await renderLearnTab({ scenario: null, services });
 
     expect(queryButton('Panic attacks, 0 of 13 lessons')).toBeOnTheScreen();
   });
@@ -25,14 +31,15 @@ describe('manifest', () => {
 
 describe('narration', () => {
   async function renderSuspendedDownload() {
-    const services = await renderFirstLesson();
+    const services = await renderTrack('panic');
+    await pressButton('Start lesson 1');
     services.mediaCache.suspendDownloads();
     await pressButton('Listen');
     return services;
   }
 
   test('Listen plays the downloaded file', async () => {
-    const { audioDriver } = await renderFirstLesson();
+    const { audioDriver } = await renderLesson('panic-01');
 
     await pressButton('Listen');
 
@@ -43,7 +50,7 @@ describe('narration', () => {
   });
 
   test('opening another lesson stops the narration', async () => {
-    const { audioDriver } = await renderFirstLesson();
+    const { audioDriver } = await renderLesson('panic-01');
     await pressButton('Listen');
 
     await pressButton(getLesson('panic-02').title);
@@ -55,7 +62,7 @@ describe('narration', () => {
     await renderSuspendedDownload();
     await pressButton('Back');
 
-    await pressButton(/^Start here/);
+    await pressButton('Start lesson 1');
 
     expect(queryButton('Downloading, 50%')).toBeOnTheScreen();
   });
@@ -70,7 +77,7 @@ describe('narration', () => {
   });
 
   test('Listen retries a failed download', async () => {
-    const { mediaCache } = await renderFirstLesson();
+    const { mediaCache } = await renderLesson('panic-01');
     jest.spyOn(mediaCache, 'downloadFile').mockRejectedValueOnce(new Error('Connection reset'));
     await pressButton('Listen');
 

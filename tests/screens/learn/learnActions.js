@@ -1,30 +1,16 @@
 import { BUNDLED_CONTENT } from '../../../domain/bundledContent.js';
-import { enterText, pressButton, pressTab, renderApp } from '../../support/app.js';
-import { MANIFEST_ROUTE } from '../../support/content.js';
-import { createTestServices } from '../../support/createTestServices.js';
+import { renderRoute } from '../../support/renderRoute.js';
 
 export const getLesson = (lessonId) => BUNDLED_CONTENT.lessons.find(({ id }) => id === lessonId);
 
-/** Opens the Learn tab and returns the services. Without `manifest`, its route replies 404. */
-export async function renderLearnTab({ manifest, services = createTestServices() } = {}) {
-  if (manifest) {
-    services.apiClient.routeHandlers[MANIFEST_ROUTE] = () => ({
-      data: manifest,
-      headers: { etag: '"1"' },
-    });
-  }
-  await renderApp({ services });
-  await pressTab('Learn');
-  return services;
+export function renderLearnTab(options) {
+  return renderRoute({ name: 'Tabs', params: { screen: 'Learn' } }, options);
 }
 
-export async function renderFirstLesson() {
-  const services = await renderLearnTab();
-  await pressButton(/^Start here/);
-  return services;
+export function renderTrack(trackId, options) {
+  return renderRoute({ name: 'Track', params: { trackId } }, options);
 }
 
-export async function enterSearch(searchText) {
-  await pressButton('Search lessons');
-  await enterText('Search all lessons', searchText);
+export function renderLesson(lessonId, options) {
+  return renderRoute({ name: 'Lesson', params: { lessonId } }, options);
 }

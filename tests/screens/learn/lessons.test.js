@@ -1,22 +1,39 @@
 import { screen } from '@testing-library/react-native';
-import { advanceClock, advanceTimers, pressButton, readTable } from '../../support/app.js';
+import { saveManifest } from '../../../database/manifestRepository.js';
+import {
+  advanceClock,
+  advanceTimers,
+  enterText,
+  pressButton,
+  pressRadio,
+  readTable,
+  runAction,
+} from '../../support/app.js';
 import { createLesson, createManifest } from '../../support/content.js';
 import { createTestServices } from '../../support/createTestServices.js';
 import { setReadOnly } from '../../support/database.js';
 import { pressHardwareBack } from '../../support/device.js';
 import { queryButton, queryHeading } from '../../support/queries.js';
+import { renderRoute } from '../../support/renderRoute.js';
+import { pressGuardedButton } from '../../support/tapGuard.js';
 import { pressStoreButton } from '../premium/paywallActions.js';
-import { enterSearch, getLesson, renderFirstLesson, renderLearnTab } from './learnActions.js';
+import { getLesson, renderLearnTab, renderLesson, renderTrack } from './learnActions.js';
 
 const CRISIS_HEADING = 'You don’t have to get through this alone.';
 
+async function renderSearch(searchText) {
+  await renderRoute({ name: 'LessonSearch' });
+  await enterText('Search all lessons', searchText);
+}
+
 async function renderAddedLesson(overrides) {
-  const services = await renderLearnTab({
-    manifest: createManifest({ lessons: [createLesson(overrides)] }),
+  const services = createTestServices();
+  const lesson = createLesson(overrides);
+  await saveManifest(await services.databaseConnection.getDatabase(), {
+    etag: null,
+    additions: createManifest({ lessons: [lesson] }),
   });
-  await enterSearch('panic on a ferry');
-  await pressButton('Panic on a ferry');
-  return services;
+  return renderLesson(lesson.id, { services });
 }
 
 const renderExercise = (tool) => renderAddedLesson({ exercise: { text: 'An exercise.', tool } });
@@ -44,7 +61,7 @@ describe('reader', () => {
   });
 
   test('Next lesson opens the following lesson', async () => {
-    await renderFirstLesson();
+    await renderLesson('panic-01');
     await pressButton('Mark as done');
     await advanceTimers(1100);
 
@@ -54,7 +71,7 @@ describe('reader', () => {
   });
 
   test('a failed save is shown', async () => {
-    const services = await renderFirstLesson();
+    const services = await renderLesson('panic-01');
     await setReadOnly(await services.databaseConnection.getDatabase(), true);
 
     await pressButton('Mark as done');
@@ -73,7 +90,7 @@ describe('reader', () => {
 
 describe('exercise', () => {
   test('a journal exercise opens the editor', async () => {
-    await renderFirstLesson();
+    await renderLesson('panic-01');
 
     await pressButton('Open your journal');
 
@@ -97,21 +114,48 @@ describe('exercise', () => {
     expect(screen.getByRole('tab', { name: 'Breathe & Sleep' })).toBeSelected();
   });
 
-  test('practicing a skill records no SOS session', async () => {
-    const services = await renderExercise('stop');
+  test('a breathing exercise opens slow breathing', async () => {
+    await renderExercise('pacedBreathing');
 
+    await pressButton('Start slow breathing');
+
+    expect(queryHeading('Slow breathing')).toBeOnTheScreen();
+  });
+
+  test('a practice records no SOS session, also after a change of skill', async () => {
+    const services = await renderExercise('stop');
     await pressButton('Practice STOP');
-    await advanceTimers(1000);
-    await pressButton('Finish practice');
+    await pressRadio('Breathe');
+
+    await pressGuardedButton('Finish practice');
 
     expect(await readTable(services, 'sosSessions')).toEqual([]);
+  });
+
+  test('an SOS shortcut replaces a practice with a session', async () => {
+    const services = await renderExercise('grounding');
+    await pressButton('Practice grounding');
+
+    await runAction(() => services.links.receiveUrl('stillpaw://sos'));
+
+    expect(await readTable(services, 'sosSessions')).toMatchObject([{ tool: 'breathe' }]);
   });
 });
 
 describe('search', () => {
-  test('a self-harm phrase links to the crisis screen', async () => {
+  test('a result opens its lesson', async () => {
+    const { title, keyIdea } = getLesson('sleep-01');
     await renderLearnTab();
-    await enterSearch('I want to kill myself');
+    await pressButton('Search lessons');
+    await enterText('Search all lessons', title);
+
+    await pressButton(title);
+
+    expect(screen.getByText(keyIdea)).toBeOnTheScreen();
+  });
+
+  test('a self-harm phrase links to the crisis screen', async () => {
+    await renderSearch('I want to kill myself');
 
     await pressButton('Get help now');
 
@@ -122,10 +166,7 @@ describe('search', () => {
 describe('premium', () => {
   const PREMIUM_TITLE = getLesson('panic-03').title;
 
-  async function pressLockedLesson() {
-    await pressButton(/^Panic attacks,/);
-    await pressButton(`${PREMIUM_TITLE}, locked`);
-  }
+  const pressLockedLesson = () => pressButton(`${PREMIUM_TITLE}, locked`);
 
   async function completeCheckout(buttonName) {
     await pressStoreButton(buttonName);
@@ -138,7 +179,7 @@ describe('premium', () => {
   }
 
   test('a purchase of the yearly trial opens the locked lesson', async () => {
-    await renderLearnTab();
+    await renderTrack('panic');
 
     await purchaseYearlyTrial();
 
@@ -146,11 +187,11 @@ describe('premium', () => {
   });
 
   test('after a reinstall, a restore opens the locked lesson again', async () => {
-    const { billing } = await renderLearnTab();
+    const { billing } = await renderTrack('panic');
     await purchaseYearlyTrial();
     screen.unmount();
     await billing.setResult('emptyCache');
-    await renderLearnTab({ services: createTestServices({ billing }) });
+    await renderTrack('panic', { services: createTestServices({ billing }) });
     await pressLockedLesson();
 
     await completeCheckout('Restore');
@@ -159,25 +200,23 @@ describe('premium', () => {
   });
 
   test('a locked search result opens the paywall', async () => {
-    await renderLearnTab();
-    await enterSearch(PREMIUM_TITLE);
+    await renderSearch(PREMIUM_TITLE);
 
-    await pressButton(`${PREMIUM_TITLE}, locked`);
+    await pressLockedLesson();
 
     expect(queryButton('Restore')).toBeOnTheScreen();
   });
 
   test('a locked next lesson opens the paywall', async () => {
-    await renderFirstLesson();
-    await pressButton(getLesson('panic-02').title);
+    await renderLesson('panic-02');
 
-    await pressButton(`${PREMIUM_TITLE}, locked`);
+    await pressLockedLesson();
 
     expect(queryButton('Restore')).toBeOnTheScreen();
   });
 
   test('the paywall replaces an open premium lesson when premium ends', async () => {
-    const services = await renderLearnTab();
+    const services = await renderTrack('panic');
     await purchaseYearlyTrial();
     await services.billing.revokePurchase();
 

@@ -5,7 +5,7 @@ import { createTestServices } from '../../support/createTestServices.js';
 import { setReadOnly } from '../../support/database.js';
 import { queryHeading } from '../../support/queries.js';
 import { renderRoute } from '../../support/renderRoute.js';
-import { getLesson, renderLearnTab } from '../learn/learnActions.js';
+import { getLesson, renderTrack } from '../learn/learnActions.js';
 import { pressStoreButton } from './paywallActions.js';
 
 async function renderPaywall({ result = 'success', services = createTestServices() } = {}) {
@@ -163,9 +163,8 @@ test('a subscriber can open the subscription page of the store', async () => {
 
 test('the locked lesson opens 5 seconds after a purchase if the server never responds', async () => {
   const { title } = getLesson('panic-03');
-  const { apiClient } = await renderLearnTab();
+  const { apiClient } = await renderTrack('panic');
   apiClient.routeHandlers['POST /entitlement'] = () => new Promise(() => {});
-  await pressButton(/^Panic attacks,/);
   await pressButton(`${title}, locked`);
   await pressStoreButton('Start 7 days free');
 

@@ -5,6 +5,7 @@ import { getScenario } from '../../../dev/scenarios/index.js';
 import { MINUTE_MS } from '../../../utils/dates.js';
 import { pressButton, renderApp } from '../../support/app.js';
 import { createTestServices } from '../../support/createTestServices.js';
+import { renderRoute } from '../../support/renderRoute.js';
 import { parseTimestamp } from '../../support/timestamps.js';
 
 function createSubmission(checkpoint, localDate, answers) {
@@ -34,8 +35,7 @@ async function renderProgress({ today = '2027-04-10', submissions = [], sessions
   await Promise.all(submissions.map((submission) => saveGad7Result(database, submission)));
   await Promise.all(sessions.map((session) => saveSosSession(database, session)));
   services.clock.setTime(`${today}T12:00-04:00`);
-  await renderApp({ scenario: null, services });
-  await pressButton('Progress');
+  await renderRoute({ name: 'Progress' }, { scenario: null, services });
 }
 
 function getCheckpointNames() {

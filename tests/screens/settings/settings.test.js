@@ -1,15 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton, pressRadio, renderApp } from '../../support/app.js';
+import { renderRoute } from '../../support/renderRoute.js';
 
-async function openSettings() {
-  const services = await renderApp();
-  await pressButton('Settings');
-  return services;
-}
+const renderSettings = () => renderRoute({ name: 'Settings' });
 
 describe('theme', () => {
   test('a change applies at once', async () => {
-    await openSettings();
+    await renderSettings();
 
     await pressRadio('Dark');
 
@@ -17,7 +14,7 @@ describe('theme', () => {
   });
 
   test('"Try again" stores a change after a failed write', async () => {
-    const { settingsStore } = await openSettings();
+    const { settingsStore } = await renderSettings();
     jest.spyOn(settingsStore, 'writeSettings').mockRejectedValueOnce(new Error('ENOSPC'));
     await pressRadio('Dark');
 
@@ -40,7 +37,7 @@ describe('legal pages', () => {
   });
 
   test('the disclaimer links to the crisis numbers', async () => {
-    await openSettings();
+    await renderSettings();
     await pressButton('Disclaimer');
 
     await pressButton('Get help now');
@@ -49,7 +46,7 @@ describe('legal pages', () => {
   });
 
   test('the voice credit shows its copyright notice', async () => {
-    await openSettings();
+    await renderSettings();
     await pressButton('Credits');
 
     await pressButton('Voice');

@@ -1,22 +1,21 @@
 import { screen } from '@testing-library/react-native';
 import { advanceClock, pressButton, runAction } from '../../support/app.js';
 import { pressStoreButton } from '../premium/paywallActions.js';
-import { getPlayingUris, renderSleepTab } from './sleepActions.js';
+import { getPlayingUris, renderSleepTab, renderSoundscapes } from './sleepActions.js';
 
 const WAVES_URI = 'file:///cache/media/slow-waves.m4a';
 
 const createHttpError = (status) => Object.assign(new Error(`Status ${status}`), { status });
 
 async function renderOfflinePlayer() {
-  const services = await renderSleepTab({ hasPremium: true });
+  const services = await renderSoundscapes({ hasPremium: true });
   await runAction(() => services.network.setIsOnline(false));
   await pressButton('Slow waves');
   return services;
 }
 
 async function renderRemovalConfirmation() {
-  const services = await renderSleepTab({ hasPremium: true });
-  await pressButton('See all soundscapes');
+  const services = await renderSoundscapes({ hasPremium: true });
   await pressButton('Slow waves');
   await pressButton('Back');
   await pressButton('Remove download of Slow waves');
@@ -34,7 +33,7 @@ test('a locked item opens the paywall and plays after the purchase', async () =>
 });
 
 test('the player locks a downloaded item once premium has lapsed', async () => {
-  const services = await renderSleepTab({ hasPremium: true });
+  const services = await renderSoundscapes({ hasPremium: true });
   await pressButton('Slow waves');
   await pressButton('Pause');
   await services.billing.revokePurchase();
@@ -45,7 +44,7 @@ test('the player locks a downloaded item once premium has lapsed', async () => {
 });
 
 test('a download that completes after the player was closed does not play', async () => {
-  const services = await renderSleepTab({ hasPremium: true });
+  const services = await renderSoundscapes({ hasPremium: true });
   services.mediaCache.suspendDownloads();
   await pressButton('Slow waves');
   await pressButton('Back');
@@ -72,7 +71,7 @@ test('Not available offline is cleared when connectivity returns', async () => {
 });
 
 test('after a 403, the download is repeated with a newly registered token', async () => {
-  const { apiClient, mediaCache } = await renderSleepTab({ hasPremium: true });
+  const { apiClient, mediaCache } = await renderSoundscapes({ hasPremium: true });
   apiClient.routeHandlers['POST /entitlement'] = ({ token }) => ({
     status: token === 'guest-1' ? 401 : 200,
   });
@@ -84,7 +83,7 @@ test('after a 403, the download is repeated with a newly registered token', asyn
 });
 
 test('a second 403 is not retried', async () => {
-  const { mediaCache } = await renderSleepTab({ hasPremium: true });
+  const { mediaCache } = await renderSoundscapes({ hasPremium: true });
   jest.spyOn(mediaCache, 'downloadFile').mockRejectedValue(createHttpError(403));
 
   await pressButton('Slow waves');
@@ -93,7 +92,7 @@ test('a second 403 is not retried', async () => {
 });
 
 test('Try again repeats a failed download and plays the item', async () => {
-  const services = await renderSleepTab({ hasPremium: true });
+  const services = await renderSoundscapes({ hasPremium: true });
   jest.spyOn(services.mediaCache, 'downloadFile').mockRejectedValueOnce(createHttpError(503));
   await pressButton('Slow waves');
 

@@ -5,20 +5,17 @@ import {
   pressControl,
   pressRadio,
   pressTab,
+  renderApp,
   runAction,
 } from '../../support/app.js';
 import { confirmDeletion } from '../../support/dataDeletion.js';
 import { setAppState } from '../../support/device.js';
-import { getPlayingUris, renderSleepTab } from './sleepActions.js';
-
-async function renderPlayer(title) {
-  const services = await renderSleepTab();
-  await pressButton(title);
-  return services;
-}
+import { getPlayingUris, renderPlayer, renderSleepTab, renderSoundscapes } from './sleepActions.js';
 
 async function renderSettingsDuringPlayback() {
-  const services = await renderPlayer('Soft rain');
+  const services = await renderApp();
+  await pressTab('Breathe & Sleep');
+  await pressButton('Soft rain');
   await pressButton('Back');
   await pressTab('Home');
   await pressButton('Settings');
@@ -37,13 +34,13 @@ test('a bundled story plays offline', async () => {
 });
 
 test('a soundscape loops', async () => {
-  const { audioDriver } = await renderPlayer('Soft rain');
+  const { audioDriver } = await renderPlayer('soft-rain');
 
   expect(audioDriver.getLatestPlayer().loop).toBe(true);
 });
 
 test('the forward button skips 15 seconds', async () => {
-  const { audioDriver } = await renderPlayer('Settling In');
+  const { audioDriver } = await renderPlayer('settling-in');
 
   await pressButton('Forward 15 seconds');
 
@@ -51,7 +48,7 @@ test('the forward button skips 15 seconds', async () => {
 });
 
 test('a screen reader moves the seek bar by 15 seconds', async () => {
-  await renderPlayer('Settling In');
+  await renderPlayer('settling-in');
 
   await runAction(() =>
     fireEvent(getSeekBar(), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }),
@@ -61,10 +58,10 @@ test('a screen reader moves the seek bar by 15 seconds', async () => {
 });
 
 test.each([
-  ['Soft rain', 'Fades out at 12:05 AM'],
-  ['Settling In', 'Stops by 12:05 AM'],
-])('the sleep timer of %s shows "%s"', async (title, expectedText) => {
-  await renderPlayer(title);
+  ['soft-rain', 'Fades out at 12:05 AM'],
+  ['settling-in', 'Stops by 12:05 AM'],
+])('the sleep timer of %s shows "%s"', async (itemId, expectedText) => {
+  await renderPlayer(itemId);
 
   await pressRadio('15 min');
 
@@ -72,7 +69,7 @@ test.each([
 });
 
 test('the sleep timer stops playback in the background', async () => {
-  const services = await renderPlayer('Soft rain');
+  const services = await renderPlayer('soft-rain');
   await pressRadio('15 min');
   await setAppState('background');
   await advanceClock(services, { minutes: 15 });
@@ -83,9 +80,10 @@ test('the sleep timer stops playback in the background', async () => {
 });
 
 test('the mini player pauses the item from another tab', async () => {
-  const services = await renderPlayer('Soft rain');
+  const services = await renderSleepTab();
+  await pressButton('Soft rain');
   await pressButton('Back');
-  await pressTab('Home');
+  await pressTab('Tools');
 
   await pressButton('Pause Soft rain');
 
@@ -93,7 +91,8 @@ test('the mini player pauses the item from another tab', async () => {
 });
 
 test('the mini player opens a paused item without resuming it', async () => {
-  await renderPlayer('Soft rain');
+  await renderSoundscapes();
+  await pressButton('Soft rain');
   await pressButton('Pause');
   await pressButton('Back');
 
@@ -103,7 +102,7 @@ test('the mini player opens a paused item without resuming it', async () => {
 });
 
 test('SOS replaces the sleep audio', async () => {
-  const services = await renderPlayer('Soft rain');
+  const services = await renderPlayer('soft-rain');
 
   await pressButton('SOS');
 

@@ -1,12 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { saveDraft } from '../../../database/draftRepository.js';
-import { pressTab, relaunchApp, renderApp, runAction } from '../../support/app.js';
+import { runAction } from '../../support/app.js';
 import { setReadOnly } from '../../support/database.js';
+import { renderRoute } from '../../support/renderRoute.js';
 
-export async function renderTools(options) {
-  const services = await renderApp(options);
-  await pressTab('Tools');
-  return services;
+export function renderTools(options) {
+  return renderRoute({ name: 'Tabs', params: { screen: 'Tools' } }, options);
 }
 
 export async function renderToolsWithEntry(saveEntry, fields) {
@@ -23,8 +22,8 @@ export async function renderToolsWithDraft(draftKey, draft) {
 }
 
 export async function relaunchTools(services) {
-  await relaunchApp(services);
-  await pressTab('Tools');
+  screen.unmount();
+  await renderTools({ scenario: null, services });
 }
 
 export async function setDatabaseReadOnly(services, isReadOnly) {
