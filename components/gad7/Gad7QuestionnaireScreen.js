@@ -33,10 +33,17 @@ function CheckpointForm({ checkpoint, navigation }) {
     }
   }
 
+  function showResult() {
+    // If this screen closed during the save, `replace` would remove the screen below it.
+    if (navigation.isFocused()) {
+      navigation.replace('Gad7Result', { resultId });
+    }
+  }
+
   function handleComplete() {
     saveMutation.mutate(
       { id: resultId, checkpoint, answers: draft.answers },
-      { onSuccess: () => navigation.replace('Gad7Result', { resultId }) },
+      { onSuccess: showResult },
     );
   }
 

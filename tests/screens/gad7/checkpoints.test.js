@@ -24,16 +24,20 @@ async function renderHome({ elapsedDayCount }) {
   return services;
 }
 
-/** Opens the day-7 questionnaire with a draft from day 7 that has `answers` and is at the last item. */
-async function renderDraft(answers, { elapsedDayCount = 7 } = {}) {
-  const services = createTestServices();
-  await getScenario('onboarded')(services);
-  services.clock.advanceTime(elapsedDayCount * DAY_MS);
-  await saveDraft(await services.databaseConnection.getDatabase(), getGad7DraftKey('day7'), {
+/** The draft was edited on day 7 and is at the last item. */
+function saveDay7Draft(database, answers) {
+  return saveDraft(database, getGad7DraftKey('day7'), {
     editDate: '2027-03-17',
     itemIndex: 6,
     answers,
   });
+}
+
+async function renderDraft(answers, { elapsedDayCount = 7 } = {}) {
+  const services = createTestServices();
+  await getScenario('onboarded')(services);
+  services.clock.advanceTime(elapsedDayCount * DAY_MS);
+  await saveDay7Draft(await services.databaseConnection.getDatabase(), answers);
   const route = { name: 'Gad7Questionnaire', params: { checkpoint: 'day7' } };
   return renderRoute(route, { scenario: null, services });
 }
@@ -129,6 +133,20 @@ test('an answer that is pressed during the save does not restore the draft', asy
   await runAction(() => blockingTransaction.commit().execute());
 
   expect(await readTable(services, 'drafts')).toEqual([]);
+});
+
+test('a save that ends after the questionnaire was closed leaves Home open', async () => {
+  const services = await renderHome({ elapsedDayCount: 7 });
+  const database = await services.databaseConnection.getDatabase();
+  await saveDay7Draft(database, [1, 1, 1, 1, 1, 1, 1]);
+  await pressButton('Take the day-7 check');
+  const blockingTransaction = await database.startTransaction().execute();
+  await pressButton('Next');
+  await pressButton('Finish later');
+
+  await runAction(() => blockingTransaction.commit().execute());
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
 });
 
 test('an expired draft opens at the first item', async () => {
