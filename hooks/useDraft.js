@@ -7,6 +7,7 @@ import { deleteDraft, getDraft, saveDraft } from '../database/draftRepository.js
  * Form state that is written to the database on every change, so it survives back and a kill.
  * `draft` is undefined until `query` succeeds. draftKey must not change while mounted. The
  * repository function that saves the form deletes the draft in its own transaction.
+ * restoredDraft is the draft at mount, and undefined after resetDraft.
  */
 export function useDraft(draftKey, createInitialDraft) {
   const { databaseConnection } = useServices();
@@ -21,6 +22,7 @@ export function useDraft(draftKey, createInitialDraft) {
     gcTime: 0,
   });
   const [hasWriteError, setHasWriteError] = useState(false);
+  const [isReset, setIsReset] = useState(false);
   const [editedDraft, setEditedDraft] = useState(null);
   // Lets two updates within one render build on each other.
   const editedDraftRef = useRef(null);
@@ -47,6 +49,7 @@ export function useDraft(draftKey, createInitialDraft) {
   }
 
   function resetDraft() {
+    setIsReset(true);
     replaceDraft(createInitialDraft());
     runWrite((database) => deleteDraft(database, draftKey));
   }
@@ -54,6 +57,7 @@ export function useDraft(draftKey, createInitialDraft) {
   return {
     query,
     draft: editedDraft ?? query.data,
+    restoredDraft: isReset ? undefined : query.data,
     updateDraft,
     resetDraft,
     hasWriteError,

@@ -38,6 +38,7 @@ export function useEntryForm({
   const {
     query: draftQuery,
     draft,
+    restoredDraft,
     updateDraft,
     resetDraft,
     hasWriteError,
@@ -83,7 +84,7 @@ export function useEntryForm({
   return {
     query: entryQuery.data === undefined ? entryQuery : draftQuery,
     isStoredEntry: Boolean(entryId),
-    initialDraft: draftQuery.data,
+    restoredDraft,
     values,
     errors,
     isValid,
@@ -92,8 +93,7 @@ export function useEntryForm({
     submitForm,
     discardDraft: resetDraft,
     isSubmitted: saveMutation.isPending || saveMutation.isSuccess,
-    hasRestoredEdits:
-      hasEntryEdits(draftQuery.data, entryQuery.data) && hasEntryEdits(draft, entryQuery.data),
+    hasRestoredEdits: hasEntryEdits(restoredDraft, entryQuery.data),
     hasSaveError: saveMutation.isError,
     hasDraftError: hasWriteError,
   };

@@ -7,7 +7,6 @@ const hasTagsOrNote = ({ tags = [], tagInput = '', note = '' }) =>
 /** Reports tags or a note restored from a draft, which could otherwise be saved while off screen. */
 export function RestoredCheckInNotice({ form }) {
   const requestConfirmation = useConfirmation();
-  const isDraftDiscarded = form.values.id !== form.initialDraft.id;
 
   async function requestDiscard() {
     const isConfirmed = await requestConfirmation({
@@ -23,7 +22,7 @@ export function RestoredCheckInNotice({ form }) {
     }
   }
 
-  if (isDraftDiscarded || !hasTagsOrNote(form.initialDraft)) {
+  if (!form.restoredDraft || !hasTagsOrNote(form.restoredDraft)) {
     return null;
   }
   return (

@@ -16,11 +16,20 @@ const LABELS_BY_OPTION_ID = {
   custom: 'Another time',
 };
 
+/** planAt can also change without a press, when the draft is discarded. */
+function getSelectedOptionId(planAt, pressedOption) {
+  if (planAt === null) {
+    return 'none';
+  }
+  return pressedOption?.planAt === planAt ? pressedOption.id : 'custom';
+}
+
 export function PlanTimePicker({ form }) {
   const { clock } = useServices();
   const epochMs = useClockValue((timestamp) => timestamp.epochMs - (timestamp.epochMs % MINUTE_MS));
   const { planAt } = form.values;
-  const [selectedOptionId, setSelectedOptionId] = useState(planAt === null ? 'none' : 'custom');
+  const [pressedOption, setPressedOption] = useState(null);
+  const selectedOptionId = getSelectedOptionId(planAt, pressedOption);
   const suggestions = getSuggestedPlanTimes(epochMs, clock.getUtcOffsetMinutes);
   const options = [
     { id: 'none', planAt: null },
@@ -29,7 +38,7 @@ export function PlanTimePicker({ form }) {
   ];
 
   function selectOption(option) {
-    setSelectedOptionId(option.id);
+    setPressedOption(option);
     form.updateValues({ planAt: option.planAt });
   }
 

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { setImmediate } from 'node:timers/promises';
 import { saveJournalEntry } from '../../../database/journalRepository.js';
 import { saveMoodCheckIn } from '../../../database/moodRepository.js';
+import { saveWorry } from '../../../database/worryRepository.js';
 import {
   advanceTimers,
   enterText,
@@ -11,7 +12,7 @@ import {
   runAction,
 } from '../../support/app.js';
 import { pressHardwareBack } from '../../support/device.js';
-import { JOURNAL_ENTRY, MOOD_CHECK_IN, THOUGHT_RECORD } from '../../support/toolEntries.js';
+import { JOURNAL_ENTRY, MOOD_CHECK_IN, THOUGHT_RECORD, WORRY } from '../../support/toolEntries.js';
 import {
   adjustSlider,
   relaunchTools,
@@ -186,18 +187,48 @@ describe('discarding', () => {
     expect(await readTable(services, 'moodCheckIns')).toMatchObject([{ score: 4, note: '' }]);
   });
 
-  test('Discard changes restores the stored check-in', async () => {
+  async function reopenEditedCheckIn() {
     await renderToolsWithEntry(saveMoodCheckIn, MOOD_CHECK_IN);
     await pressButton('Mood history');
     await pressButton(/^Low/);
     await pressRadio('Great');
     await pressButton('Back');
     await pressButton(/^Low/);
+  }
 
+  async function discardChanges() {
     await pressButton('Discard changes');
     await pressButton('Discard');
+  }
+
+  test('Discard changes restores the stored check-in', async () => {
+    await reopenEditedCheckIn();
+
+    await discardChanges();
 
     expect(screen.getByRole('radio', { name: 'Low' })).toBeChecked();
+  });
+
+  test('an edit after Discard changes is not reported as restored', async () => {
+    await reopenEditedCheckIn();
+    await discardChanges();
+
+    await pressRadio('Good');
+
+    expect(screen.queryByText(/^Your changes from last time/)).toBeNull();
+  });
+
+  test('Discard changes restores the time option of a stored plan', async () => {
+    await renderToolsWithEntry(saveWorry, WORRY);
+    await pressButton('Worry Tree');
+    await pressButton('Edit plan');
+    await pressRadio('Tomorrow morning');
+    await pressButton('Finish later');
+    await pressButton('Edit plan');
+
+    await discardChanges();
+
+    expect(screen.getByRole('radio', { name: 'No set time' })).toBeChecked();
   });
 
   test('Delete draft deletes an unfinished record', async () => {
