@@ -1,4 +1,4 @@
-import { SECOND_MS, countCalendarDays, getWallClockDate } from './dates.js';
+import { HOUR_MS, MINUTE_MS, SECOND_MS, countCalendarDays, getWallClockDate } from './dates.js';
 
 const DATE_TIME_OPTIONS = {
   short: { day: 'numeric', month: 'short' },
@@ -40,6 +40,14 @@ export function formatDayName(localDate, today) {
 /** Formats the wall-clock time at the timestamp's own offset. `style` is 'time' or 'hour'. */
 export function formatLocalTime(timestamp, style = 'time') {
   return getFormatter(style).format(getWallClockDate(timestamp));
+}
+
+/** Formats a wall-clock time that has no date. `style` is 'time' or 'hour'. */
+export function formatTimeOfDay({ hour, minute = 0 }, style) {
+  return formatLocalTime(
+    { epochMs: hour * HOUR_MS + minute * MINUTE_MS, utcOffsetMinutes: 0 },
+    style,
+  );
 }
 
 /** Formats as m:ss, for example '4:05'. */

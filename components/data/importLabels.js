@@ -1,5 +1,6 @@
 import { ExportFileError, MAXIMUM_FILE_MEGABYTES } from '../../domain/dataExport/exportFile.js';
 import { formatCount } from '../../utils/formatting.js';
+import { sumValues } from '../../utils/math.js';
 
 /** The tables whose rows the user knows as entries, in display order. */
 export const ENTRY_TABLE_LABELS = {
@@ -43,9 +44,8 @@ export function describeFileError(error) {
 }
 
 export function describeImportResult(writtenRowCounts) {
-  const entryCount = Object.keys(ENTRY_TABLE_LABELS).reduce(
-    (sum, tableName) => sum + writtenRowCounts[tableName],
-    0,
+  const entryCount = sumValues(
+    Object.keys(ENTRY_TABLE_LABELS).map((tableName) => writtenRowCounts[tableName]),
   );
   return entryCount === 0
     ? 'Every entry in that file was already here.'

@@ -1,15 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { HOURS_BY_DAY_PART, MINIMUM_GROUP_SIZE } from '../../domain/advancedInsights.js';
-import { HOUR_MS } from '../../utils/dates.js';
-import { formatCount, formatLocalTime } from '../../utils/formatting.js';
+import { formatCount, formatTimeOfDay } from '../../utils/formatting.js';
 import { MAXIMUM_FONT_SCALES, TEXT_STYLES, Typography, useStyles } from '../ui/index.js';
 
 const AXIS_HOURS = [0, 6, 12, 18];
 const EMPTY_BAR_HEIGHT = 3;
 const LABEL_HEIGHT = TEXT_STYLES.caption.lineHeight;
 
-const formatHour = (hour) =>
-  formatLocalTime({ epochMs: hour * HOUR_MS, utcOffsetMinutes: 0 }, 'hour');
+const formatHour = (hour) => formatTimeOfDay({ hour }, 'hour');
 
 function describeChart(countsByHour) {
   const descriptions = countsByHour.flatMap((count, hour) =>

@@ -1,11 +1,5 @@
 import { INSIGHT_HOUR } from '../../domain/notifications.js';
-import { HOUR_MS } from '../../utils/dates.js';
-import { formatLocalTime } from '../../utils/formatting.js';
-
-const INSIGHT_TIME_LABEL = formatLocalTime({
-  epochMs: INSIGHT_HOUR * HOUR_MS,
-  utcOffsetMinutes: 0,
-});
+import { formatTimeOfDay } from '../../utils/formatting.js';
 
 export const REMINDER_SWITCHES = [
   {
@@ -13,7 +7,7 @@ export const REMINDER_SWITCHES = [
     icon: 'sunrise',
     tone: 'gold',
     title: 'Morning insight',
-    subtitle: `Daily at ${INSIGHT_TIME_LABEL}`,
+    subtitle: `Daily at ${formatTimeOfDay({ hour: INSIGHT_HOUR })}`,
   },
   {
     settingName: 'isAdventureNotificationEnabled',

@@ -2,14 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon.js';
 import { MAXIMUM_FONT_SCALES, RADII } from './theme.js';
 import { Typography } from './Typography.js';
-import { useColors } from './useTheme.js';
+import { useSurfaceStyle } from './useTheme.js';
 
 /** A non-interactive pill. `leading` is artwork shown instead of `icon`. */
 export function Badge({ label, icon, leading, tone, style }) {
-  const colors = useColors();
-  const surfaceStyle = tone
-    ? { backgroundColor: colors[`${tone}Container`] }
-    : { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.outline };
+  const surfaceStyle = useSurfaceStyle(tone);
   return (
     <View style={[styles.badge, surfaceStyle, style]}>
       {icon ? <Icon name={icon} size={15} color={tone} /> : leading}

@@ -3,7 +3,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
-import { formatLocalDate, formatLocalTime } from '../../utils/formatting.js';
+import { formatLocalDate, formatTimeOfDay } from '../../utils/formatting.js';
 import { Badge } from './Badge.js';
 import { ListRow } from './ListRow.js';
 import { useIsDarkScheme } from './useTheme.js';
@@ -20,11 +20,10 @@ const CONVERTERS_BY_MODE = {
   time: {
     parseValue: (time) => parseISO(`${REFERENCE_DATE}T${time}`),
     serializeDate: (date) => lightFormat(date, 'HH:mm'),
-    formatValue: (time) =>
-      formatLocalTime({
-        epochMs: Date.parse(`${REFERENCE_DATE}T${time}:00Z`),
-        utcOffsetMinutes: 0,
-      }),
+    formatValue(time) {
+      const [hour, minute] = time.split(':').map(Number);
+      return formatTimeOfDay({ hour, minute });
+    },
   },
 };
 

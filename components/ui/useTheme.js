@@ -12,6 +12,14 @@ export function useIsDarkScheme() {
   return useContext(ColorSchemeContext) !== 'light';
 }
 
+/** Returns the tinted fill of `tone`, or without it the outlined neutral surface. */
+export function useSurfaceStyle(tone) {
+  const colors = useColors();
+  return tone
+    ? { backgroundColor: colors[`${tone}Container`] }
+    : { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.outline };
+}
+
 /** Returns createStyles(colors), computed once per color scheme. */
 export function useStyles(createStyles) {
   return getCachedStyles(useContext(ColorSchemeContext), createStyles);
