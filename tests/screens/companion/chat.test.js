@@ -67,6 +67,13 @@ test('a starter is sent with one tap', async () => {
   await pressButton('I can’t sleep');
 
   expect(getTranscript()).toEqual(['You: I can’t sleep', 'Companion: I’m here.']);
+});
+
+test('a sent starter leaves the composer empty', async () => {
+  await openChat();
+
+  await pressButton('I can’t sleep');
+
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
 });
 
