@@ -9,7 +9,7 @@ import { RADII, SPACING } from '../ui/index.js';
 export function AdventureBanner({ locationId, breed, pose, hasConfetti = false }) {
   const { width, isCompact } = useViewport();
   const isScreenVisible = useIsScreenVisible();
-  const height = isCompact ? 124 : 200;
+  const height = isCompact ? 160 : 200;
   return (
     <View style={styles.banner}>
       <AdventureScene locationId={locationId} width={width - 2 * SPACING.screen} height={height} />

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useViewport } from '../../contexts/ViewportContext.js';
 import { ROOM_HEIGHT, ROOM_WIDTH } from '../illustrations/room/roomLayout.js';
+import { useRoomWidth } from '../pet/useRoomWidth.js';
 import { RADII, SPACING, Skeleton, useStyles } from '../ui/index.js';
 
 const ACTION_COUNT = 4;
@@ -8,10 +8,10 @@ const ACTION_COUNT = 4;
 /** Has the layout of the room, the energy meter, the actions and the goals. */
 export function HomeSkeleton() {
   const styles = useStyles(createStyles);
-  const { width } = useViewport();
+  const roomWidth = useRoomWidth();
   return (
     <View>
-      <Skeleton height={(width * ROOM_HEIGHT) / ROOM_WIDTH} radius={0} />
+      <Skeleton height={(roomWidth * ROOM_HEIGHT) / ROOM_WIDTH} radius={0} />
       <View aria-hidden style={styles.panel}>
         <Skeleton height={23} style={styles.title} />
         <Skeleton height={10} />

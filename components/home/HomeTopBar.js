@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSettings } from '../../contexts/SettingsContext.js';
+import { useViewport } from '../../contexts/ViewportContext.js';
 import { formatCount } from '../../utils/formatting.js';
 import { CoinBalance } from '../rewards/CoinBalance.js';
 import { Badge, Icon, IconButton } from '../ui/index.js';
@@ -32,11 +33,14 @@ export function HomeTopBar({ homeState }) {
 }
 
 function StreakBadge({ streakCount }) {
+  const { isNarrow } = useViewport();
   // A count of 0 is never shown, because it would announce a lost streak.
   const label = streakCount > 0 ? formatCount(streakCount, 'day') : 'New day';
+  // On a narrow screen, the full label would move the coin badge over the ceiling decor.
+  const visibleLabel = isNarrow && streakCount > 0 ? String(streakCount) : label;
   return (
     <View accessible role="img" aria-label={`Streak: ${label}`}>
-      <Badge leading={<Icon name="sun" size={16} color="gold" />} label={label} />
+      <Badge leading={<Icon name="sun" size={16} color="gold" />} label={visibleLabel} />
     </View>
   );
 }

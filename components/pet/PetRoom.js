@@ -8,6 +8,7 @@ import { ReturnNote } from './ReturnNote.js';
 import { getPuppyFrame } from './roomFrames.js';
 import { RoomScene } from './RoomScene.js';
 import { usePetBehavior } from './usePetBehavior.js';
+import { useRoomWidth } from './useRoomWidth.js';
 
 const STATUS_PHRASES = {
   idle: 'is glad you’re here',
@@ -22,18 +23,19 @@ const STATUS_PHRASES = {
 export function PetRoom({ homeState, onCelebrate }) {
   const styles = useStyles(createStyles);
   const { width } = useViewport();
+  const roomWidth = useRoomWidth();
   const isScreenVisible = useIsScreenVisible();
   const { status, reaction, handlePuppyPress } = usePetBehavior(homeState, {
     isScreenVisible,
     onCelebrate,
   });
   const { pet, room, adventure } = homeState;
-  const puppyFrame = getPuppyFrame(width);
+  const puppyFrame = getPuppyFrame(roomWidth);
 
   return (
     <View>
-      <RoomScene width={width} decorIdsBySlot={room.decorIdsBySlot} />
-      <View style={puppyFrame}>
+      <RoomScene width={roomWidth} wallWidth={width} decorIdsBySlot={room.decorIdsBySlot} />
+      <View style={[puppyFrame, { marginLeft: (width - roomWidth) / 2 }]}>
         {status === 'away' ? (
           <ReturnNote adventure={adventure} size={puppyFrame.width} />
         ) : (

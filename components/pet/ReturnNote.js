@@ -4,6 +4,9 @@ import { useReturnTime } from '../adventures/useReturnTime.js';
 import { AwayNote } from '../illustrations/AwayNote.js';
 import { Touchable, Typography } from '../ui/index.js';
 
+// Fits a time such as "12:00 PM" on one line.
+const MINIMUM_NOTE_WIDTH = 118;
+
 export function ReturnNote({ adventure, size }) {
   const navigation = useNavigation();
   const returnTime = useReturnTime(adventure);
@@ -13,7 +16,7 @@ export function ReturnNote({ adventure, size }) {
       onPress={() => navigation.navigate('Adventure')}
       style={styles.button}
     >
-      <AwayNote width={0.8 * size}>
+      <AwayNote width={Math.max(0.8 * size, MINIMUM_NOTE_WIDTH)}>
         <Typography variant="caption" align="center" maxFontSizeMultiplier={1}>
           Back at
         </Typography>

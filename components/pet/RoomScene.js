@@ -4,15 +4,8 @@ import { Room } from '../illustrations/room/Room.js';
 import { useIsDarkScheme } from '../ui/index.js';
 
 /** The room, with a window that follows the local time and walls that follow the theme. */
-export function RoomScene({ width, decorIdsBySlot }) {
+export function RoomScene(roomProps) {
   const timeOfDay = useClockValue(getTimeOfDay);
   const hasDarkWalls = useIsDarkScheme();
-  return (
-    <Room
-      width={width}
-      timeOfDay={timeOfDay}
-      hasDarkWalls={hasDarkWalls}
-      decorIdsBySlot={decorIdsBySlot}
-    />
-  );
+  return <Room timeOfDay={timeOfDay} hasDarkWalls={hasDarkWalls} {...roomProps} />;
 }

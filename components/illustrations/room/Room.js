@@ -45,20 +45,33 @@ function SlotDecor({ slot, decorId }) {
   );
 }
 
-/** `timeOfDay` is 'day', 'dusk' or 'night'. A slot with no id in `decorIdsBySlot` stays empty. */
-export const Room = memo(function Room({ width, timeOfDay, hasDarkWalls, decorIdsBySlot }) {
+/**
+ * `timeOfDay` is 'day', 'dusk' or 'night'. A slot with no id in `decorIdsBySlot` stays empty. The
+ * room is centered on a wall and a floor that are wallWidth wide.
+ */
+export const Room = memo(function Room({
+  width,
+  wallWidth = width,
+  timeOfDay,
+  hasDarkWalls,
+  decorIdsBySlot,
+}) {
   const palette = hasDarkWalls ? DARK_PALETTE : LIGHT_PALETTE;
   const occupiedSlots = Object.keys(SLOT_LAYOUTS).filter((slot) => decorIdsBySlot[slot]);
+  const viewWidth = ROOM_WIDTH * (wallWidth / width);
+  const margin = (viewWidth - ROOM_WIDTH) / 2;
   return (
-    <ScaledSvg width={width} viewWidth={ROOM_WIDTH} viewHeight={ROOM_HEIGHT}>
-      <RoomWalls palette={palette} />
-      {timeOfDay !== 'night' && (
-        <Path d="M140 320H250L300 430H90Z" fill="#FFF6DF" opacity={palette.sunlightOpacity} />
-      )}
-      <RoomWindow timeOfDay={timeOfDay} palette={palette} />
-      {occupiedSlots.map((slot) => (
-        <SlotDecor key={slot} slot={slot} decorId={decorIdsBySlot[slot]} />
-      ))}
+    <ScaledSvg width={wallWidth} viewWidth={viewWidth} viewHeight={ROOM_HEIGHT}>
+      <G transform={`translate(${margin} 0)`}>
+        <RoomWalls palette={palette} margin={margin} />
+        {timeOfDay !== 'night' && (
+          <Path d="M140 320H250L300 430H90Z" fill="#FFF6DF" opacity={palette.sunlightOpacity} />
+        )}
+        <RoomWindow timeOfDay={timeOfDay} palette={palette} />
+        {occupiedSlots.map((slot) => (
+          <SlotDecor key={slot} slot={slot} decorId={decorIdsBySlot[slot]} />
+        ))}
+      </G>
     </ScaledSvg>
   );
 });
