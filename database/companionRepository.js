@@ -6,15 +6,12 @@ import {
   chatMessageSchema,
 } from '../domain/companion.js';
 import { detectSelfHarm } from '../domain/selfHarm.js';
-import { HOUR_MS, getLocalDate } from '../utils/dates.js';
+import { getLocalDate } from '../utils/dates.js';
 import { deleteDraft } from './draftRepository.js';
-import { sql } from './kysely.cjs';
 import { selectPage } from './pagination.js';
-import { getProfile } from './profileRepository.js';
 import { truncateWriteAheadLog } from './writeAheadLog.js';
 
 export const CHAT_DRAFT_KEY = 'chatMessage';
-const MAXIMUM_CLOCK_SKEW_MS = HOUR_MS;
 
 export async function hasCompanionConsent(database) {
   const row = await database
@@ -73,42 +70,11 @@ export async function getContextMessages(database) {
   return rows.reverse();
 }
 
-/** Returns 0 for an empty history. */
-async function getLatestSentAt(transaction) {
+async function appendMessage(transaction, { id, role, text, hasCrisisCard, timestamp }) {
   const { latestSentAt } = await transaction
     .selectFrom('chatMessages')
     .select((eb) => eb.fn.max('sentAt').as('latestSentAt'))
     .executeTakeFirstOrThrow();
-  return latestSentAt ?? 0;
-}
-
-/**
- * Moves messages that were sent while the clock was ahead to epochMs, in their order. An epochMs
- * before onboarding means that the clock is behind instead, so the stored times are kept.
- */
-async function redateFutureMessages(transaction, epochMs) {
-  const profile = await getProfile(transaction);
-  if (!profile || epochMs < profile.onboardedAt) {
-    return;
-  }
-  const futureMessages = transaction
-    .selectFrom('chatMessages')
-    .select(['id', sql`row_number() over (order by sentAt, id)`.as('position')])
-    .where('sentAt', '>', epochMs)
-    .as('futureMessages');
-  await transaction
-    .updateTable('chatMessages')
-    .from(futureMessages)
-    .set((eb) => ({ sentAt: eb('futureMessages.position', '+', epochMs) }))
-    .whereRef('chatMessages.id', '=', 'futureMessages.id')
-    .execute();
-}
-
-async function appendMessage(transaction, { id, role, text, hasCrisisCard, timestamp }) {
-  if ((await getLatestSentAt(transaction)) > timestamp.epochMs + MAXIMUM_CLOCK_SKEW_MS) {
-    await redateFutureMessages(transaction, timestamp.epochMs);
-  }
-  const latestSentAt = await getLatestSentAt(transaction);
   await transaction
     .insertInto('chatMessages')
     .values({
@@ -116,7 +82,7 @@ async function appendMessage(transaction, { id, role, text, hasCrisisCard, times
       ...v.parse(chatMessageSchema, { role, text }),
       hasCrisisCard: Number(hasCrisisCard),
       // Keeps the conversation in order when the clock moves backward.
-      sentAt: Math.max(timestamp.epochMs, latestSentAt + 1),
+      sentAt: Math.max(timestamp.epochMs, (latestSentAt ?? 0) + 1),
       utcOffsetMinutes: timestamp.utcOffsetMinutes,
     })
     .onConflict((conflict) => conflict.column('id').doNothing())
