@@ -1,3 +1,4 @@
+import { useGoBack } from '../../hooks/useGoBack.js';
 import { Button, Heading, ListGroup, ListRow, Notice, Sheet, Typography } from '../ui/index.js';
 import { useDataDeletion } from './useDataDeletion.js';
 
@@ -10,24 +11,19 @@ const STORE_ROWS = {
   credentials: { icon: 'key', title: 'Your sign-in' },
 };
 
-export function DeletionFailureSheet({ navigation, route }) {
+export function DeletionFailureSheet({ route }) {
   const { storeNames } = route.params;
   const deletionMutation = useDataDeletion();
-
-  function closeSheet() {
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
+  const goBack = useGoBack();
 
   return (
     <Sheet
-      onClose={closeSheet}
+      onClose={goBack}
       action={
         <Button
           label="Try again"
           isLoading={deletionMutation.isPending}
-          onPress={() => deletionMutation.mutate(undefined, { onSuccess: closeSheet })}
+          onPress={() => deletionMutation.mutate(undefined, { onSuccess: goBack })}
         />
       }
     >

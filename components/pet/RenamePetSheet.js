@@ -3,16 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { renamePet } from '../../database/petRepository.js';
 import { MAXIMUM_PET_NAME_LENGTH, getPetNameError } from '../../domain/petName.js';
 import { useDatabaseMutation } from '../../hooks/useDatabase.js';
+import { useGoBack } from '../../hooks/useGoBack.js';
 import { HomeStateGate } from '../home/HomeStateGate.js';
 import { Puppy } from '../illustrations/puppy/Puppy.js';
 import { Button, Heading, Notice, Sheet, TextField } from '../ui/index.js';
 
-export function RenamePetSheet({ navigation }) {
-  return (
-    <HomeStateGate>
-      {({ pet }) => <RenameForm pet={pet} onClose={navigation.goBack} />}
-    </HomeStateGate>
-  );
+export function RenamePetSheet() {
+  const goBack = useGoBack();
+  return <HomeStateGate>{({ pet }) => <RenameForm pet={pet} onClose={goBack} />}</HomeStateGate>;
 }
 
 function RenameForm({ pet, onClose }) {

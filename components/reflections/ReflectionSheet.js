@@ -4,6 +4,7 @@ import { useServices } from '../../contexts/ServicesContext.js';
 import { getReflectionDraftKey, saveReflection } from '../../database/reflectionRepository.js';
 import { MAXIMUM_REFLECTION_LENGTH, getReflectionError } from '../../domain/reflections.js';
 import { useDraft } from '../../hooks/useDraft.js';
+import { useGoBack } from '../../hooks/useGoBack.js';
 import { useRewardMutation } from '../../hooks/useRewardMutation.js';
 import {
   Button,
@@ -17,8 +18,9 @@ import {
 } from '../ui/index.js';
 import { REFLECTION_PROMPTS } from './reflectionPrompts.js';
 
-export function ReflectionSheet({ navigation, route }) {
+export function ReflectionSheet({ route }) {
   const { kind } = route.params;
+  const goBack = useGoBack();
   const { random } = useServices();
   const { query, draft, updateDraft, hasWriteError } = useDraft(
     getReflectionDraftKey(kind),
@@ -38,18 +40,18 @@ export function ReflectionSheet({ navigation, route }) {
 
   function handleSubmit() {
     if (!error) {
-      saveMutation.mutate({ id, kind, text: draft.text }, { onSuccess: () => navigation.goBack() });
+      saveMutation.mutate({ id, kind, text: draft.text }, { onSuccess: goBack });
     }
   }
 
   const action = hasText ? (
     <Button label="Save reflection" isLoading={saveMutation.isPending} onPress={handleSubmit} />
   ) : (
-    <Button variant="secondary" label="Not now" onPress={() => navigation.goBack()} />
+    <Button variant="secondary" label="Not now" onPress={goBack} />
   );
 
   return (
-    <Sheet onClose={navigation.goBack} action={action}>
+    <Sheet onClose={goBack} action={action}>
       <View style={styles.text}>
         <Heading>{REFLECTION_PROMPTS[kind]}</Heading>
         <Typography color="textSecondary">

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useViewport } from '../../contexts/ViewportContext.js';
 import { claimWeekPlanReward } from '../../database/weekPlanRepository.js';
 import { WEEK_PLAN_REWARD_COINS } from '../../domain/weekPlan.js';
+import { useGoBack } from '../../hooks/useGoBack.js';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
 import { useRewardMutation } from '../../hooks/useRewardMutation.js';
 import { HomeStateGate } from '../home/HomeStateGate.js';
@@ -10,7 +11,8 @@ import { PartyGarland } from '../illustrations/PartyGarland.js';
 import { Puppy } from '../illustrations/puppy/Puppy.js';
 import { Button, Card, Notice, Sheet, SheetIntro } from '../ui/index.js';
 
-export function WeekPlanCelebrationSheet({ navigation }) {
+export function WeekPlanCelebrationSheet() {
+  const goBack = useGoBack();
   const { isCompact } = useViewport();
   const isScreenVisible = useIsScreenVisible();
   const claimMutation = useRewardMutation(claimWeekPlanReward);
@@ -19,14 +21,14 @@ export function WeekPlanCelebrationSheet({ navigation }) {
     <Button
       label={`Collect ${WEEK_PLAN_REWARD_COINS} coins`}
       isLoading={claimMutation.isPending}
-      onPress={() => claimMutation.mutate({}, { onSuccess: () => navigation.goBack() })}
+      onPress={() => claimMutation.mutate({}, { onSuccess: goBack })}
     />
   );
 
   return (
     <HomeStateGate>
       {({ pet }) => (
-        <Sheet onClose={navigation.goBack} action={action}>
+        <Sheet onClose={goBack} action={action}>
           {claimMutation.isError && (
             <Notice
               tone="red"

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, NativeModules } from 'react-native';
 import { saveManifest } from '../../../database/manifestRepository.js';
 import {
@@ -157,6 +157,18 @@ describe('puppy', () => {
     await pressButton('Back');
 
     expect(screen.getByRole('button', { name: 'Pet Juniper' })).toBeOnTheScreen();
+  });
+
+  test('closing the name sheet during its save leaves Settings open', async () => {
+    await renderHome();
+    await pressButton('Settings');
+    await pressButton('Her name');
+    await advanceTimers(1000);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Save name' }));
+    await pressButton('Close');
+
+    expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
   });
 });
 
