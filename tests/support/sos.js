@@ -1,9 +1,10 @@
-import { pressButton, renderApp } from './app.js';
+import { pressButton } from './app.js';
+import { renderRoute } from './renderRoute.js';
 import { pressGuardedButton } from './tapGuard.js';
 
-/** Renders the app, presses SOS and returns the services. */
+/** Renders a screen that is cheaper than Home, presses SOS and returns the services. */
 export async function launchSos(renderOptions) {
-  const services = await renderApp(renderOptions);
+  const services = await renderRoute({ name: 'Disclaimer' }, renderOptions);
   await pressButton('SOS');
   return services;
 }

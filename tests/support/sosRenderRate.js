@@ -1,6 +1,5 @@
 import { Profiler } from 'react';
-import { advanceTimers, runAction } from './app.js';
-import { launchSos } from './sos.js';
+import { advanceTimers, pressButton, renderApp, runAction } from './app.js';
 
 // act() batches the updates within one step, so a step is much shorter than the expected interval.
 const STEP_DURATION_MS = 100;
@@ -14,7 +13,8 @@ export async function measureSosRenderRate({ secondCount }) {
       {children}
     </Profiler>
   );
-  const { audioDriver } = await launchSos({ wrapper: Wrapper });
+  const { audioDriver } = await renderApp({ wrapper: Wrapper });
+  await pressButton('SOS');
   await advanceTimers(1000);
   handleRender.mockClear();
 

@@ -21,7 +21,9 @@ const renderWithConnection = (databaseConnection) =>
   renderApp({ scenario: null, services: createTestServices({ databaseConnection }) });
 
 test('a screen reader cannot reach the screen underneath', async () => {
-  await launchSos();
+  await renderApp();
+
+  await pressButton('SOS');
 
   expect(screen.queryByRole('tab', { name: 'Home' })).toBeNull();
 });

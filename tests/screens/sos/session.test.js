@@ -6,6 +6,7 @@ import {
   pressRadio,
   readTable,
   relaunchApp,
+  renderApp,
   runAction,
 } from '../../support/app.js';
 import { createTestServices } from '../../support/createTestServices.js';
@@ -26,7 +27,8 @@ describe('the record', () => {
   ])('offline, "%s" is saved as %s', async (answer, outcome) => {
     const services = createTestServices();
     services.network.setIsOnline(false);
-    await launchSos({ services });
+    await renderApp({ services });
+    await pressButton('SOS');
 
     await answerSosQuestion(answer);
 
@@ -79,7 +81,8 @@ describe('the record', () => {
   });
 
   test('the user can leave when saving the outcome fails', async () => {
-    const services = await launchSos();
+    const services = await renderApp();
+    await pressButton('SOS');
     await setReadOnly(await services.databaseConnection.getDatabase(), true);
     await answerSosQuestion('Yes');
 
