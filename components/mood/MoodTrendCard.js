@@ -41,10 +41,14 @@ export function MoodTrendCard() {
   );
 
   return (
-    <Card>
-      <QueryView query={query} skeleton={<Skeleton height={290} />}>
-        {(dailyAverages) =>
-          dailyAverages.length >= MINIMUM_DAY_COUNT ? (
+    <QueryView
+      query={query}
+      errorMessage="Your moods didn’t load. Nothing is lost."
+      skeleton={<Skeleton height={336} />}
+    >
+      {(dailyAverages) => (
+        <Card>
+          {dailyAverages.length >= MINIMUM_DAY_COUNT ? (
             <MoodTrend dailyAverages={dailyAverages} endDate={endDate} />
           ) : (
             <EmptyState
@@ -53,10 +57,10 @@ export function MoodTrendCard() {
               actionLabel="Check in now"
               onAction={() => navigation.navigate('MoodCheckIn')}
             />
-          )
-        }
-      </QueryView>
-    </Card>
+          )}
+        </Card>
+      )}
+    </QueryView>
   );
 }
 

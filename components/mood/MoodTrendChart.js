@@ -1,6 +1,6 @@
-import { useId, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Defs, G, Line, LinearGradient, Path, Stop } from 'react-native-svg';
+import Svg, { Circle, Line } from 'react-native-svg';
 import { MOOD_SCORES } from '../../domain/mood.js';
 import { smoothDailyAverages, splitAtMissingDays } from '../../domain/moodTrend.js';
 import { addCalendarDays, countCalendarDays } from '../../utils/dates.js';
@@ -8,6 +8,7 @@ import { formatLocalDate } from '../../utils/formatting.js';
 import { MoodFace } from '../illustrations/MoodFace.js';
 import { MAXIMUM_FONT_SCALES, Typography, useColors } from '../ui/index.js';
 import { MOOD_LABELS } from './moodLabels.js';
+import { TrendCurve } from './TrendCurve.js';
 
 const PLOT_HEIGHT = 132;
 const PLOT_INSET = 5;
@@ -16,33 +17,11 @@ const SCORE_SPACING = (PLOT_HEIGHT - FACE_SIZE) / (MOOD_SCORES.length - 1);
 
 const PLOT_OPTIONS_BY_DAY_COUNT = {
   7: { smoothingRadius: 0, markerRadius: 4, markerOpacity: 1 },
-  30: { smoothingRadius: 2, markerRadius: 2.8, markerOpacity: 0.7 },
-  90: { smoothingRadius: 5, markerRadius: 1.7, markerOpacity: 0.7 },
+  30: { smoothingRadius: 3, markerRadius: 2.5, markerOpacity: 0.45 },
+  90: { smoothingRadius: 7, markerRadius: 1.7, markerOpacity: 0.45 },
 };
 
 const getY = (score) => PLOT_HEIGHT - FACE_SIZE / 2 - (score - 1) * SCORE_SPACING;
-
-// The smaller of the two adjacent slopes, and 0 at an extremum, so the curve never overshoots.
-function getSlopePerDay(points, index) {
-  const { y } = points[index];
-  const incomingSlope = y - (points[index - 1]?.y ?? y);
-  const outgoingSlope = (points[index + 1]?.y ?? y) - y;
-  if (incomingSlope * outgoingSlope <= 0) {
-    return 0;
-  }
-  return Math.abs(incomingSlope) < Math.abs(outgoingSlope) ? incomingSlope : outgoingSlope;
-}
-
-function buildCurvePath(points) {
-  const curves = points.slice(1).map((end, index) => {
-    const start = points[index];
-    const handleWidth = (end.x - start.x) / 3;
-    const startHandle = [start.x + handleWidth, start.y + getSlopePerDay(points, index) / 3];
-    const endHandle = [end.x - handleWidth, end.y - getSlopePerDay(points, index + 1) / 3];
-    return `C${[...startHandle, ...endHandle, end.x, end.y].join(' ')}`;
-  });
-  return `M${points[0].x} ${points[0].y}${curves.join('')}`;
-}
 
 function formatChartSummary(dailyAverages) {
   if (dailyAverages.length === 0) {
@@ -53,7 +32,7 @@ function formatChartSummary(dailyAverages) {
   return `Mood chart, from ${formatDay(dailyAverages[0])} to ${formatDay(dailyAverages.at(-1))}`;
 }
 
-/** Plots a marker per day from startDate, and a trend line that breaks at a missing day. */
+/** Plots a marker per day from startDate, and a trend line that is dashed across missing days. */
 export function MoodTrendChart({ dailyAverages, startDate, dayCount }) {
   const colors = useColors();
   const [plotWidth, setPlotWidth] = useState(0);
@@ -64,6 +43,9 @@ export function MoodTrendChart({ dailyAverages, startDate, dayCount }) {
     x: PLOT_INSET + countCalendarDays(startDate, localDate) * daySpacing,
     y: getY(averageScore),
   });
+  const segments = splitAtMissingDays(dailyAverages).map((days) =>
+    smoothDailyAverages(days, smoothingRadius).map(getPoint),
+  );
   const middleDate = addCalendarDays(startDate, Math.floor(dayCount / 2));
   const dateLabels = [formatLocalDate(startDate), formatLocalDate(middleDate), 'Today'];
 
@@ -86,12 +68,7 @@ export function MoodTrendChart({ dailyAverages, startDate, dayCount }) {
               strokeDasharray="3 4"
             />
           ))}
-          {splitAtMissingDays(dailyAverages).map((days) => (
-            <Segment
-              key={days[0].localDate}
-              points={smoothDailyAverages(days, smoothingRadius).map(getPoint)}
-            />
-          ))}
+          {segments.length > 0 && <TrendCurve segments={segments} plotHeight={PLOT_HEIGHT} />}
           {dailyAverages.map(getPoint).map(({ localDate, x, y }) => (
             <Circle
               key={localDate}
@@ -116,30 +93,6 @@ export function MoodTrendChart({ dailyAverages, startDate, dayCount }) {
         </View>
       </View>
     </View>
-  );
-}
-
-function Segment({ points }) {
-  const colors = useColors();
-  const gradientId = useId();
-  const curvePath = buildCurvePath(points);
-  return (
-    <G>
-      <Defs>
-        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset={0} stopColor={colors.green} stopOpacity={0.22} />
-          <Stop offset={1} stopColor={colors.green} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
-      <Path d={`${curvePath}V${PLOT_HEIGHT}H${points[0].x}Z`} fill={`url(#${gradientId})`} />
-      <Path
-        d={curvePath}
-        fill="none"
-        stroke={colors.green}
-        strokeWidth={2.5}
-        strokeLinecap="round"
-      />
-    </G>
   );
 }
 
