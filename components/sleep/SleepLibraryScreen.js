@@ -1,5 +1,5 @@
 import { useContent } from '../../hooks/useContent.js';
-import { Screen, ScreenHeader } from '../ui/index.js';
+import { Screen, ScreenHeader, Typography } from '../ui/index.js';
 import { MiniPlayer } from './MiniPlayer.js';
 import { SleepItemCard } from './SleepItemCard.js';
 import { SLEEP_KIND_LABELS } from './sleepLabels.js';
@@ -11,9 +11,10 @@ export function SleepLibraryScreen({ navigation, route }) {
 
   return (
     <Screen
-      header={<ScreenHeader title={plural} subtitle={summary} onBack={navigation.goBack} />}
+      header={<ScreenHeader title={plural} onBack={navigation.goBack} />}
       action={<MiniPlayer isInBottomBar />}
     >
+      <Typography color="textSecondary">{summary}</Typography>
       {items.map((item) => (
         <SleepItemCard key={item.id} item={item} />
       ))}

@@ -61,7 +61,13 @@ function PlayerDetail({ item, mediaFile, isCurrent, hasFailed }) {
     const percentage = Math.round(100 * mediaFile.progress);
     return (
       <View style={styles.download}>
-        <ProgressBar label="Download progress" value={percentage} maximum={100} height={4} />
+        <ProgressBar
+          label="Download progress"
+          color="highlight"
+          value={percentage}
+          maximum={100}
+          height={4}
+        />
         <Typography variant="caption">Downloading · {percentage}%</Typography>
       </View>
     );

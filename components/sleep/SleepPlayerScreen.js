@@ -2,14 +2,8 @@ import { ColorSchemeProvider } from '../../contexts/ColorSchemeContext.js';
 import { isLocked } from '../../domain/access.js';
 import { useContent } from '../../hooks/useContent.js';
 import { usePremium } from '../../hooks/usePremium.js';
-import {
-  Button,
-  EmptyState,
-  Screen,
-  ScreenHeader,
-  ScreenStatusBar,
-  Skeleton,
-} from '../ui/index.js';
+import { Button, EmptyState, Screen, ScreenHeader, ScreenStatusBar } from '../ui/index.js';
+import { PlayerSkeleton } from './PlayerSkeleton.js';
 import { SleepPlayer } from './SleepPlayer.js';
 import { UnplayableItemView } from './UnplayableItemView.js';
 import { getPlayerRoute } from './useSleepItem.js';
@@ -32,13 +26,8 @@ function PlayerGate({ navigation, itemId, shouldAutoplay = true }) {
   if (item && !isLocked(item, { hasPremium })) {
     return <SleepPlayer key={item.id} item={item} shouldAutoplay={shouldAutoplay} />;
   }
-  if (isContentLoading || isPremiumLoading) {
-    return (
-      <Screen header={<ScreenHeader onBack={navigation.goBack} />}>
-        <Skeleton height={240} />
-        <Skeleton height={56} count={2} />
-      </Screen>
-    );
+  if (item ? isPremiumLoading : isContentLoading) {
+    return <PlayerSkeleton />;
   }
   if (!item) {
     return (

@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { getScenario } from '../../../dev/scenarios/index.js';
 import { advanceClock, pressButton, runAction } from '../../support/app.js';
+import { createTestServices } from '../../support/createTestServices.js';
+import { renderRoute } from '../../support/renderRoute.js';
 import { pressStoreButton } from '../premium/paywallActions.js';
 import { getPlayingUris, renderSleepTab, renderSoundscapes } from './sleepActions.js';
 
@@ -39,6 +42,20 @@ test('the player locks a downloaded item once premium has lapsed', async () => {
   await services.billing.revokePurchase();
 
   await advanceClock(services, { days: 8 });
+
+  expect(screen.getByRole('button', { name: 'See Premium' })).toBeOnTheScreen();
+});
+
+test('the player shows a locked item when the stored manifest is unreadable', async () => {
+  const services = createTestServices();
+  await getScenario('onboarded')(services);
+  const database = await services.databaseConnection.getDatabase();
+  await database.schema.dropTable('contentManifest').execute();
+
+  await renderRoute(
+    { name: 'SleepPlayer', params: { itemId: 'slow-waves' } },
+    { scenario: null, services },
+  );
 
   expect(screen.getByRole('button', { name: 'See Premium' })).toBeOnTheScreen();
 });
