@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import * as v from 'valibot';
 import { emailSchema } from '../../domain/account.js';
-import { Button, MAXIMUM_FONT_SCALES, TextField } from '../ui/index.js';
+import { Button, Footnote, MAXIMUM_FONT_SCALES, TextField } from '../ui/index.js';
 import { AccountLayout } from './AccountLayout.js';
 import { getSignInErrorMessage } from './signInErrors.js';
 import { useCodeRequestMutation } from './useAccountMutations.js';
@@ -43,6 +43,7 @@ export function EmailStep({ text, notice, onChangeText, onCodeSent }) {
         onChangeText={onChangeText}
         onSubmitEditing={handleSubmit}
       />
+      <Footnote icon="key" text="No password. We’ll email you a code." />
     </AccountLayout>
   );
 }

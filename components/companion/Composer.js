@@ -47,9 +47,7 @@ export function Composer({ text, canSend, onChangeText, onSend }) {
             value={text}
             placeholder={PLACEHOLDER}
             maxLength={MAXIMUM_MESSAGE_LENGTH}
-
             maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}
-
             onChangeText={onChangeText}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}

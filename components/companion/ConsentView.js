@@ -8,7 +8,7 @@ import { useConsentMutation } from './useCompanion.js';
 
 export function ConsentView() {
   const navigation = useNavigation();
-  const { isCompact } = useViewport();
+  const { isCompact, hasLargeText } = useViewport();
   const consentMutation = useConsentMutation();
 
   // The button scrolls with the disclosure, so that it cannot be reached without passing it.
@@ -19,7 +19,7 @@ export function ConsentView() {
           <Heading variant="section">Talk it through, at any hour</Heading>
           <Typography variant="secondary">Three things to know before you start.</Typography>
         </View>
-        <ChatBubbles width={isCompact ? 110 : 170} />
+        {!hasLargeText && <ChatBubbles width={isCompact ? 110 : 170} />}
       </View>
       <CompanionDisclosure />
       {consentMutation.isError && (

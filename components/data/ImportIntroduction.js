@@ -35,7 +35,7 @@ export function ImportIntroduction({ selectionMutation, onBack }) {
         <ListRow
           icon="share"
           title="Export on your old phone"
-          subtitle="In Settings, tap “Export my data”."
+          subtitle="Tap “Export my data” in Settings."
         />
         <ListRow
           icon="smartphone"

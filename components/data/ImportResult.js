@@ -1,7 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSettings } from '../../contexts/SettingsContext.js';
 import { useViewport } from '../../contexts/ViewportContext.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
+import { ParticleBurst } from '../illustrations/effects/ParticleBurst.js';
 import { Puppy } from '../illustrations/puppy/Puppy.js';
 import { Button, Heading, Screen, Typography } from '../ui/index.js';
 import { describeImportResult } from './importLabels.js';
@@ -9,6 +11,8 @@ import { describeImportResult } from './importLabels.js';
 export function ImportResult({ writtenRowCounts, onClose }) {
   const { breed } = useSettings().settings;
   const { isCompact } = useViewport();
+  const isScreenVisible = useIsScreenVisible();
+  const puppySize = isCompact ? 160 : 230;
   const message = describeImportResult(writtenRowCounts);
   useAnnouncement(message);
 
@@ -17,7 +21,10 @@ export function ImportResult({ writtenRowCounts, onClose }) {
       contentStyle={styles.content}
       action={<Button label="Done" onPress={() => onClose()} />}
     >
-      <Puppy breed={breed} pose="happy" size={isCompact ? 160 : 230} />
+      <View>
+        <Puppy isAnimated={isScreenVisible} breed={breed} pose="happy" size={puppySize} />
+        <ParticleBurst radius={0.75 * puppySize} />
+      </View>
       <Heading align="center">It’s all here</Heading>
       <Typography color="textSecondary" align="center">
         {message}

@@ -32,7 +32,6 @@ export function JournalInputs({ form, isNewEntry }) {
         name="body"
         aria-label="Journal entry"
         placeholder="Start anywhere."
-
         multiline
         autoFocus={isNewEntry}
         style={styles.body}
@@ -47,7 +46,6 @@ function JournalInput({ form, name, ...inputProps }) {
       <BorderlessInput
         value={form.values[name]}
         onChangeText={(text) => form.updateValues({ [name]: text })}
-
         {...inputProps}
       />
       <FieldError message={form.errors[name]} style={styles.error} />

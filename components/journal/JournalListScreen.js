@@ -1,6 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getJournalPage } from '../../database/journalRepository.js';
 import { usePagedDatabaseQuery } from '../../hooks/useDatabase.js';
 import { useUnfinishedDraft } from '../../hooks/useUnfinishedDraft.js';
@@ -11,6 +11,7 @@ import {
   ArtworkDisc,
   Button,
   EmptyState,
+  RADII,
   Screen,
   ScreenHeader,
   SearchField,
@@ -41,15 +42,18 @@ export function JournalListScreen({ navigation }) {
       header={<ScreenHeader title="Journal" onBack={navigation.goBack} />}
       action={<Button label={draft ? 'Continue writing' : 'New entry'} onPress={openEditor} />}
     >
+      {query.isPending && (
+        <View aria-hidden style={styles.search}>
+          <Skeleton height={56} radius={RADII.field} />
+        </View>
+      )}
       {(isSearching || query.data?.length > 0) && (
         <SearchField
           label="Search your journal"
-
           placeholder="Search"
           value={searchInput}
           onChangeText={setSearchInput}
           autoCorrect={false}
-
           style={styles.search}
         />
       )}
@@ -64,7 +68,7 @@ export function JournalListScreen({ navigation }) {
             onPress={() => navigation.navigate('JournalEditor', { entryId: entry.id })}
           />
         )}
-        skeleton={<Skeleton height={96} count={4} />}
+        entryHeight={96}
         emptyState={
           isSearching ? (
             <EmptyState

@@ -11,6 +11,7 @@ import {
   Screen,
   ScreenHeader,
   ScreenStatusBar,
+  Skeleton,
   SPACING,
   Typography,
   useStyles,
@@ -21,6 +22,7 @@ const MAXIMUM_ARTWORK_HEIGHT = 280;
 /**
  * A screen that starts with a track's artwork under a floating header. Once the artwork has
  * scrolled away, the header becomes opaque and shows `title`. `footer` stays above the bottom bar.
+ * Without trackId, the artwork is a skeleton.
  */
 export function ArtworkScreen({ trackId, title, trailing, footer, action, children }) {
   const navigation = useNavigation();
@@ -37,7 +39,9 @@ export function ArtworkScreen({ trackId, title, trailing, footer, action, childr
 
   return (
     <Screen isFullBleed isScrollable={false} hasBottomBar={false}>
-      {!isHeaderOpaque && <ScreenStatusBar style={hasDarkArtwork(trackId) ? 'light' : 'dark'} />}
+      {trackId && !isHeaderOpaque && (
+        <ScreenStatusBar style={hasDarkArtwork(trackId) ? 'light' : 'dark'} />
+      )}
       <View
         onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
         style={[styles.header, { paddingTop: insets.top }]}
@@ -49,8 +53,9 @@ export function ArtworkScreen({ trackId, title, trailing, footer, action, childr
           {isHeaderOpaque && (
             <Typography
               variant="cardTitle"
-              numberOfLines={1}
+              numberOfLines={2}
               maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.fixed}
+              style={styles.title}
             >
               {title}
             </Typography>
@@ -58,7 +63,11 @@ export function ArtworkScreen({ trackId, title, trailing, footer, action, childr
         </ScreenHeader>
       </View>
       <ScrollView onScroll={handleScroll} scrollEventThrottle={16}>
-        <TrackArtwork trackId={trackId} style={{ height: artworkHeight }} />
+        {trackId ? (
+          <TrackArtwork trackId={trackId} style={{ height: artworkHeight }} />
+        ) : (
+          <Skeleton height={artworkHeight} radius={0} />
+        )}
         <FadeIn style={styles.content}>{children}</FadeIn>
       </ScrollView>
       <BottomBar accessory={footer}>{action}</BottomBar>
@@ -74,5 +83,7 @@ const createStyles = (colors) =>
       borderBottomColor: colors.outline,
       backgroundColor: colors.background,
     },
+    // Two lines fit the header's height at the largest scale.
+    title: { fontSize: 16, lineHeight: 19 },
     content: { gap: 18, padding: SPACING.screen },
   });

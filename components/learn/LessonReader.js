@@ -47,7 +47,7 @@ export function LessonReader({ lesson, library }) {
           {completion.hasSaveError && (
             <Notice
               tone="red"
-              message="Couldn’t save that. Give it another try."
+              message="Couldn’t save that. Please try again."
               style={styles.footerItem}
             />
           )}

@@ -4,6 +4,7 @@ import { isLocked } from '../../domain/access.js';
 import { EmptyState, QueryView, Screen, ScreenHeader } from '../ui/index.js';
 import { createPaywallParams } from './lessonNavigation.js';
 import { LessonReader } from './LessonReader.js';
+import { LessonSkeleton } from './LessonSkeleton.js';
 import { useLibraryQuery } from './useLibraryQuery.js';
 
 /** Replaces itself with the paywall when the lesson is locked, so no caller has to check. */
@@ -24,6 +25,9 @@ export function LessonScreen({ navigation, route }) {
 
   if (lesson && !isLessonLocked) {
     return <LessonReader key={lessonId} lesson={lesson} library={library} />;
+  }
+  if (!library && !libraryQuery.isError) {
+    return <LessonSkeleton />;
   }
   return (
     <Screen header={<ScreenHeader onBack={navigation.goBack} />}>

@@ -1,6 +1,14 @@
 import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { QueryView, Screen, ScreenHeader, SearchField, Skeleton, SPACING } from '../ui/index.js';
+import {
+  MAXIMUM_FONT_SCALES,
+  QueryView,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  Skeleton,
+  SPACING,
+} from '../ui/index.js';
 import { SearchResults } from './SearchResults.js';
 import { SearchSuggestions } from './SearchSuggestions.js';
 import { useLibraryQuery } from './useLibraryQuery.js';
@@ -18,8 +26,8 @@ export function LessonSearchScreen({ navigation }) {
         <ScreenHeader onBack={navigation.goBack}>
           <SearchField
             label="Search all lessons"
-
             placeholder="Search lessons"
+            maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}
             value={searchInput}
             onChangeText={setSearchInput}
             autoFocus
@@ -45,5 +53,5 @@ export function LessonSearchScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { marginHorizontal: SPACING.screen },
+  skeleton: { gap: 8, marginTop: 28, marginHorizontal: SPACING.screen },
 });

@@ -4,7 +4,16 @@ import { createSearchIndex, searchLessons } from '../../domain/lessonSearch.js';
 import { detectSelfHarm } from '../../domain/selfHarm.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { formatCount } from '../../utils/formatting.js';
-import { Card, EmptyState, SCROLL_CONTENT_STYLE, ScrollContent, Typography } from '../ui/index.js';
+import { ImmediateStepsCard } from '../safetyPlan/ImmediateStepsCard.js';
+import { SafetyPlanRow } from '../safetyPlan/SafetyPlanRow.js';
+import {
+  Card,
+  EmptyState,
+  ListGroup,
+  SCROLL_CONTENT_STYLE,
+  ScrollContent,
+  Typography,
+} from '../ui/index.js';
 import { LessonPreviewRow } from './LessonPreviewRow.js';
 import { SearchCrisisCard } from './SearchCrisisCard.js';
 
@@ -16,6 +25,10 @@ export function SearchResults({ library, searchText, onClear }) {
     return (
       <ScrollContent>
         <SearchCrisisCard />
+        <ListGroup>
+          <SafetyPlanRow />
+        </ListGroup>
+        <ImmediateStepsCard />
       </ScrollContent>
     );
   }

@@ -42,7 +42,7 @@ export function TrackCard({ track, progress }) {
           variant="cardTitle"
           // At half width, a scaled title would break inside its longest word.
           maxFontSizeMultiplier={hasLargeText ? MAXIMUM_FONT_SCALES.heading : 1}
-          style={isNarrow && styles.narrowTitle}
+          style={[styles.title, isNarrow && styles.narrowTitle]}
         >
           {track.title}
         </Typography>
@@ -75,6 +75,7 @@ const createStyles = (colors) =>
     text: { flexGrow: 1, paddingHorizontal: 14, paddingTop: 12, paddingBottom: 16 },
     narrowText: { paddingHorizontal: 11 },
     sideText: { flex: 1 },
+    title: { flexGrow: 1 },
     narrowTitle: { fontSize: 16, lineHeight: 21 },
-    progress: { marginTop: 'auto', paddingTop: 9 },
+    progress: { paddingTop: 9 },
   });

@@ -8,7 +8,7 @@ import {
   getTrack,
   getTrackLessons,
 } from '../../domain/lessons.js';
-import { Button, Heading, ListGroup, QueryView, Typography } from '../ui/index.js';
+import { Button, Heading, ListGroup, QueryView, RADII, Skeleton, Typography } from '../ui/index.js';
 import { ArtworkScreen } from './ArtworkScreen.js';
 import { openLesson } from './lessonNavigation.js';
 import { LessonRow } from './LessonRow.js';
@@ -34,10 +34,21 @@ export function TrackScreen({ route }) {
         <Heading>{track.title}</Heading>
         <Typography color="textSecondary">{track.description}</Typography>
       </View>
-      <QueryView query={libraryQuery}>
+      <QueryView query={libraryQuery} skeleton={<TrackLessonsSkeleton />}>
         {(library) => <TrackLessons track={track} library={library} />}
       </QueryView>
     </ArtworkScreen>
+  );
+}
+
+function TrackLessonsSkeleton() {
+  return (
+    <>
+      <Skeleton height={20} radius={RADII.pill} />
+      <View aria-hidden>
+        <Skeleton height={178} count={2} />
+      </View>
+    </>
   );
 }
 

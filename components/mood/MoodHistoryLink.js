@@ -3,12 +3,15 @@ import { StyleSheet } from 'react-native';
 import { useViewport } from '../../contexts/ViewportContext.js';
 import { IconButton, MAXIMUM_FONT_SCALES, SIZES, Touchable, Typography } from '../ui/index.js';
 
+// Below this width, the text would wrap the heading beside it.
+const TEXT_LINK_MINIMUM_WIDTH = 375;
+
 export function MoodHistoryLink() {
   const navigation = useNavigation();
-  const { isNarrow } = useViewport();
+  const { width } = useViewport();
   const buttonProps = { label: 'Mood history', onPress: () => navigation.navigate('MoodHistory') };
 
-  if (isNarrow) {
+  if (width < TEXT_LINK_MINIMUM_WIDTH) {
     return <IconButton variant="plain" icon="calendar" style={styles.icon} {...buttonProps} />;
   }
   return (

@@ -6,15 +6,7 @@ import { usePagedDatabaseQuery } from '../../hooks/useDatabase.js';
 import { formatDayName, formatLocalTime } from '../../utils/formatting.js';
 import { GroupedEntryList } from '../entries/GroupedEntryList.js';
 import { MoodFace } from '../illustrations/MoodFace.js';
-import {
-  Button,
-  Card,
-  EmptyState,
-  Screen,
-  ScreenHeader,
-  Skeleton,
-  Typography,
-} from '../ui/index.js';
+import { Button, Card, EmptyState, Screen, ScreenHeader, Typography } from '../ui/index.js';
 import { MOOD_LABELS } from './moodLabels.js';
 
 export function MoodHistoryScreen({ navigation }) {
@@ -35,7 +27,7 @@ export function MoodHistoryScreen({ navigation }) {
             onPress={() => navigation.navigate('MoodCheckIn', { checkInId: checkIn.id })}
           />
         )}
-        skeleton={<Skeleton height={74} count={5} />}
+        entryHeight={74}
         emptyState={
           <EmptyState
             title="No check-ins yet"

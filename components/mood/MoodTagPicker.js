@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { MAXIMUM_MOOD_TAG_LENGTH } from '../../domain/mood.js';
 import { FormTextField } from '../entries/FormTextField.js';
-import { Chip, ChipGroup, Heading, IconButton } from '../ui/index.js';
+import { Chip, ChipGroup, Heading, IconButton, MAXIMUM_FONT_SCALES } from '../ui/index.js';
 
 /** `form` is the result of useMoodCheckInForm. */
 export function MoodTagPicker({ form }) {
@@ -32,6 +32,7 @@ export function MoodTagPicker({ form }) {
         label="Your own tag"
         isLabelHidden
         placeholder="Your own tag"
+        maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}
         characterLimit={MAXIMUM_MOOD_TAG_LENGTH}
         error={form.errors.tags}
         returnKeyType="done"

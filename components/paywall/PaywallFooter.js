@@ -19,6 +19,6 @@ export function PaywallFooter({ renewalTerms }) {
 }
 
 const styles = StyleSheet.create({
-  footer: { marginTop: -4 },
+  footer: { flexGrow: 1, justifyContent: 'flex-end', marginTop: -4 },
   terms: { marginBottom: 10 },
 });

@@ -12,7 +12,7 @@ import { Puppy } from '../illustrations/puppy/Puppy.js';
 import { ScreenHeader, ScreenStatusBar } from '../ui/index.js';
 
 const MINIMUM_PUPPY_SIZE = 76;
-const MAXIMUM_PUPPY_SIZE = 190;
+const MAXIMUM_PUPPY_SIZE = 250;
 const VERTICAL_PADDING = 10;
 
 /** The artwork takes the part of the viewport that contentHeight leaves. */

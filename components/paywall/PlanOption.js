@@ -15,8 +15,10 @@ export function PlanOption({ product, isSelected, ...optionProps }) {
     >
       <SelectionMark isSelected={isSelected} />
       <View style={styles.text}>
-        <Typography variant="bodyStrong">{name}</Typography>
-        {/* The scale limit equals the price's, so the billed amount stays the most prominent. */}
+        {/* The scale limits equal the price's, so the billed amount stays the most prominent. */}
+        <Typography variant="bodyStrong" maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.heading}>
+          {name}
+        </Typography>
         <Typography
           variant={isNarrow ? 'caption' : 'secondary'}
           maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.heading}

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocalDate } from '../../hooks/useClockValue.js';
-import { usePremium } from '../../hooks/usePremium.js';
-import { Button, Card, EmptyState, IconTile, Notice, Skeleton } from '../ui/index.js';
+import { Button, Card, EmptyState, IconTile, Skeleton } from '../ui/index.js';
 import { CheckoutLayout } from './CheckoutLayout.js';
 import { formatPurchaseLabel, formatRenewalTerms } from './planLabels.js';
 import { PlanOption } from './PlanOption.js';
@@ -10,7 +9,6 @@ import { useProductsQuery } from './useCheckout.js';
 
 export function PlansView({ checkout }) {
   const localDate = useLocalDate();
-  const { isCacheExpired } = usePremium();
   const { data: products, isError, isPending, refetch } = useProductsQuery();
   const [selectedIndex, setSelectedIndex] = useState(0);
   const selectedProduct = products?.[selectedIndex];
@@ -28,12 +26,6 @@ export function PlansView({ checkout }) {
         )
       }
     >
-      {isCacheExpired && (
-        <Notice
-          tone="gold"
-          message="We haven’t been able to confirm your plan lately. Go online for a moment, and an active plan unlocks again."
-        />
-      )}
       {isPending && <Skeleton count={3} height={68} style={styles.plans} />}
       {isError && (
         <Card style={styles.errorCard}>

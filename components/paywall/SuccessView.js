@@ -17,7 +17,7 @@ import { BENEFITS } from './benefits.js';
 import { PaywallHeader } from './PaywallHeader.js';
 import { useIsRegisteringPurchase } from './useEntitlementChecks.js';
 
-const CONTENT_HEIGHT = 470;
+const CONTENT_HEIGHT = 490;
 const DISPLAY_DURATION_MS = 1500;
 const REGISTRATION_TIMEOUT_MS = 5000;
 

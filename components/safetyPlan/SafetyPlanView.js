@@ -1,19 +1,10 @@
-import CONTENT from '../../content/safetyPlan.json' with { type: 'json' };
 import { useViewport } from '../../contexts/ViewportContext.js';
 import { useCrisisCountry } from '../../hooks/useCrisisCountry.js';
 import { ContactButtons } from '../crisis/ContactButtons.js';
 import { createCallContact } from '../crisis/contacts.js';
 import { CrisisContacts } from '../crisis/CrisisContacts.js';
-import {
-  BulletList,
-  Button,
-  Card,
-  Heading,
-  Screen,
-  ScreenHeader,
-  Skeleton,
-  Typography,
-} from '../ui/index.js';
+import { BulletList, Button, Screen, ScreenHeader, Skeleton, Typography } from '../ui/index.js';
+import { ImmediateStepsCard } from './ImmediateStepsCard.js';
 import { PlanSectionCard } from './PlanSectionCard.js';
 import { useSafetyPlan } from './useSafetyPlan.js';
 
@@ -45,7 +36,7 @@ export function SafetyPlanView({ onClose, onEdit }) {
       )}
       {areCrisisLinesFirst && <CrisisContacts country={country} />}
       {query.isPending && <Skeleton height={160} />}
-      {isPlanMissing && <ImmediateSteps />}
+      {isPlanMissing && <ImmediateStepsCard />}
       {sections.map((section) => (
         <PlanSectionCard key={section.id} section={section}>
           {section.id === 'contacts' ? (
@@ -81,13 +72,4 @@ function PlanAction({ query, hasPlan, onEdit }) {
   }
   const label = hasPlan ? 'Edit my plan' : 'Make my plan';
   return <Button variant="secondary" icon="edit-3" label={label} onPress={onEdit} />;
-}
-
-function ImmediateSteps() {
-  return (
-    <Card tone="green">
-      <Heading variant="section">If it’s hard right now</Heading>
-      <BulletList texts={CONTENT.immediateSteps} bulletColor="green" />
-    </Card>
-  );
 }

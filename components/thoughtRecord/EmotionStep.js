@@ -1,6 +1,6 @@
 import CONTENT from '../../content/thoughtRecord.json' with { type: 'json' };
 import { MAXIMUM_EMOTION_LENGTH } from '../../domain/thoughtRecord.js';
-import { Chip, ChipGroup, TextField, Typography } from '../ui/index.js';
+import { Chip, ChipGroup, MAXIMUM_FONT_SCALES, TextField, Typography } from '../ui/index.js';
 import { ExampleDisclosure } from './ExampleDisclosure.js';
 import { IntensitySlider } from './IntensitySlider.js';
 
@@ -25,6 +25,7 @@ export function EmotionStep({ form }) {
         label="Your own word"
         isLabelHidden
         placeholder="Your own word"
+        maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}
         value={isPresetSelected ? '' : emotion}
         error={form.errors.emotion}
         characterLimit={MAXIMUM_EMOTION_LENGTH}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { MAXIMUM_INTENSITY } from '../../domain/thoughtRecord.js';
 import { clampValue } from '../../utils/math.js';
-import { AdjustableView, Card, Typography } from '../ui/index.js';
+import { AdjustableView, Card, MAXIMUM_FONT_SCALES, Typography } from '../ui/index.js';
 import { StyledSlider } from './StyledSlider.js';
 
 const STEP_SIZE = 5;
@@ -34,8 +34,12 @@ export function IntensitySlider({ label, value, trailing, onChange }) {
         />
       </AdjustableView>
       <View style={styles.row}>
-        <Typography variant="secondary">Not at all</Typography>
-        <Typography variant="secondary">The most ever</Typography>
+        <Typography variant="secondary" maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}>
+          Not at all
+        </Typography>
+        <Typography variant="secondary" maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}>
+          The most ever
+        </Typography>
       </View>
     </Card>
   );

@@ -15,7 +15,6 @@ import {
   EmptyState,
   Screen,
   ScreenHeader,
-  Skeleton,
   Typography,
 } from '../ui/index.js';
 import { describeIntensityChange } from './intensityChange.js';
@@ -44,7 +43,7 @@ export function ThoughtRecordListScreen({ navigation }) {
             onPress={() => navigation.navigate('ThoughtRecordDetail', { recordId: record.id })}
           />
         )}
-        skeleton={<Skeleton height={170} count={3} />}
+        entryHeight={170}
         emptyState={
           <EmptyState
             artwork={<ArtworkDisc tone="purple" Drawing={BalanceScale} />}

@@ -4,25 +4,26 @@ import { BalanceScale } from '../illustrations/tools/BalanceScale.js';
 import { SmallTree } from '../illustrations/tools/SmallTree.js';
 import { JournalRow } from '../journal/JournalRow.js';
 import { MoodPromptCard } from '../mood/MoodPromptCard.js';
+import { SafetyPlanRow } from '../safetyPlan/SafetyPlanRow.js';
 import { ListGroup, ListRow, Screen, ScreenHeader } from '../ui/index.js';
 import { ToolCard } from './ToolCard.js';
 
 export function ToolsScreen({ navigation }) {
-  const { isCompact, hasLargeText } = useViewport();
+  const { isCompact, isNarrow, hasLargeText } = useViewport();
   const artworkSize = isCompact ? 76 : 96;
-  const cardStyle = !hasLargeText && styles.cardInRow;
+  const areCardsStacked = isNarrow || hasLargeText;
   return (
     <Screen
       hasBottomBar={false}
       header={<ScreenHeader title="Tools" subtitle="Small ways to work with what you feel." />}
     >
       <MoodPromptCard />
-      <View style={[styles.cards, !hasLargeText && styles.cardRow]}>
+      <View style={[styles.cards, !areCardsStacked && styles.cardRow]}>
         <ToolCard
           title="Thought Record"
           subtitle="Weigh a thought and rewrite it"
           tone="purple"
-          style={cardStyle}
+          isFullWidth={areCardsStacked}
           artwork={<BalanceScale size={artworkSize} />}
           onPress={() => navigation.navigate('ThoughtRecordList')}
         />
@@ -30,20 +31,14 @@ export function ToolsScreen({ navigation }) {
           title="Worry Tree"
           subtitle="Act on it, or let it go"
           tone="green"
-          style={cardStyle}
+          isFullWidth={areCardsStacked}
           artwork={<SmallTree size={artworkSize} />}
           onPress={() => navigation.navigate('WorryList')}
         />
       </View>
       <ListGroup>
         <JournalRow />
-        <ListRow
-          icon="shield"
-          tone="red"
-          title="My safety plan"
-          subtitle="For the hardest moments"
-          onPress={() => navigation.navigate('SafetyPlan')}
-        />
+        <SafetyPlanRow />
         <ListRow
           icon="bar-chart-2"
           title="Progress"
@@ -57,6 +52,5 @@ export function ToolsScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   cards: { gap: 12 },
-  cardInRow: { flex: 1 },
   cardRow: { flexDirection: 'row' },
 });

@@ -1,17 +1,17 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useViewport } from '../../contexts/ViewportContext.js';
 import { MAXIMUM_WORRY_TEXT_LENGTH } from '../../domain/worry.js';
 import { FormTextField } from '../entries/FormTextField.js';
-import { ForkedTree } from '../illustrations/tools/ForkedTree.js';
+import { SmallTree } from '../illustrations/tools/SmallTree.js';
 import { Card, Typography } from '../ui/index.js';
 import { PlanTimePicker } from './PlanTimePicker.js';
 
 export function PlanStep({ form }) {
+  const { hasLargeText } = useViewport();
   return (
     <>
       <Card tone="green" style={styles.worryCard}>
-        <View style={styles.tree}>
-          <ForkedTree activeBranch="yes" height={54} />
-        </View>
+        {!hasLargeText && <SmallTree size={54} />}
         <Typography numberOfLines={3} style={styles.worryText}>
           {form.values.text}
         </Typography>
@@ -33,7 +33,6 @@ export function PlanStep({ form }) {
 
 const styles = StyleSheet.create({
   worryCard: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
-  tree: { width: 72 },
   worryText: { flex: 1 },
   input: { minHeight: 80 },
 });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useViewport } from '../../contexts/ViewportContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { deleteWorry } from '../../database/worryRepository.js';
 import { getCreationDate } from '../../domain/entries.js';
@@ -8,6 +9,7 @@ import { createTimestamp, getLocalDate } from '../../utils/dates.js';
 import { formatDayName, formatLocalTime } from '../../utils/formatting.js';
 import { DeleteButton } from '../entries/DeleteButton.js';
 import { DeletionErrorNotice } from '../entries/DeletionErrorNotice.js';
+import { FloatingLeaf } from '../illustrations/tools/FloatingLeaf.js';
 import { Button, Card, Divider, Icon, IconButton, LabeledText, Typography } from '../ui/index.js';
 
 const STATUS_ACTIONS = {
@@ -24,11 +26,12 @@ const STATUS_ACTIONS = {
 export function WorryCard({ worry, today, onStatusChange }) {
   const navigation = useNavigation();
   const deletion = useEntryDeletion({ noun: 'worry', deleteEntry: deleteWorry });
+  const { hasLargeText } = useViewport();
   const isLetGo = worry.status === 'let_go';
   return (
     <Card tone={isLetGo ? 'green' : undefined}>
       <View style={styles.header}>
-        <Typography variant="secondary" style={styles.text}>
+        <Typography variant="secondary" style={styles.date}>
           {formatDayName(getCreationDate(worry), today)}
         </Typography>
         {worry.status === 'open' && (
@@ -45,7 +48,12 @@ export function WorryCard({ worry, today, onStatusChange }) {
       {isLetGo ? (
         <>
           <Typography variant="cardTitle">You set this one down.</Typography>
-          <Typography color="textSecondary">{worry.text}</Typography>
+          <View style={styles.letGoRow}>
+            <Typography color="textSecondary" style={styles.text}>
+              {worry.text}
+            </Typography>
+            {!hasLargeText && <FloatingLeaf width={80} />}
+          </View>
         </>
       ) : (
         <PlanDetails worry={worry} today={today} onStatusChange={onStatusChange} />
@@ -92,7 +100,9 @@ function PlanTime({ worry, today }) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', marginVertical: -10, marginRight: -12 },
+  date: { flex: 1, paddingVertical: 8 },
   text: { flex: 1 },
+  letGoRow: { flexDirection: 'row', alignItems: 'flex-end', gap: 12 },
   divider: { marginVertical: 6 },
   planTime: { flexDirection: 'row', alignItems: 'center', gap: 7 },
   statusButton: { marginTop: 8 },

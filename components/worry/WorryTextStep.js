@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { useViewport } from '../../contexts/ViewportContext.js';
 import { MAXIMUM_WORRY_TEXT_LENGTH } from '../../domain/worry.js';
 import { FormTextField } from '../entries/FormTextField.js';
@@ -18,7 +19,11 @@ export function WorryTextStep({ form }) {
         multiline
         characterLimit={MAXIMUM_WORRY_TEXT_LENGTH}
       />
-      <ForkedTree height={isCompact ? 132 : 262} />
+      <View style={styles.tree}>
+        <ForkedTree height={isCompact ? 132 : 262} />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({ tree: { flexGrow: 1, justifyContent: 'center' } });

@@ -4,6 +4,7 @@ import { useReducedMotion } from '../../../contexts/ReducedMotionContext.js';
 import { interpolateRange } from '../../../utils/animation.js';
 import { RADII } from '../../ui/theme.js';
 import { useIsDarkScheme } from '../../ui/useTheme.js';
+import { FallenLeaf } from './FallenLeaf.js';
 
 const DAY_COLORS = {
   sky: '#F5E9CC',
@@ -76,15 +77,7 @@ export function LeafOnStream({ width, height, breathValue, driftValue }) {
       </Layer>
       <Layer style={leafStyle}>
         <Ellipse cx={82} cy={220} rx={50} ry={9} fill={colors.ripple} opacity={0.7} />
-        <Path d="M46 211Q76 178 124 200Q96 236 46 211Z" fill="#E6B95F" />
-        <Path d="M46 211Q88 210 124 200Q96 236 46 211Z" fill="#CF9A40" />
-        <Path
-          d="M35 208Q62 215 110 204M68 210L78 199M86 208L95 199"
-          fill="none"
-          stroke="#8A6A48"
-          strokeWidth={2}
-          strokeLinecap="round"
-        />
+        <FallenLeaf />
       </Layer>
     </View>
   );

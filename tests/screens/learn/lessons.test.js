@@ -161,6 +161,14 @@ describe('search', () => {
 
     expect(queryHeading(CRISIS_HEADING)).toBeOnTheScreen();
   });
+
+  test('a self-harm phrase links to the safety plan', async () => {
+    await renderSearch('I want to kill myself');
+
+    await pressButton('My safety plan');
+
+    expect(queryHeading('My safety plan')).toBeOnTheScreen();
+  });
 });
 
 describe('premium', () => {
