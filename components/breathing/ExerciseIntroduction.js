@@ -10,11 +10,17 @@ import {
   ScrollContent,
   SegmentedControl,
   Typography,
+  useArtworkHeight,
 } from '../ui/index.js';
 import { ExerciseArtwork } from './ExerciseArtwork.js';
 
 export function ExerciseIntroduction({ exercise, onStart, onPacedPress, onClose }) {
   const { isCompact } = useViewport();
+  const artworkSize = useArtworkHeight({
+    reservedHeight: 470,
+    minimumHeight: 104,
+    maximumHeight: 260,
+  });
   const staticProgress = useAnimatedValue(0.5);
   const [minuteCount, setMinuteCount] = useState(exercise.minuteOptions[0]);
   const options = exercise.minuteOptions.map((value) => ({ value, label: `${value} min` }));
@@ -26,7 +32,7 @@ export function ExerciseIntroduction({ exercise, onStart, onPacedPress, onClose 
         <View style={styles.overview}>
           <ExerciseArtwork
             exerciseId={exercise.id}
-            size={isCompact ? 104 : 260}
+            size={artworkSize}
             phaseProgress={staticProgress}
             expansion={staticProgress}
           />

@@ -4,8 +4,15 @@ import { BREEDS } from '../../domain/breeds.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
 import { Puppy } from '../illustrations/puppy/Puppy.js';
-import { Card, Icon, MAXIMUM_FONT_SCALES, RADII, Typography, useStyles } from '../ui/index.js';
-import { useArtworkHeight } from './useArtworkHeight.js';
+import {
+  Card,
+  Icon,
+  MAXIMUM_FONT_SCALES,
+  RADII,
+  Typography,
+  useArtworkHeight,
+  useStyles,
+} from '../ui/index.js';
 
 const BREED_OPTIONS = {
   golden: { label: 'Golden', tone: 'gold' },

@@ -5,9 +5,16 @@ import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
 import { ImportLink } from '../data/ImportLink.js';
 import { LITTER_SCENE_PALETTES, LitterScene } from '../illustrations/LitterScene.js';
 import { LegalLinks } from '../legal/LegalLinks.js';
-import { Button, Heading, SPACING, Screen, Typography, useIsDarkScheme } from '../ui/index.js';
+import {
+  Button,
+  Heading,
+  SPACING,
+  Screen,
+  Typography,
+  useArtworkHeight,
+  useIsDarkScheme,
+} from '../ui/index.js';
 import { DisclaimerCard } from './DisclaimerCard.js';
-import { useArtworkHeight } from './useArtworkHeight.js';
 
 export function DisclaimerStep({ onAccept }) {
   const insets = useSafeAreaInsets();

@@ -1,8 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
 import { Puppy } from '../illustrations/puppy/Puppy.js';
-import { Card, IconTile, MAXIMUM_FONT_SCALES, RADII, SHADOWS, Typography } from '../ui/index.js';
-import { useArtworkHeight } from './useArtworkHeight.js';
+import {
+  Card,
+  IconTile,
+  MAXIMUM_FONT_SCALES,
+  RADII,
+  SHADOWS,
+  Typography,
+  useArtworkHeight,
+} from '../ui/index.js';
 
 /** Artwork: the selected puppy under a sample notification. */
 export function NotificationPreview({ breed, petName }) {

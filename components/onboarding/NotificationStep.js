@@ -35,7 +35,6 @@ export function NotificationStep({ breed, petName, isSaving, hasSaveError, onBac
         <GuardedButton
           label="Allow notifications"
           isLoading={isBusy}
-
           onPress={() => permissionMutation.mutate()}
         />
       }

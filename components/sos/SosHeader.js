@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useViewport } from '../../contexts/ViewportContext.js';
 import { MuteButton } from '../breathing/MuteButton.js';
 import { Button, IconButton, SPACING } from '../ui/index.js';
 
@@ -9,6 +10,7 @@ export function SosHeader({
   onClose,
   onHelpPress,
 }) {
+  const { isNarrow, hasLargeText } = useViewport();
   return (
     <View style={styles.header}>
       <IconButton icon="x" label="Close" disabled={isCloseGuarded} onPress={onClose} />
@@ -16,7 +18,7 @@ export function SosHeader({
       <Button
         isSmall
         variant="secondary"
-        icon="phone"
+        icon={isNarrow && hasLargeText ? undefined : 'phone'}
         label="Get help now"
         onPress={onHelpPress}
         style={styles.helpButton}

@@ -3,16 +3,19 @@ import { useSettings } from '../../contexts/SettingsContext.js';
 import { useViewport } from '../../contexts/ViewportContext.js';
 import { Puppy } from '../illustrations/puppy/Puppy.js';
 import { Heading, Typography } from './Typography.js';
+import { useArtworkHeight } from './useArtworkHeight.js';
+import { useHasArtworkSpace } from './useHasArtworkSpace.js';
 
 /** The puppy above a centered heading. With isSpacious, she is larger. */
 export function PuppyMessage({ pose = 'idle', overline, title, message, isSpacious = false }) {
   const { breed } = useSettings().settings;
-  const { isCompact, isNarrow, isExpanded } = useViewport();
-  const regularSize = isExpanded ? 190 : 120;
-  const size = (isCompact ? 92 : regularSize) + (isSpacious ? 50 : 0);
+  const { isCompact, isNarrow } = useViewport();
+  const hasArtworkSpace = useHasArtworkSpace();
+  const baseSize = useArtworkHeight({ reservedHeight: 510, minimumHeight: 92, maximumHeight: 190 });
+  const size = baseSize + (isSpacious ? 50 : 0);
   return (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
-      <Puppy isAnimated breed={breed} pose={pose} size={size} />
+      {hasArtworkSpace && <Puppy isAnimated breed={breed} pose={pose} size={size} />}
       {overline && (
         <Typography variant="overline" align="center">
           {overline}

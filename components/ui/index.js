@@ -57,5 +57,7 @@ export {
 } from './theme.js';
 export { Touchable } from './Touchable.js';
 export { Heading, Typography } from './Typography.js';
+export { useArtworkHeight } from './useArtworkHeight.js';
 export { useBottomBarLayout } from './useBottomBarLayout.js';
+export { useHasArtworkSpace } from './useHasArtworkSpace.js';
 export { useColors, useIsDarkScheme, useStyles } from './useTheme.js';

@@ -3,13 +3,14 @@ import { useViewport } from '../../../contexts/ViewportContext.js';
 import { getCaption } from '../../../domain/cueSheets.js';
 import { GuideFrame } from '../../breathing/GuideFrame.js';
 import { BreathingOrb } from '../../illustrations/breathing/BreathingOrb.js';
-import { FadeIn, Heading, ScrollContent, Typography } from '../../ui/index.js';
+import { FadeIn, Heading, ScrollContent, Typography, useHasArtworkSpace } from '../../ui/index.js';
 import { BreathingPuppy } from './BreathingPuppy.js';
 import { VoiceStatus } from './VoiceStatus.js';
 import { useSosGuide } from './useSosGuide.js';
 
 export function BreatheSkill({ isMuted }) {
   const { isCompact } = useViewport();
+  const hasArtworkSpace = useHasArtworkSpace();
   const guide = useSosGuide({ cueSheetId: 'sos', isMuted });
   const caption = getCaption(guide.cueSheet, guide.positionMs);
 
@@ -33,7 +34,7 @@ export function BreatheSkill({ isMuted }) {
       <GuideFrame guide={guide}>
         <BreathingOrb expansion={guide.expansion} />
       </GuideFrame>
-      <BreathingPuppy expansion={guide.expansion} />
+      {hasArtworkSpace && <BreathingPuppy expansion={guide.expansion} />}
     </ScrollContent>
   );
 }

@@ -6,16 +6,25 @@ import {
   RADII,
   StepIndicator,
   Typography,
+  useArtworkHeight,
   useStyles,
 } from '../../ui/index.js';
 import { NoticedItems } from './NoticedItems.js';
 import { SpokenStep } from './SpokenStep.js';
 
+const MINIMUM_CIRCLE_SIZE = 72;
+
 export function GroundingStep({ steps, stepIndex, isMuted }) {
   const styles = useStyles(createStyles);
-  const { isCompact, isExpanded } = useViewport();
+  const { isCompact } = useViewport();
   const { id, count, title, instruction, alternative } = steps[stepIndex];
   const fullTitle = `${count} ${title}`;
+  const circleSize = useArtworkHeight({
+    reservedHeight: isCompact ? 525 : 570,
+    minimumHeight: 0,
+    maximumHeight: 132,
+  });
+  const hasCountCircle = circleSize >= MINIMUM_CIRCLE_SIZE;
 
   return (
     <>
@@ -32,20 +41,9 @@ export function GroundingStep({ steps, stepIndex, isMuted }) {
         isMuted={isMuted}
       />
       <View style={[styles.body, isCompact && styles.compactBody]}>
-        {isExpanded && (
-          <View aria-hidden style={styles.countCircle}>
-            <Typography
-              variant="display"
-              color="mint"
-              maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.fixed}
-              style={styles.count}
-            >
-              {count}
-            </Typography>
-          </View>
-        )}
+        {hasCountCircle && <CountCircle count={count} size={circleSize} />}
         <Heading aria-label={fullTitle} align="center">
-          {isExpanded ? title : fullTitle}
+          {hasCountCircle ? title : fullTitle}
         </Heading>
         <Typography variant={isCompact ? 'body' : 'reading'} color="textSecondary" align="center">
           {instruction}
@@ -59,14 +57,28 @@ export function GroundingStep({ steps, stepIndex, isMuted }) {
   );
 }
 
+function CountCircle({ count, size }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View aria-hidden style={[styles.countCircle, { width: size, height: size }]}>
+      <Typography
+        variant="display"
+        color="mint"
+        maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.fixed}
+        style={{ fontSize: 0.58 * size, lineHeight: 0.7 * size }}
+      >
+        {count}
+      </Typography>
+    </View>
+  );
+}
+
 const createStyles = (colors) =>
   StyleSheet.create({
     indicator: { width: 180, alignSelf: 'center', marginTop: 10 },
     body: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 18 },
     compactBody: { gap: 10 },
     countCircle: {
-      width: 132,
-      height: 132,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: RADII.pill,
@@ -74,5 +86,4 @@ const createStyles = (colors) =>
       borderColor: colors.outline,
       backgroundColor: colors.surface,
     },
-    count: { fontSize: 76, lineHeight: 92 },
   });

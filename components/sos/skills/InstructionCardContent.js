@@ -2,16 +2,23 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useViewport } from '../../../contexts/ViewportContext.js';
 import { SkillArtwork } from '../../illustrations/sos/SkillArtwork.js';
-import { Heading, Icon, Typography } from '../../ui/index.js';
+import { Heading, Icon, Typography, useArtworkHeight } from '../../ui/index.js';
 import { SpokenStep } from './SpokenStep.js';
 import { StepTimer } from './StepTimer.js';
+
+const MINIMUM_ARTWORK_HEIGHT = 70;
+const MAXIMUM_ARTWORK_HEIGHT = 210;
 
 export function InstructionCardContent({ step, isMuted }) {
   const { id, title, caution, instruction, timerSeconds } = step;
   const { isCompact, isExpanded } = useViewport();
   const [completedTimerCount, setCompletedTimerCount] = useState(0);
-  // Only a tall screen has the height for artwork above a caution and a timer.
-  const hasThumbnail = !isExpanded && Boolean(caution);
+  const heightAboveCaution = useArtworkHeight({
+    reservedHeight: isCompact ? 510 : 650,
+    minimumHeight: 0,
+    maximumHeight: MAXIMUM_ARTWORK_HEIGHT,
+  });
+  const hasThumbnail = Boolean(caution) && heightAboveCaution < MINIMUM_ARTWORK_HEIGHT;
   const artwork = (
     <View style={hasThumbnail ? styles.thumbnail : styles.artwork}>
       <SkillArtwork stepId={id} />
@@ -61,7 +68,7 @@ export function InstructionCardContent({ step, isMuted }) {
 }
 
 const styles = StyleSheet.create({
-  artwork: { flexGrow: 1, minHeight: 70, maxHeight: 210 },
+  artwork: { flexGrow: 1, minHeight: MINIMUM_ARTWORK_HEIGHT, maxHeight: MAXIMUM_ARTWORK_HEIGHT },
   thumbnail: { width: 56, height: 34 },
   titleRow: { flexDirection: 'row', alignItems: 'center' },
   caution: { flexDirection: 'row', gap: 8 },

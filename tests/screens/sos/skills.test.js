@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 import {
   advanceClock,
   advanceTimers,
@@ -27,6 +27,17 @@ async function finishStopRound() {
 }
 
 describe('Grounding', () => {
+  test.each([
+    [800, 'things you can see'],
+    [568, '5 things you can see'],
+  ])('at a screen height of %i, the heading reads "%s"', async (height, expectedText) => {
+    Dimensions.set({ window: { ...Dimensions.get('window'), height } });
+
+    await launchSkill('Grounding');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
   test('one control advances through every spoken step', async () => {
     const { audioDriver } = await launchSkill('Grounding');
     const nextButton = screen.getByRole('button', { name: 'Next sense' });
