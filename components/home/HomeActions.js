@@ -41,7 +41,7 @@ function ActionTile({ label, routeName, icon, tone, hasReward = false }) {
   const navigation = useNavigation();
   const colors = useColors();
   const styles = useStyles(createStyles);
-  const { hasLargeText } = useViewport();
+  const { hasLargeText, isNarrow } = useViewport();
   return (
     <Touchable
       label={label}
@@ -54,7 +54,12 @@ function ActionTile({ label, routeName, icon, tone, hasReward = false }) {
       ]}
     >
       <Icon name={icon} color={tone} />
-      <Typography variant="captionStrong" color={tone} align="center" style={styles.label}>
+      <Typography
+        variant="captionStrong"
+        color={tone}
+        align="center"
+        style={isNarrow ? styles.narrowLabel : styles.label}
+      >
         {label}
       </Typography>
       {hasReward && <View style={styles.indicator} />}
@@ -76,6 +81,7 @@ const createStyles = (colors) =>
     },
     // A shared minWidth gives the tiles equal widths. A longer label widens only its own tile.
     label: { minWidth: 60 },
+    narrowLabel: { minWidth: 50 },
     wideTile: { flexBasis: '40%' },
     indicator: {
       position: 'absolute',

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { ROOM_HEIGHT, ROOM_WIDTH } from '../illustrations/room/roomLayout.js';
-import { useRoomWidth } from '../pet/useRoomWidth.js';
+import { useRoomLayout } from '../pet/useRoomLayout.js';
 import { RADII, SPACING, Skeleton, useStyles } from '../ui/index.js';
 
 const ACTION_COUNT = 4;
@@ -8,11 +8,11 @@ const ACTION_COUNT = 4;
 /** Has the layout of the room, the energy meter, the actions and the goals. */
 export function HomeSkeleton() {
   const styles = useStyles(createStyles);
-  const roomWidth = useRoomWidth();
+  const { roomWidth, panelStyle } = useRoomLayout();
   return (
     <View>
       <Skeleton height={(roomWidth * ROOM_HEIGHT) / ROOM_WIDTH} radius={0} />
-      <View aria-hidden style={styles.panel}>
+      <View aria-hidden style={[styles.panel, panelStyle]}>
         <Skeleton height={23} style={styles.title} />
         <Skeleton height={10} />
         <View style={styles.actions}>
@@ -30,10 +30,8 @@ const createStyles = (colors) =>
   StyleSheet.create({
     panel: {
       gap: 12,
-      marginTop: -RADII.sheet,
       paddingTop: SPACING.card,
       paddingHorizontal: SPACING.screen,
-      borderRadius: RADII.sheet,
       backgroundColor: colors.background,
     },
     title: { width: '65%' },

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useViewport } from '../../contexts/ViewportContext.js';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
-import { Heading, RADII, SPACING, useStyles } from '../ui/index.js';
+import { Heading, SPACING, useStyles } from '../ui/index.js';
 import { EnergyMeter } from './EnergyMeter.js';
 import { InteractivePuppy } from './InteractivePuppy.js';
 import { ReturnNote } from './ReturnNote.js';
 import { getPuppyFrame } from './roomFrames.js';
 import { RoomScene } from './RoomScene.js';
 import { usePetBehavior } from './usePetBehavior.js';
-import { useRoomWidth } from './useRoomWidth.js';
+import { useRoomLayout } from './useRoomLayout.js';
 
 const STATUS_PHRASES = {
   idle: 'is glad you’re here',
@@ -23,7 +23,7 @@ const STATUS_PHRASES = {
 export function PetRoom({ homeState, onCelebrate }) {
   const styles = useStyles(createStyles);
   const { width } = useViewport();
-  const roomWidth = useRoomWidth();
+  const { roomWidth, panelStyle } = useRoomLayout();
   const isScreenVisible = useIsScreenVisible();
   const { status, reaction, handlePuppyPress } = usePetBehavior(homeState, {
     isScreenVisible,
@@ -49,7 +49,7 @@ export function PetRoom({ homeState, onCelebrate }) {
           />
         )}
       </View>
-      <View style={styles.panel}>
+      <View style={[styles.panel, panelStyle]}>
         <EnergyMeter energy={pet.energy}>
           <Heading variant="section">{`${pet.name} ${STATUS_PHRASES[status]}`}</Heading>
         </EnergyMeter>
@@ -61,11 +61,8 @@ export function PetRoom({ homeState, onCelebrate }) {
 const createStyles = (colors) =>
   StyleSheet.create({
     panel: {
-      marginTop: -RADII.sheet,
       paddingTop: SPACING.card,
       paddingHorizontal: SPACING.screen,
-      borderTopLeftRadius: RADII.sheet,
-      borderTopRightRadius: RADII.sheet,
       backgroundColor: colors.background,
     },
   });

@@ -19,8 +19,10 @@ export function QuestRow({ quest }) {
             <Typography variant="secondary" style={styles.status}>
               {isClaimed ? 'Collected' : `${progress} of ${target}`}
             </Typography>
-            <Coin size={16} />
-            <Typography variant="secondaryStrong" color="gold">{`${coins} coins`}</Typography>
+            <View style={styles.reward}>
+              <Coin size={16} />
+              <Typography variant="secondaryStrong" color="gold">{`${coins} coins`}</Typography>
+            </View>
           </View>
         </View>
       </View>
@@ -39,5 +41,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 11 },
   content: { flex: 1, gap: 5 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 5 },
+  reward: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   status: { flexGrow: 1 },
 });

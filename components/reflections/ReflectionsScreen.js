@@ -58,7 +58,6 @@ function ReflectionCard({ reflection: { id, kind, day, text } }) {
           deletion={deletion}
           entryId={id}
           label={`Delete reflection from ${dateLabel}`}
-
           style={styles.deleteButton}
         />
       </View>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Coin } from '../illustrations/Coin.js';
-import { Card, Icon, MAXIMUM_FONT_SCALES, Typography } from '../ui/index.js';
+import { Card, Icon, Typography } from '../ui/index.js';
 import { DecorThumbnail } from './DecorThumbnail.js';
 
 const OWNERSHIP_LABELS = { placed: 'In the room', owned: 'Owned' };
@@ -15,11 +15,7 @@ export function DecorCard({ item, status, missingCoinCount, width, onPress }) {
     >
       <DecorThumbnail item={item} size={104} />
       <View style={styles.text}>
-        <Typography
-          variant="bodyStrong"
-          maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}
-          style={styles.name}
-        >
+        <Typography variant="bodyStrong" style={styles.name}>
           {item.name}
         </Typography>
         {ownershipLabel ? (

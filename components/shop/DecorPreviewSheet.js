@@ -9,12 +9,19 @@ import { formatCount } from '../../utils/formatting.js';
 import { HomeStateGate } from '../home/HomeStateGate.js';
 import { Coin } from '../illustrations/Coin.js';
 import { ParticleBurst } from '../illustrations/effects/ParticleBurst.js';
-import { Badge, Button, Heading, Notice, SPACING, Sheet, Typography } from '../ui/index.js';
+import { ROOM_HEIGHT, ROOM_WIDTH } from '../illustrations/room/roomLayout.js';
+import {
+  Badge,
+  Button,
+  Heading,
+  Notice,
+  SPACING,
+  Sheet,
+  Typography,
+  useArtworkHeight,
+} from '../ui/index.js';
 import { RoomPreview } from './RoomPreview.js';
 
-const COMPACT_ROOM_WIDTH = 190;
-// Relative to the viewport height. It keeps the refusal notice visible without scrolling.
-const MAXIMUM_ROOM_WIDTH_RATIO = 0.42;
 const STATUS_LABELS = { forSale: 'Preview', owned: 'Owned', placed: 'In the room' };
 
 export function DecorPreviewSheet({ navigation, route }) {
@@ -29,13 +36,19 @@ export function DecorPreviewSheet({ navigation, route }) {
 }
 
 function DecorPreview({ item, homeState: { pet, room, coinCount }, onClose }) {
-  const { width, height, isCompact } = useViewport();
+  const { width } = useViewport();
   const playHaptic = useHaptics();
   const purchaseMutation = useDatabaseMutation(purchaseDecor);
   const slotMutation = useDatabaseMutation(setRoomSlot);
   const status = getDecorStatus(item, room);
   const isPlaced = status === 'placed';
-  const roomWidth = Math.min(width - 2 * SPACING.screen, MAXIMUM_ROOM_WIDTH_RATIO * height);
+  // reservedHeight keeps the refusal notice visible without scrolling.
+  const roomHeight = useArtworkHeight({
+    reservedHeight: 350,
+    minimumHeight: 210,
+    maximumHeight: ROOM_HEIGHT,
+  });
+  const roomWidth = Math.min(width - 2 * SPACING.screen, (roomHeight * ROOM_WIDTH) / ROOM_HEIGHT);
   const refusalMessage = `You need ${formatCount(getMissingCoinCount(item, coinCount), 'more coin')}. Gifts, quests and adventures all bring some.`;
 
   function handlePurchaseResult(result) {
@@ -70,7 +83,7 @@ function DecorPreview({ item, homeState: { pet, room, coinCount }, onClose }) {
   return (
     <Sheet onClose={onClose} action={actionsByStatus[status]}>
       <RoomPreview
-        width={isCompact ? COMPACT_ROOM_WIDTH : roomWidth}
+        width={roomWidth}
         decorIdsBySlot={{ ...room.decorIdsBySlot, [item.slot]: item.id }}
         highlightedSlot={isPlaced ? null : item.slot}
         breed={pet.breed}

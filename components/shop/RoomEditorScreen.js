@@ -10,6 +10,7 @@ import {
   Notice,
   QueryView,
   SCROLL_CONTENT_STYLE,
+  SPACING,
   Screen,
   ScreenHeader,
   ScrollContent,
@@ -41,12 +42,12 @@ export function RoomEditorScreen({ navigation }) {
 }
 
 function RoomEditor({ room, breed }) {
-  const { height, isCompact } = useViewport();
+  const { width, height, isCompact } = useViewport();
   const playHaptic = useHaptics();
   const slotMutation = useDatabaseMutation(setRoomSlot);
   const [slot, setSlot] = useState(SLOT_OPTIONS[0].value);
   // The room stays in view above the list, so the screen's height limits its size.
-  const roomWidth = height * (isCompact ? 0.27 : 0.35);
+  const roomWidth = Math.min(width - 2 * SPACING.screen, height * (isCompact ? 0.27 : 0.35));
 
   function handleSelect(decorId) {
     playHaptic('selection');

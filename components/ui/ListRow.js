@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useViewport } from '../../contexts/ViewportContext.js';
 import { Icon } from './Icon.js';
 import { IconTile } from './IconTile.js';
 import { Touchable } from './Touchable.js';
@@ -15,9 +16,12 @@ export function ListRow({
   onPress,
   ...touchableProps
 }) {
+  const { isNarrow, hasLargeText } = useViewport();
+  // Beside the tile, large text on a narrow screen would break within words.
+  const hasIconTile = Boolean(icon) && !(isNarrow && hasLargeText);
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {hasIconTile ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.text}>
         <Typography variant="bodyStrong">{title}</Typography>
         {subtitle ? <Typography variant="secondary">{subtitle}</Typography> : null}
