@@ -31,7 +31,11 @@ export function AdvancedInsights() {
 function InsightCards() {
   const query = useDatabaseQuery(['advancedInsights'], getAdvancedInsights);
   return (
-    <QueryView query={query} skeleton={<Skeleton count={3} height={SKELETON_HEIGHT} />}>
+    <QueryView
+      query={query}
+      errorMessage="Your insights didn’t load. Nothing is lost."
+      skeleton={<Skeleton count={3} height={SKELETON_HEIGHT} />}
+    >
       {({ moodByTag, sosByHour, sosByTool }) => (
         <>
           <MoodByTagCard {...moodByTag} />

@@ -14,7 +14,11 @@ export function ItemComparisonCard() {
   const { isNarrow, hasLargeText } = useViewport();
   const isStacked = isNarrow || hasLargeText;
   return (
-    <QueryView query={query} skeleton={<Skeleton height={640} />}>
+    <QueryView
+      query={query}
+      errorMessage="Your answers didn’t load. Nothing is lost."
+      skeleton={<Skeleton height={640} />}
+    >
       {(schedule) => (
         <Card>
           <Heading variant="section">Question by question</Heading>

@@ -32,7 +32,11 @@ export function ProgressScreen({ navigation }) {
         )
       }
     >
-      <QueryView query={query} skeleton={<Skeleton height={380} />}>
+      <QueryView
+        query={query}
+        errorMessage="Your checks didn’t load. Nothing is lost."
+        skeleton={<Skeleton height={380} />}
+      >
         {() => <Gad7ComparisonCard schedule={schedule} today={today} />}
       </QueryView>
       <SosRecordCard />

@@ -9,7 +9,11 @@ import { ScoreHistoryChart } from './ScoreHistoryChart.js';
 export function ScoreHistoryCard() {
   const query = useDatabaseQuery(['gad7ScoreHistory'], getGad7ScoreHistory);
   return (
-    <QueryView query={query} skeleton={<Skeleton height={360} />}>
+    <QueryView
+      query={query}
+      errorMessage="Your scores over time didn’t load. Nothing is lost."
+      skeleton={<Skeleton height={360} />}
+    >
       {(results) => (
         <Card>
           <Heading variant="section">Over time</Heading>

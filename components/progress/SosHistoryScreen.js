@@ -20,6 +20,8 @@ export function SosHistoryScreen({ navigation }) {
           <EmptyState
             title="No sessions yet"
             message="The SOS button is on every screen. Each time you get through a hard moment with it, it’s noted here."
+            actionLabel="Try slow breathing"
+            onAction={() => navigation.navigate('BreathingExercise', { exerciseId: 'paced' })}
           />
         }
       />

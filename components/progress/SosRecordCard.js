@@ -18,7 +18,11 @@ import { describeMissingRate } from './sosRecordLabels.js';
 export function SosRecordCard() {
   const query = useDatabaseQuery(['sosOutcomeCounts'], getSosOutcomeCounts);
   return (
-    <QueryView query={query} skeleton={<Skeleton height={114} />}>
+    <QueryView
+      query={query}
+      errorMessage="Your SOS history didn’t load. Nothing is lost."
+      skeleton={<Skeleton height={114} />}
+    >
       {(counts) => <SosRecord counts={counts} />}
     </QueryView>
   );

@@ -149,3 +149,39 @@ test('the SOS history describes a session at its own local time', async () => {
   expect(screen.getByText('Felt a little better')).toBeOnTheScreen();
   expect(screen.getByText('Grounding · 4 min')).toBeOnTheScreen();
 });
+
+test('the empty SOS history leads to slow breathing', async () => {
+  await renderRoute({ name: 'SosHistory' });
+
+  await pressButton('Try slow breathing');
+
+  expect(screen.getByRole('heading', { name: 'Slow breathing' })).toBeOnTheScreen();
+});
+
+describe('when only the SOS record fails to load', () => {
+  async function renderWithoutSessionTable() {
+    const services = createTestServices();
+    await getScenario('onboarded')(services);
+    const database = await services.databaseConnection.getDatabase();
+    await database.schema.alterTable('sosSessions').renameTo('renamedSessions').execute();
+    await renderRoute({ name: 'Progress' }, { scenario: null, services });
+    return database;
+  }
+
+  test('the error names that section', async () => {
+    await renderWithoutSessionTable();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Your SOS history didn’t load. Nothing is lost.',
+    );
+  });
+
+  test('a retry loads it', async () => {
+    const database = await renderWithoutSessionTable();
+    await database.schema.alterTable('renamedSessions').renameTo('sosSessions').execute();
+
+    await pressButton('Try again');
+
+    expect(screen.getByRole('button', { name: 'SOS history' })).toBeOnTheScreen();
+  });
+});
