@@ -11,9 +11,10 @@ import {
 import { ENERGY_PER_GOAL } from '../../domain/goals.js';
 import { useRewardMutation } from '../../hooks/useRewardMutation.js';
 import { EnergyMeter } from '../pet/EnergyMeter.js';
-import { Button, Card, Notice, Sheet, SheetIntro, Typography } from '../ui/index.js';
+import { Button, Card, Sheet, SheetIntro, Typography } from '../ui/index.js';
 import { AdventureBanner } from './AdventureBanner.js';
 
+const ERROR_MESSAGE = 'She couldn’t set off, and no energy was used. Please try again.';
 const DESCRIPTION = `A trip takes ${ADVENTURE_ENERGY_COST} energy and ${ADVENTURE_DURATION_MINUTES / 60} hours. She brings back a story and ${ADVENTURE_COIN_RANGE.minimum} to ${ADVENTURE_COIN_RANGE.maximum} coins.`;
 
 function formatMissingEnergy(pet, goals) {
@@ -33,6 +34,7 @@ export function AdventureDeparture({ pet, goals }) {
   return (
     <Sheet
       onClose={navigation.goBack}
+      errorMessage={startMutation.isError ? ERROR_MESSAGE : null}
       action={
         <Button
           label="Start adventure"
@@ -45,12 +47,6 @@ export function AdventureDeparture({ pet, goals }) {
         />
       }
     >
-      {startMutation.isError && (
-        <Notice
-          tone="red"
-          message="She couldn’t set off, and no energy was used. Please try again."
-        />
-      )}
       <AdventureBanner
         locationId={DEPARTURE_LOCATION_ID}
         breed={pet.breed}

@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { getAdventureStory } from '../../domain/adventures.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { CoinReward } from '../rewards/CoinReward.js';
-import { Badge, Button, Notice, Sheet } from '../ui/index.js';
+import { Badge, Button, Sheet } from '../ui/index.js';
 import { AdventureBanner } from './AdventureBanner.js';
 import { StoryText } from './StoryText.js';
+
+const ERROR_MESSAGE = 'The coins weren’t collected, but she still has them. Please try again.';
 
 export function AdventureResult({ pet, adventure, claimMutation }) {
   const navigation = useNavigation();
@@ -27,13 +29,11 @@ export function AdventureResult({ pet, adventure, claimMutation }) {
   );
 
   return (
-    <Sheet onClose={navigation.goBack} action={action}>
-      {claimMutation.isError && (
-        <Notice
-          tone="red"
-          message="The coins weren’t collected, but she still has them. Please try again."
-        />
-      )}
+    <Sheet
+      onClose={navigation.goBack}
+      errorMessage={claimMutation.isError ? ERROR_MESSAGE : null}
+      action={action}
+    >
       <AdventureBanner
         locationId={story.locationId}
         breed={pet.breed}

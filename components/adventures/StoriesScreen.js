@@ -1,6 +1,8 @@
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useSettings } from '../../contexts/SettingsContext.js';
+import { useViewport } from '../../contexts/ViewportContext.js';
 import { getCollectedStories } from '../../database/adventureRepository.js';
-import { STORY_COUNT } from '../../domain/adventures.js';
+import { DEPARTURE_LOCATION_ID, STORY_COUNT } from '../../domain/adventures.js';
 import { useDatabaseQuery } from '../../hooks/useDatabase.js';
 import { AdventureScene } from '../illustrations/adventures/AdventureScene.js';
 import {
@@ -13,8 +15,10 @@ import {
   ScreenHeader,
   Typography,
 } from '../ui/index.js';
+import { AdventureBanner } from './AdventureBanner.js';
 
 export function StoriesScreen({ navigation }) {
+  const { breed } = useSettings().settings;
   const storiesQuery = useDatabaseQuery(['collectedStories'], getCollectedStories);
   const stories = storiesQuery.data ?? [];
 
@@ -41,6 +45,15 @@ export function StoriesScreen({ navigation }) {
           <QueryView query={storiesQuery}>
             {() => (
               <EmptyState
+                artwork={
+                  <View style={styles.emptyArtwork}>
+                    <AdventureBanner
+                      locationId={DEPARTURE_LOCATION_ID}
+                      breed={breed}
+                      pose="eager"
+                    />
+                  </View>
+                }
                 title="No stories yet"
                 message="She brings one home from every adventure. They’re kept here to read again."
                 actionLabel="Plan an adventure"
@@ -55,17 +68,18 @@ export function StoriesScreen({ navigation }) {
 }
 
 function StoryCard({ story, onPress }) {
+  const { hasLargeText } = useViewport();
   return (
     <Card
       label={story.title}
       accessibilityHint={story.locationName}
       onPress={onPress}
-      style={styles.card}
+      style={hasLargeText ? styles.stackedCard : styles.card}
     >
       <View style={styles.thumbnail}>
         <AdventureScene locationId={story.locationId} width={96} height={72} />
       </View>
-      <View style={styles.text}>
+      <View style={!hasLargeText && styles.text}>
         <Typography variant="cardTitle">{story.title}</Typography>
         <Typography variant="secondary">{story.locationName}</Typography>
       </View>
@@ -75,7 +89,9 @@ function StoryCard({ story, onPress }) {
 
 const styles = StyleSheet.create({
   list: { gap: 10 },
+  emptyArtwork: { marginBottom: 16 },
   card: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: 8 },
+  stackedCard: { alignItems: 'flex-start', gap: 8 },
   thumbnail: { borderRadius: RADII.tile, overflow: 'hidden' },
   text: { flex: 1, paddingRight: 6 },
 });

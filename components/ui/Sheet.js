@@ -1,14 +1,21 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomBar } from './BottomBar.js';
+import { Notice } from './Notice.js';
 import { ScrollContent } from './ScrollContent.js';
-import { RADII, SIZES } from './theme.js';
+import { RADII, SIZES, SPACING } from './theme.js';
 import { useStyles } from './useTheme.js';
 
-/** The body of a route with isSheet. The navigator draws the scrim and animates the panel. */
-export function Sheet({ onClose, action, contentStyle, children }) {
+/**
+ * The body of a route with isSheet. The navigator draws the scrim and animates the panel.
+ * errorMessage stays above `action` at any scroll position.
+ */
+export function Sheet({ onClose, action, errorMessage, contentStyle, children }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const errorNotice = errorMessage ? (
+    <Notice tone="red" message={errorMessage} style={styles.notice} />
+  ) : null;
   // Without collapsable={false}, Fabric flattens the view and drops VoiceOver's escape gesture.
   return (
     <View collapsable={false} style={styles.container} onAccessibilityEscape={() => onClose()}>
@@ -21,7 +28,7 @@ export function Sheet({ onClose, action, contentStyle, children }) {
       <View style={styles.panel}>
         <View style={styles.handle} />
         <ScrollContent contentStyle={contentStyle}>{children}</ScrollContent>
-        <BottomBar>{action}</BottomBar>
+        <BottomBar accessory={errorNotice}>{action}</BottomBar>
       </View>
     </View>
   );
@@ -39,6 +46,7 @@ const createStyles = (colors) =>
       borderColor: colors.outline,
       backgroundColor: colors.background,
     },
+    notice: { marginHorizontal: SPACING.screen, marginBottom: 6 },
     handle: {
       alignSelf: 'center',
       width: 40,

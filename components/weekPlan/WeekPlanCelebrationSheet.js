@@ -9,7 +9,9 @@ import { HomeStateGate } from '../home/HomeStateGate.js';
 import { ParticleBurst } from '../illustrations/effects/ParticleBurst.js';
 import { PartyGarland } from '../illustrations/PartyGarland.js';
 import { Puppy } from '../illustrations/puppy/Puppy.js';
-import { Button, Card, Notice, Sheet, SheetIntro } from '../ui/index.js';
+import { Button, Card, Sheet, SheetIntro } from '../ui/index.js';
+
+const ERROR_MESSAGE = 'The coins weren’t collected, but they’re still yours. Please try again.';
 
 export function WeekPlanCelebrationSheet() {
   const goBack = useGoBack();
@@ -28,13 +30,11 @@ export function WeekPlanCelebrationSheet() {
   return (
     <HomeStateGate>
       {({ pet }) => (
-        <Sheet onClose={goBack} action={action}>
-          {claimMutation.isError && (
-            <Notice
-              tone="red"
-              message="The coins weren’t collected, but they’re still yours. Please try again."
-            />
-          )}
+        <Sheet
+          onClose={goBack}
+          errorMessage={claimMutation.isError ? ERROR_MESSAGE : null}
+          action={action}
+        >
           <Card tone="green" style={styles.artwork}>
             <PartyGarland />
             <Puppy breed={pet.breed} pose="happy" size={puppySize} isAnimated={isScreenVisible} />

@@ -2,8 +2,23 @@ import { getWeekPlan } from '../../database/weekPlanRepository.js';
 import { WEEK_PLAN_REWARD_COINS } from '../../domain/weekPlan.js';
 import { useDatabaseQuery } from '../../hooks/useDatabase.js';
 import { ActivityRow } from '../home/ActivityRow.js';
-import { Button, ListGroup, QueryView, Screen, ScreenHeader, Typography } from '../ui/index.js';
+import {
+  Button,
+  ListGroup,
+  QueryView,
+  Screen,
+  ScreenHeader,
+  Skeleton,
+  Typography,
+} from '../ui/index.js';
 import { WeekPlanProgress } from './WeekPlanProgress.js';
+
+const SKELETON = (
+  <>
+    <Skeleton height={43} />
+    <Skeleton height={474} />
+  </>
+);
 
 export function WeekPlanScreen({ navigation }) {
   const weekPlanQuery = useDatabaseQuery(['weekPlan'], getWeekPlan);
@@ -23,7 +38,7 @@ export function WeekPlanScreen({ navigation }) {
       <Typography color="textSecondary">
         {`Seven small steps, in any order and with no deadline. ${WEEK_PLAN_REWARD_COINS} coins wait at the end.`}
       </Typography>
-      <QueryView query={weekPlanQuery}>
+      <QueryView query={weekPlanQuery} skeleton={SKELETON}>
         {(weekPlan) => (
           <>
             <WeekPlanProgress weekPlan={weekPlan} />

@@ -183,7 +183,7 @@ describe('rendering cost', () => {
   }
 
   test.each([
-    ['another screen covers Home', () => pressButton('Stories')],
+    ['another screen covers Home', () => pressButton('Reflections')],
     ['another tab is selected', () => pressTab('Tools')],
     ['the app is in the background', () => setAppState('background')],
   ])('animation stops while %s', async (condition, hideHome) => {
