@@ -16,7 +16,7 @@ export class CrashBoundary extends Component {
     return (
       this.props.fallback ?? (
         <FailureScreen
-          title="That screen stopped working"
+          title={'That screen\nstopped working'}
           message="It’s nothing you did, and what you saved is still on this phone. SOS works as always."
           onRetry={() => this.setState({ hasCrashed: false })}
         />
