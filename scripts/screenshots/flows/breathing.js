@@ -1,3 +1,5 @@
+import { failDatabase, restoreDatabase } from '../databaseStubs.js';
+
 async function openExercise(app, title) {
   await app.launchApp({ scenario: 'onboarded' });
   await app.pressTab('Breathe & Sleep');
@@ -14,6 +16,8 @@ export async function captureBox({ app, captureState }) {
   await app.pressButton('Close');
   await app.pressButton('Slow breathing');
   await captureState('paced-introduction');
+  await app.pressButton('Start');
+  await captureState('paced-session');
 }
 
 export async function captureFourSevenEight({ app, captureState }) {
@@ -22,9 +26,13 @@ export async function captureFourSevenEight({ app, captureState }) {
   await app.recordAudioElements();
   await app.pressButton('Start');
   await captureState('four-seven-eight-session');
+  await failDatabase(app);
   await app.page.evaluate(() => {
     globalThis.audioElements.at(-1).currentTime = 74;
   });
   await app.waitForText('Nicely done.');
+  await captureState('closing-save-failed');
+  await restoreDatabase(app);
+  await app.pressButton('Try again');
   await captureState('closing');
 }

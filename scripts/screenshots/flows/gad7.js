@@ -1,4 +1,5 @@
 import { answerGad7 } from '../answerGad7.js';
+import { failDatabase, restoreDatabase, stallDatabase } from '../databaseStubs.js';
 
 async function completeQuestionnaire(app, buttonName, answers) {
   await app.pressButton(buttonName);
@@ -44,16 +45,10 @@ export async function captureFailedSave({ app, captureState }) {
   await app.pressButton('Take the day-7 check');
   await answerGad7(app, [2, 2, 2, 1, 1, 1]);
   await app.pressRadio('Several days');
-  await app.page.evaluate(() => {
-    const { databaseConnection } = globalThis.services;
-    const { getDatabase } = databaseConnection;
-    databaseConnection.getDatabase = () => {
-      databaseConnection.getDatabase = getDatabase;
-      return Promise.reject(new Error('database is unavailable'));
-    };
-  });
+  await failDatabase(app);
   await app.pressButton('Next');
   await captureState('save-failed');
+  await restoreDatabase(app);
   await app.pressButton('Try again');
   await app.scrollToText('A next step');
   await captureState('result-early-look');
@@ -78,4 +73,26 @@ export async function captureRecentIncrease({ app, captureState }) {
   await app.pressButton('See the details');
   await app.waitForText('Lower is calmer');
   await captureState('detail-long-span');
+}
+
+export async function captureLoadFailure({ app, captureState }) {
+  await app.launchApp({ scenario: 'onboarded' });
+  await app.pressButton('Progress');
+  await app.pressButton('See the details');
+  await app.waitForText('Question by question');
+  await stallDatabase(app);
+  await app.pressButton('Day 1, score 14');
+  await captureState('result-loading');
+  await failDatabase(app);
+  await app.waitForText('This didn’t load');
+  await captureState('result-error');
+}
+
+export async function captureQuestionnaireLoading({ app, captureState }) {
+  await app.launchApp({ scenario: 'onboarded' });
+  await app.pressButton('Progress');
+  await app.waitForText('No moods here yet');
+  await stallDatabase(app);
+  await app.pressButton('Take an extra check');
+  await captureState('questionnaire-loading');
 }

@@ -1,4 +1,5 @@
 import { WEEK_PLAN_KINDS } from '../../../domain/weekPlan.js';
+import { failDatabase, restoreDatabase, stallDatabase } from '../databaseStubs.js';
 
 const REACTION_DURATION_MS = 3800;
 
@@ -11,6 +12,15 @@ function updateRows(app, tableName, changes) {
     },
     { tableName, changes },
   );
+}
+
+/** Presses the button while the database fails, and restores the database after the capture. */
+async function captureFailedPress({ app, captureState }, buttonName, stateName) {
+  await failDatabase(app);
+  await app.pressButton(buttonName);
+  await app.page.getByRole('alert').waitFor();
+  await captureState(stateName);
+  await restoreDatabase(app);
 }
 
 export async function captureFirstDay({ app, captureState }) {
@@ -45,6 +55,7 @@ export async function captureAdventure({ app, captureState }) {
   await captureState('day-30');
   await app.pressButton('Adventure');
   await captureState('adventure-ready');
+  await captureFailedPress({ app, captureState }, 'Start adventure', 'adventure-start-failed');
   await app.pressButton('Start adventure');
   await app.waitForText('2 h left');
   await app.advanceClock({ minutes: 40 });
@@ -54,12 +65,18 @@ export async function captureAdventure({ app, captureState }) {
   await app.advanceClock({ hours: 2 });
   await app.pressButton('Adventure');
   await captureState('adventure-returned');
+  await captureFailedPress({ app, captureState }, /^Collect/, 'adventure-claim-failed');
   await app.pressButton(/^Collect/);
+  await app.getControl('button', 'Done').waitFor();
+  await captureState('adventure-collected');
   await app.pressButton('Done');
   await app.pressButton('Quests');
   await captureState('quests');
+  await captureFailedPress({ app, captureState }, /^Collect 45/, 'quest-claim-failed');
   await app.pressButton('Done');
-  await app.advanceClock({ hours: 10 });
+  await app.advanceClock({ hours: 6 });
+  await captureState('room-dusk');
+  await app.advanceClock({ hours: 4 });
   await captureState('room-night');
   await app.advanceClock({ hours: 20 });
   await app.pressButton('Quests');
@@ -78,8 +95,9 @@ export async function captureShop({ app, captureState }) {
   await app.pressButton('Shop');
   await captureState('shop');
   await app.pressRadio('Floor');
-
   await app.pressButton(/^Sunflowers/);
+  await captureState('decor-preview');
+  await captureFailedPress({ app, captureState }, /^Buy for/, 'decor-purchase-failed');
   await app.pressButton(/^Buy for/);
   await app.getControl('button', 'Done').waitFor();
   await captureState('decor-purchased');
@@ -107,9 +125,12 @@ export async function captureGoal({ app, captureState }) {
   await app.pressButton('Add a reflection');
   await app.enterText('Your reflection', 'Naming it made it a little smaller.');
   await captureState('reflection');
+  await captureFailedPress({ app, captureState }, 'Save reflection', 'reflection-save-failed');
   await app.pressButton('Save reflection');
   await app.pressButton('Reflections');
   await captureState('reflections');
+  await app.pressButton('Delete reflection from Mar 10, 2027');
+  await captureState('reflection-delete');
 }
 
 export async function captureBreeds({ app, captureState }) {
@@ -151,13 +172,14 @@ export async function captureMilestones({ app, captureState }) {
 export async function capturePause({ app, captureState }) {
   await app.launchApp({ scenario: 'onboarded' });
   await app.pressButton('Settings');
-  await captureState('settings');
   await app.pressButton('Her name');
   await captureState('rename');
+  await captureFailedPress({ app, captureState }, 'Save name', 'rename-failed');
   await app.pressButton('Save name');
   await app.pressControl('switch', 'Pause mode');
   await app.waitForText('End pause');
   await captureState('paused');
+  await captureFailedPress({ app, captureState }, 'End pause', 'pause-end-failed');
 }
 
 export async function captureLoadFailure({ app, captureState }) {
@@ -193,4 +215,18 @@ export async function captureLoading({ app, captureState }) {
   await app.pressButton('End pause');
   await app.getControl('tab', 'Home').waitFor();
   await captureState('home-loading');
+}
+
+export async function captureListLoading({ app, captureState }) {
+  await app.launchApp({ scenario: 'onboarded' });
+  await app.waitForText('Today’s goals');
+  await stallDatabase(app);
+  await app.pressButton('Stories');
+  await captureState('stories-loading');
+  await app.pressButton('Back');
+  await app.pressButton('See all seven steps');
+  await captureState('week-plan-loading');
+  await failDatabase(app);
+  await app.waitForText('This didn’t load');
+  await captureState('week-plan-error');
 }

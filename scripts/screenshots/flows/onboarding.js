@@ -1,4 +1,5 @@
 import { answerGad7 } from '../answerGad7.js';
+import { failDatabase } from '../databaseStubs.js';
 
 export async function captureOnboarding({ app, captureState }) {
   await app.launchApp({ scenario: 'freshInstall' });
@@ -15,6 +16,8 @@ export async function captureOnboarding({ app, captureState }) {
   await app.pressButton('Meet the litter');
   await captureState('litter');
   await app.pressRadio('Husky');
+  await app.pressButton('Bring her home');
+  await captureState('litter-name-missing');
   await app.enterText('Her name', 'Lady Marmalade the Third');
   await app.scrollToText('Her name can have');
   await captureState('litter-name-too-long');
@@ -23,4 +26,8 @@ export async function captureOnboarding({ app, captureState }) {
   await app.enterText('Her name', 'Maple');
   await app.pressButton('Bring Maple home');
   await captureState('notifications');
+  await failDatabase(app);
+  await app.pressButton('Not now');
+  await app.waitForText('Couldn’t finish setting up');
+  await captureState('save-failed');
 }

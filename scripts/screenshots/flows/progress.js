@@ -1,3 +1,5 @@
+import { failDatabase, stallDatabase } from '../databaseStubs.js';
+
 export async function captureMonth({ app, captureState }) {
   await app.launchApp({ scenario: 'day30' });
   await app.pressButton('Progress');
@@ -29,15 +31,25 @@ export async function captureFirstDay({ app, captureState }) {
 export async function captureLoadFailure({ app, captureState }) {
   await app.launchApp({ scenario: 'onboarded' });
   await app.pressButton('Progress');
-  await app.waitForText('See the details');
-  await app.page.evaluate(() => {
-    const { promise, reject } = Promise.withResolvers();
-    globalThis.services.databaseConnection.getDatabase = () => promise;
-    globalThis.rejectDatabase = reject;
-  });
+  await app.waitForText('No moods here yet');
+  await stallDatabase(app);
+  await app.pressButton('SOS history');
+  await captureState('sos-history-loading');
+  await app.pressButton('Back');
   await app.pressButton('See the details');
   await captureState('detail-loading');
-  await app.page.evaluate(() => globalThis.rejectDatabase(new Error('database is unavailable')));
+  await failDatabase(app);
   await app.waitForText('This didn’t load');
   await captureState('detail-error');
+}
+
+export async function captureSectionFailures({ app, captureState }) {
+  await app.launchApp({ scenario: 'premium' });
+  await app.waitForText('Today’s goals');
+  await stallDatabase(app);
+  await app.pressButton('Progress');
+  await captureState('progress-loading');
+  await failDatabase(app);
+  await app.scrollToText('Your insights didn’t load');
+  await captureState('progress-error');
 }

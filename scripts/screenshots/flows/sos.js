@@ -1,3 +1,5 @@
+import { failDatabase } from '../databaseStubs.js';
+
 async function openSos(app, scenario = 'onboarded') {
   await app.launchApp({ scenario });
   await app.pressButton('SOS');
@@ -78,6 +80,8 @@ export async function captureCrisis({ app, captureState }) {
   await app.pressButton('Change country');
   await app.pressRadio('Other countries');
   await captureState('crisis-elsewhere');
+  await app.pressButton('Open my safety plan');
+  await captureState('crisis-safety-plan-empty');
 }
 
 export async function captureFailureStates({ app, captureState }) {
@@ -103,4 +107,30 @@ export async function captureFailureStates({ app, captureState }) {
   await captureState('session-crashed');
   await app.pressButton('Get help now');
   await captureState('crisis-crashed');
+}
+
+export async function captureFailedSave({ app, captureState }) {
+  await openSos(app);
+  await failDatabase(app);
+  await app.pressButton('It passed');
+  await app.pressButton('A little');
+  await app.waitForText('It still counts');
+  await captureState('closing-save-failed');
+}
+
+export async function captureSafetyPlan({ app, captureState }) {
+  await openSos(app, 'day30');
+  await app.pressButton('Get help now');
+  await app.pressButton('Open my safety plan');
+  await captureState('crisis-safety-plan');
+}
+
+export async function capturePractice({ app, captureState }) {
+  await app.launchApp({ scenario: 'paused' });
+  await app.waitForText('End pause');
+  await app.page.evaluate(() =>
+    globalThis.services.notifier.tapNotification('practice:2027-03-10'),
+  );
+  await app.waitForText('Finish practice');
+  await captureState('practice');
 }

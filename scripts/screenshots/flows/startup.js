@@ -21,3 +21,10 @@ export async function captureDatabaseFailure({ app, captureState }) {
   await app.waitForText('We couldn’t open your entries');
   await captureState('database-failed');
 }
+
+export async function captureDatabaseLoading({ app, captureState }) {
+  // The preview's database cannot open while the request for its SQLite module is pending.
+  await app.page.context().route('**/*.wasm', () => {});
+  await app.launchApp();
+  await captureState('database-loading');
+}
