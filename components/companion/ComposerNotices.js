@@ -38,7 +38,9 @@ export function ComposerNotices({ text, isOnline, isAtLimit, isSending, hasSaveE
   return (
     <View style={styles.notices}>
       {hasCrisisCard && <CrisisCard />}
-      {hasSaveError && <Notice tone="red" message="That didn’t send. Please try again." />}
+      {hasSaveError && (
+        <Notice tone="red" message="That didn’t send. Please try again." style={styles.error} />
+      )}
       {status && (
         <View style={styles.status}>
           <Icon name={status.icon} size={18} color="gold" />
@@ -64,6 +66,7 @@ const styles = StyleSheet.create({
     paddingTop: 6,
     paddingHorizontal: SPACING.screen,
   },
+  error: { marginBottom: 5 },
   status: {
     flexDirection: 'row',
     alignItems: 'center',

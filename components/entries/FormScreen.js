@@ -6,6 +6,7 @@ import { SaveErrorNotice } from './SaveErrorNotice.js';
 export function FormScreen({
   form,
   header,
+  skeleton,
   actionLabel,
   isActionGuarded = false,
   onAction,
@@ -29,7 +30,9 @@ export function FormScreen({
       }
       {...screenProps}
     >
-      <QueryView query={form.query}>{() => children}</QueryView>
+      <QueryView query={form.query} skeleton={skeleton}>
+        {() => children}
+      </QueryView>
     </Screen>
   );
 }

@@ -5,6 +5,8 @@ import {
   FadeIn,
   Heading,
   IconButton,
+  RADII,
+  Skeleton,
   SPACING,
   StepHeader,
   StepIndicator,
@@ -61,6 +63,7 @@ export function WizardScreen({
           <StepIndicator stepIndex={stepIndex} stepCount={stepCount} />
         </StepHeader>
       }
+      skeleton={<StepSkeleton />}
       actionLabel={isLastStep ? submitLabel : 'Next'}
       isActionGuarded={isLastStep}
       onAction={handleAction}
@@ -82,8 +85,22 @@ export function WizardScreen({
   );
 }
 
+/** The shapes of a step's title, hint and text field. */
+function StepSkeleton() {
+  return (
+    <>
+      <View aria-hidden style={styles.skeletonText}>
+        <Skeleton height={32} radius={RADII.pill} />
+        <Skeleton height={16} radius={RADII.pill} />
+      </View>
+      <Skeleton height={122} radius={RADII.field} />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   exitButton: { marginLeft: -8, marginRight: -12 },
   step: { flexGrow: 1, gap: SPACING.gap },
   overline: { marginTop: 10, marginBottom: 6 },
+  skeletonText: { width: '75%', gap: 18, marginTop: 32, marginBottom: 6 },
 });

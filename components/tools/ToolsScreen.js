@@ -10,7 +10,8 @@ import { ToolCard } from './ToolCard.js';
 
 export function ToolsScreen({ navigation }) {
   const { isCompact, isNarrow, hasLargeText } = useViewport();
-  const artworkSize = isCompact ? 76 : 96;
+  const compactArtworkSize = isNarrow ? 56 : 76;
+  const artworkSize = isCompact ? compactArtworkSize : 96;
   const areCardsStacked = isNarrow || hasLargeText;
   return (
     <Screen

@@ -14,7 +14,7 @@ export function DecisionStep({ form }) {
   const playHaptic = useHaptics();
   const selectedOption = OPTIONS.find((option) => option.isActionable === form.values.isActionable);
   const willClearPlan = form.values.isActionable === false && Boolean(form.values.plan);
-  const compactTreeHeight = willClearPlan ? 72 : 156;
+  const compactTreeHeight = willClearPlan || form.errors.isActionable ? 72 : 156;
 
   function selectOption({ isActionable }) {
     playHaptic('selection');
