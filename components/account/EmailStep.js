@@ -11,6 +11,8 @@ export function EmailStep({ text, notice, onChangeText, onCodeSent }) {
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { success: isValid, output: email } = v.safeParse(emailSchema, text);
   const requestError = requestMutation.error && getSignInErrorMessage(requestMutation.error);
+  const errorMessage =
+    hasSubmitted && !isValid ? 'Enter an address like you@example.com.' : requestError;
 
   function handleSubmit() {
     setHasSubmitted(true);
@@ -39,11 +41,11 @@ export function EmailStep({ text, notice, onChangeText, onCodeSent }) {
         autoCorrect={false}
         enterKeyHint="send"
         maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.control}
-        error={hasSubmitted && !isValid ? 'Enter an address like you@example.com.' : requestError}
+        error={errorMessage}
         onChangeText={onChangeText}
         onSubmitEditing={handleSubmit}
       />
-      <Footnote icon="key" text="No password. We’ll email you a code." />
+      {!errorMessage && <Footnote icon="key" text="No password. We’ll email you a code." />}
     </AccountLayout>
   );
 }
