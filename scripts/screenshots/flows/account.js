@@ -8,6 +8,9 @@ export function captureAccount({ app, captureState }) {
     await app.pressButton('Settings');
     await app.pressButton('Account');
     await captureState('email');
+    await app.enterText('Email', 'sam.rivera');
+    await app.pressButton('Send code');
+    await captureState('invalid-email');
 
     await app.page.route('**/auth/request-code', (route) => route.abort(), { times: 1 });
     await app.enterText('Email', EMAIL);
@@ -28,6 +31,7 @@ export function captureAccount({ app, captureState }) {
 
     await app.pressButton('Send a new code');
     await app.waitForText('on its way');
+    await captureState('new-code');
     await app.enterText('6-digit code', mailer.getLatestCode(EMAIL));
     await app.waitForText('You’re signed in');
     await captureState('signed-in');

@@ -1,4 +1,5 @@
 import { runWithBackend } from '../../preview/backend.js';
+import { failDatabase, stallDatabase } from '../databaseStubs.js';
 
 async function sendMessage(app, text) {
   await app.enterText('Message', text);
@@ -40,12 +41,18 @@ export function captureFirstConversation({ app, captureState }) {
 }
 
 export function captureHistory({ app, captureState }) {
-  return runWithBackend(async ({ apiPort, database }) => {
-    await app.launchApp({ scenario: 'day30', apiPort });
+  return runWithBackend(async ({ apiPort, clock, database }) => {
+    // The app applies a refusal only if the server names the same date.
+    const now = '2027-03-10T10:00:00-05:00';
+    clock.setTime(now);
+    await app.launchApp({ scenario: 'day30', now, apiPort });
     await app.pressTab('Companion chat');
     await captureState('history');
     await app.pressButton('Chat options');
     await captureState('options');
+    await app.pressButton('Clear history');
+    await captureState('clear-confirmation');
+    await app.pressButton('Keep them');
     await app.pressButton('Done');
 
     await setIsOnline(app, false);
@@ -63,4 +70,23 @@ export function captureHistory({ app, captureState }) {
     await app.pressButton('Close');
     await captureState('daily-limit');
   });
+}
+
+export async function captureLoading({ app, captureState }) {
+  await app.launchApp({ scenario: 'day30' });
+  await app.waitForText('Today’s goals');
+  await stallDatabase(app);
+  await app.pressTab('Companion chat');
+  await captureState('loading');
+  await failDatabase(app);
+  await captureState('load-error');
+}
+
+export async function captureSaveFailure({ app, captureState }) {
+  await app.launchApp({ scenario: 'premium' });
+  await app.pressTab('Companion chat');
+  await app.getControl('button', 'Thought Record').waitFor();
+  await failDatabase(app);
+  await sendMessage(app, 'It went better than I expected.');
+  await captureState('premium-save-error');
 }

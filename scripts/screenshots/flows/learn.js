@@ -6,6 +6,8 @@ import {
   stallApiRequests,
   stallDownloads,
 } from '../contentStubs.js';
+import { failDatabase, stallDatabase } from '../databaseStubs.js';
+import { dropTable } from '../dropTable.js';
 
 export async function captureTracks({ app, captureState }) {
   await app.launchApp({ scenario: 'day30' });
@@ -74,15 +76,36 @@ export function captureReader({ app, captureState }) {
 export async function captureLoading({ app, captureState }) {
   await app.launchApp({ scenario: 'onboarded' });
   await app.waitForText('Daily insight');
-  await app.page.evaluate(() => {
-    const { promise, reject } = Promise.withResolvers();
-    globalThis.services.databaseConnection.getDatabase = () => promise;
-    globalThis.rejectDatabase = reject;
-  });
+  await stallDatabase(app);
   await app.pressTab('Learn');
   await captureState('learn-loading');
-  await app.page.evaluate(() => globalThis.rejectDatabase(new Error('disk I/O error')));
+  await app.pressButton('Search lessons');
+  await app.pressButton('Worry');
+  await captureState('search-loading');
+  await failDatabase(app);
+  await captureState('search-error');
+  await app.pressButton('Back');
   await captureState('learn-error');
+}
+
+/** The library is normally cached. After a failed manifest read, each screen loads it again. */
+export async function captureLessonLoading({ app, captureState }) {
+  await app.launchApp({ scenario: 'onboarded' });
+  await dropTable(app, 'contentManifest');
+  await app.launchApp();
+  await app.pressTab('Learn');
+  await app.waitForText('Understand anxiety');
+  await stallDatabase(app);
+  await app.pressButton(/^Panic attacks/);
+  await captureState('track-loading');
+  await failDatabase(app);
+  await app.waitForText('Start lesson 1');
+  await stallDatabase(app);
+  await app.pressButton('Start lesson 1');
+  await captureState('lesson-loading');
+  await failDatabase(app);
+  await app.pressButton('Mark as done');
+  await captureState('lesson-save-error');
 }
 
 export async function captureNarration({ app, captureState }) {

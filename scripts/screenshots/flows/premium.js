@@ -77,3 +77,19 @@ export function captureNewUserInsights({ app, captureState }) {
     await captureState('insights-empty');
   });
 }
+
+export async function captureRestore({ app, captureState }) {
+  await openPaywall(app, { apiPort: 'none' });
+  await app.pressRadio(/^Lifetime/);
+  await captureState('paywall-lifetime');
+  await app.launchApp({ scenario: 'premium' });
+  await app.page.evaluate(() => globalThis.services.network.setIsOnline(false));
+  await app.pressButton('Settings');
+  // The cached entitlement expires after a week offline.
+  await app.advanceClock({ days: 8 });
+  await app.pressButton('Stillpaw Premium');
+  await captureState('plan-unconfirmed');
+  await app.pressButton('Restore');
+  await app.waitForText('Premium is restored');
+  await captureState('restored');
+}

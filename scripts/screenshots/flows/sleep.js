@@ -5,6 +5,8 @@ import {
   stallApiRequests,
   stallDownloads,
 } from '../contentStubs.js';
+import { stallDatabase } from '../databaseStubs.js';
+import { dropTable } from '../dropTable.js';
 
 const BEDTIME = '2027-03-10T23:12:00-05:00';
 
@@ -100,4 +102,18 @@ export async function captureManifestItem({ app, captureState }) {
   await app.pressButton(ADDED_ITEM.title);
   await resolveManifestRequest(app, { sleepItems: [] });
   await captureState('player-removed-item');
+}
+
+/** The entitlement is normally cached. After a failed read, each screen loads it again. */
+export async function captureLoading({ app, captureState }) {
+  await app.launchApp({ scenario: 'onboarded' });
+  await dropTable(app, 'entitlements');
+  await app.launchApp();
+  await app.waitForText('Today’s goals');
+  await stallDatabase(app);
+  await app.pressTab('Breathe & Sleep');
+  await app.pressButton('See all soundscapes');
+  await captureState('library-loading');
+  await app.pressButton('Slow waves');
+  await captureState('player-loading');
 }

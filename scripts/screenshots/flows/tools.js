@@ -1,3 +1,6 @@
+import { failDatabase, stallDatabase } from '../databaseStubs.js';
+import { dropTable } from '../dropTable.js';
+
 async function openTools(app, scenario) {
   await app.launchApp({ scenario });
   await app.pressTab('Tools');
@@ -7,14 +10,6 @@ async function setSlider(app, label, percentage) {
   const slider = app.getControl('slider', label);
   const { width, height } = await slider.boundingBox();
   await slider.click({ position: { x: 16 + ((width - 32) * percentage) / 100, y: height / 2 } });
-}
-
-/** Makes every later read and write of the table fail. */
-function dropTable(app, tableName) {
-  return app.page.evaluate(async (name) => {
-    const database = await globalThis.services.databaseConnection.getDatabase();
-    await database.schema.dropTable(name).execute();
-  }, tableName);
 }
 
 export async function captureMonth({ app, captureState }) {
@@ -40,6 +35,9 @@ export async function captureMonth({ app, captureState }) {
   await app.pressButton('Back');
   await app.pressButton('Journal');
   await captureState('journal-list');
+  await app.pressButton(/^The whole way/);
+  await captureState('journal-stored-entry');
+  await app.pressButton('Back');
   await app.enterText('Search your journal', '100%');
   await captureState('journal-no-match');
   await app.pressButton('Back');
@@ -67,13 +65,15 @@ export async function captureThoughtRecord({ app, captureState }) {
   await app.enterText('Situation', 'I was asked to present tomorrow.');
   await app.pressButton('Next');
   await app.enterText('Thought', 'I’ll go blank and everyone will think I’m useless.');
+  await captureState('thought-text');
   await app.pressButton('Next');
   await app.pressRadio('Anxiety');
   await setSlider(app, 'Strength of the feeling', 80);
   await captureState('thought-emotion');
   await app.pressButton('Next');
+  await captureState('thought-evidence-for');
   await app.pressButton('Next');
-  await captureState('thought-evidence');
+  await captureState('thought-evidence-against');
   await app.pressButton('Finish later');
   await captureState('thought-draft');
   await app.pressButton('Continue your record');
@@ -100,6 +100,8 @@ export async function captureWorryTree({ app, captureState }) {
   await app.enterText('Worry', 'What if the landlord doesn’t renew my lease?');
   await captureState('worry-text');
   await app.pressButton('Next');
+  await app.pressButton('Next');
+  await captureState('worry-unanswered');
   await app.pressRadio('Yes');
   await captureState('worry-yes');
   await app.pressButton('Next');
@@ -129,6 +131,9 @@ export async function captureWorryList({ app, captureState }) {
   await captureState('worry-marked-done');
   await app.pressRadio('Done');
   await captureState('worry-done-list');
+  await failDatabase(app);
+  await app.getControl('button', 'Reopen').first().click();
+  await captureState('worry-status-error');
 }
 
 export async function captureFirstEntries({ app, captureState }) {
@@ -191,11 +196,14 @@ export async function captureLoadError({ app, captureState }) {
   await app.pressButton('Worry Tree');
   await captureState('worry-list-error');
   await app.pressButton('Back');
-  await app.page.evaluate(() => {
-    globalThis.services.databaseConnection.getDatabase = () => new Promise(() => {});
-  });
+  await stallDatabase(app);
   await app.pressButton('Journal');
   await captureState('journal-loading');
+  await app.pressButton('Back');
+  await app.pressButton('Thought Record');
+  await captureState('thought-list-loading');
+  await app.pressButton('New thought record');
+  await captureState('thought-form-loading');
 }
 
 export async function captureUnsavedInput({ app, captureState }) {
