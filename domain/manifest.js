@@ -16,6 +16,7 @@ export const LESSON_TOOLS = [
 ];
 
 const textSchema = v.pipe(v.string(), v.nonEmpty());
+const sleepKindSchema = v.picklist(['story', 'soundscape', 'bodyscan']);
 const durationSchema = v.pipe(v.number(), v.gtValue(0));
 
 const hasOwnAudioUrl = (item) => item.audioUrl === getMediaPath(item.id);
@@ -35,7 +36,11 @@ const lessonSchema = v.pipe(
     summary: textSchema,
     body: v.pipe(v.array(blockSchema), v.nonEmpty()),
     keyIdea: textSchema,
-    exercise: v.object({ text: textSchema, tool: v.nullable(v.picklist(LESSON_TOOLS)) }),
+    exercise: v.object({
+      text: textSchema,
+      tool: v.nullable(v.picklist(LESSON_TOOLS)),
+      sleepKind: v.optional(sleepKindSchema),
+    }),
     audioUrl: v.optional(v.string()),
     audioDurationSec: v.optional(durationSchema),
   }),
@@ -46,7 +51,7 @@ const lessonSchema = v.pipe(
 const sleepItemSchema = v.pipe(
   v.object({
     id: mediaIdSchema,
-    kind: v.picklist(['story', 'soundscape', 'bodyscan']),
+    kind: sleepKindSchema,
     title: textSchema,
     description: textSchema,
     durationSec: durationSchema,

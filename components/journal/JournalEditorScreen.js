@@ -8,12 +8,14 @@ import { DeleteButton } from '../entries/DeleteButton.js';
 import { DeletionErrorNotice } from '../entries/DeletionErrorNotice.js';
 import { FormScreen } from '../entries/FormScreen.js';
 import { Heading, MAXIMUM_FONT_SCALES, SPACING, ScreenHeader, Typography } from '../ui/index.js';
+import { ExerciseInstructions } from './ExerciseInstructions.js';
 import { JournalInputs } from './JournalInputs.js';
 import { JournalPrompts } from './JournalPrompts.js';
 import { useJournalEditor } from './useJournalEditor.js';
 
+/** The optional route parameters are entryId and exerciseText, which comes from a lesson. */
 export function JournalEditorScreen({ navigation, route }) {
-  const entryId = route.params?.entryId;
+  const { entryId, exerciseText } = route.params ?? {};
   const today = useLocalDate();
   const { form, deletion, finishEditing } = useJournalEditor(entryId);
   const entryDate = form.values.createdAt ? getCreationDate(form.values) : today;
@@ -43,8 +45,9 @@ export function JournalEditorScreen({ navigation, route }) {
       onAction={finishEditing}
     >
       <DeletionErrorNotice deletion={deletion} />
+      {exerciseText && <ExerciseInstructions text={exerciseText} />}
       <JournalInputs form={form} isNewEntry={!entryId} />
-      {isJournalEntryEmpty(form.values) && (
+      {!exerciseText && isJournalEntryEmpty(form.values) && (
         <JournalPrompts
           selectedPrompt={form.values.title}
           onSelect={(title) => form.updateValues({ title })}

@@ -12,6 +12,7 @@ const TOOL_LINKS = {
     icon: 'edit-3',
     tone: 'gold',
     routeName: 'JournalEditor',
+    createParams: ({ text }) => ({ exerciseText: text }),
   },
   moodCheckIn: {
     title: 'Check in with your mood',
@@ -24,7 +25,7 @@ const TOOL_LINKS = {
     icon: 'wind',
     tone: 'green',
     routeName: 'BreathingExercise',
-    params: { exerciseId: 'paced' },
+    createParams: () => ({ exerciseId: 'paced' }),
   },
   safetyPlan: {
     title: 'Open your safety plan',
@@ -36,8 +37,8 @@ const TOOL_LINKS = {
     title: 'Open the sleep library',
     icon: 'moon',
     tone: 'purple',
-    routeName: 'Tabs',
-    params: { screen: 'BreatheAndSleep' },
+    routeName: 'SleepLibrary',
+    createParams: ({ sleepKind = 'story' }) => ({ kind: sleepKind }),
   },
   stop: { title: 'Practice STOP', icon: 'pause-circle', tone: 'green' },
   thoughtRecord: {
@@ -62,21 +63,21 @@ export function ExerciseCard({ exercise }) {
         Try it now
       </Heading>
       <Typography variant="reading">{exercise.text}</Typography>
-      {exercise.tool !== null && <ToolLink tool={exercise.tool} />}
+      {exercise.tool !== null && <ToolLink exercise={exercise} />}
     </Card>
   );
 }
 
-function ToolLink({ tool }) {
+function ToolLink({ exercise }) {
   const navigation = useNavigation();
   const { openSkillPractice } = useSosActions();
-  const { routeName, params, ...rowProps } = TOOL_LINKS[tool];
+  const { routeName, createParams, ...rowProps } = TOOL_LINKS[exercise.tool];
 
   function openTool() {
     if (routeName) {
-      openRoute(navigation, routeName, params);
+      openRoute(navigation, routeName, createParams?.(exercise));
     } else {
-      openSkillPractice(tool);
+      openSkillPractice(exercise.tool);
     }
   }
 

@@ -97,6 +97,14 @@ describe('exercise', () => {
     expect(screen.getByLabelText('Journal entry')).toBeOnTheScreen();
   });
 
+  test('the journal editor shows the exercise that opened it', async () => {
+    await renderExercise('journal');
+
+    await pressButton('Open your journal');
+
+    expect(screen.getByText('An exercise.')).toBeOnTheScreen();
+  });
+
   test('closing a tool returns to the lesson', async () => {
     await renderExercise('pacedBreathing');
     await pressButton('Start slow breathing');
@@ -106,12 +114,23 @@ describe('exercise', () => {
     expect(queryHeading('Panic on a ferry')).toBeOnTheScreen();
   });
 
-  test('a sleep exercise opens the sleep library', async () => {
-    await renderExercise('sleepLibrary');
+  test('a sleep exercise opens the items of its sleepKind', async () => {
+    await renderAddedLesson({
+      exercise: { text: 'An exercise.', tool: 'sleepLibrary', sleepKind: 'bodyscan' },
+    });
 
     await pressButton('Open the sleep library');
 
-    expect(screen.getByRole('tab', { name: 'Breathe & Sleep' })).toBeSelected();
+    expect(queryHeading('Body scans')).toBeOnTheScreen();
+  });
+
+  test('closing the sleep library returns to the lesson', async () => {
+    await renderExercise('sleepLibrary');
+    await pressButton('Open the sleep library');
+
+    await pressHardwareBack();
+
+    expect(queryButton('Mark as done')).toBeOnTheScreen();
   });
 
   test('a breathing exercise opens slow breathing', async () => {
