@@ -2,7 +2,7 @@ import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-quer
 import { useServices } from '../../contexts/ServicesContext.js';
 import { getContextMessages, saveRefusal, saveReply } from '../../database/companionRepository.js';
 import { useDatabaseMutation } from '../../hooks/useDatabase.js';
-import { usePremium } from '../../hooks/usePremium.js';
+import { REGISTRATION_KEY, usePremium } from '../../hooks/usePremium.js';
 import { getLocalDate } from '../../utils/dates.js';
 
 const MUTATION_KEY = ['companionReply'];
@@ -28,13 +28,24 @@ export function useReplyRequest({ onReply, onRefusal }) {
   const replyMutation = useDatabaseMutation(saveReply);
   const refusalMutation = useDatabaseMutation(saveRefusal);
 
+  async function fetchReply() {
+    const messages = await getContextMessages(await databaseConnection.getDatabase());
+    try {
+      return await apiClient.requestCompanionReply(messages);
+    } catch (error) {
+      if (!hasPremium || error.response?.status !== DAILY_LIMIT_STATUS) {
+        throw error;
+      }
+      // The server has no purchase for this identity, and a registration attaches it.
+      await queryClient.invalidateQueries({ queryKey: REGISTRATION_KEY });
+      return apiClient.requestCompanionReply(messages);
+    }
+  }
+
   const requestMutation = useMutation({
     mutationKey: MUTATION_KEY,
 
-    async mutationFn() {
-      const messages = await getContextMessages(await databaseConnection.getDatabase());
-      return apiClient.requestCompanionReply(messages);
-    },
+    mutationFn: fetchReply,
 
     async onSuccess({ reply, flagged }, message) {
       // Called first, so that a flag reaches the user even if the write fails.

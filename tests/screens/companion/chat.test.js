@@ -184,6 +184,20 @@ test('a message that the server refuses at its limit returns to the draft', asyn
   expect(getTranscript()).toEqual([]);
 });
 
+test('with premium, a refused message is sent again after a purchase registration', async () => {
+  const services = await openChat();
+  await runAction(() => services.billing.purchaseOutsideApp('premium_yearly'));
+  setResponse(services, { status: 402 });
+  services.apiClient.routeHandlers['POST /entitlement'] = () => {
+    setResponse(services, { data: { reply: 'Go on.', flagged: false } });
+    return { status: 200 };
+  };
+
+  await sendMessage('One more thing');
+
+  expect(getTranscript()).toEqual(['You: One more thing', 'Companion: Go on.']);
+});
+
 test.each([
   ['2027-03-10', '0 left today'],
   ['2027-03-09', '10 left today'],
