@@ -3,7 +3,7 @@ import { detectPetReaction, getPetStatus, getTimeOfDay } from '../../domain/petB
 import { getCyclicItem, getDayNumber } from '../../domain/rotation.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useForegroundEffect, useIsInForeground } from '../../hooks/useAppState.js';
-import { useClockValue } from '../../hooks/useClockValue.js';
+import { useClockValue, useLocalDate } from '../../hooks/useClockValue.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
 import { PET_REACTIONS } from './petReactions.js';
 
@@ -34,6 +34,8 @@ export function usePetBehavior(homeState, { isScreenVisible, onCelebrate }) {
   const [observedState, setObservedState] = useState(homeState);
   const [event, setEvent] = useState({ kind: null, sequenceNumber: 0 });
   const [isAwakened, setIsAwakened] = useState(false);
+  // After midnight, homeState describes the previous date until its query completes.
+  const isStateCurrent = useLocalDate() === homeState.localDate;
   const timeOfDay = useClockValue(getTimeOfDay);
   const status = useClockValue((timestamp) => getPetStatus(homeState, { timestamp, isAwakened }));
   const reaction = selectReaction(event, { status, localDate: homeState.localDate });
@@ -53,7 +55,7 @@ export function usePetBehavior(homeState, { isScreenVisible, onCelebrate }) {
   }
 
   // State that is set during render applies before the children render, so they render only once.
-  if (isScreenVisible && (isGreetingPending || observedState !== homeState)) {
+  if (isScreenVisible && isStateCurrent && (isGreetingPending || observedState !== homeState)) {
     setIsGreetingPending(false);
     setObservedState(homeState);
     const kind = detectPetReaction(observedState, homeState);

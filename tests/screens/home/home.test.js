@@ -137,6 +137,20 @@ describe('puppy', () => {
     expect(screen.getByText('There you are!')).toBeOnTheScreen();
   });
 
+  test('a goal of the previous day causes no reaction when a notification opens Home', async () => {
+    const { services } = await renderHome();
+    await pressTab('Tools');
+    await pressRadio('Good');
+    await pressButton('Save');
+
+    await runAction(() => {
+      services.clock.setTime('2027-03-11T08:00:00-05:00');
+      services.notifier.tapNotification('insight:2027-03-11');
+    });
+
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith('You did it!');
+  });
+
   test('the status is gentle after an SOS session', async () => {
     await renderHome();
     await pressButton('SOS');
