@@ -9,15 +9,15 @@ export const isBundled = (item) => item.audioUrl === null;
 export const isLooping = (item) => item.kind === 'soundscape';
 
 /**
- * Returns 'locked', 'bundled', 'downloaded', 'downloading', 'notDownloaded' or 'unavailable'.
- * fileStatus is 'notDownloaded', 'downloading', 'downloaded' or 'failed'.
+ * Returns 'locked', 'free', 'bundled', 'downloaded', 'downloading', 'notDownloaded' or
+ * 'unavailable'. fileStatus is 'notDownloaded', 'downloading', 'downloaded' or 'failed'.
  */
 export function getAvailability(item, { hasPremium, isOnline, fileStatus }) {
   if (isLocked(item, { hasPremium })) {
     return 'locked';
   }
   if (isBundled(item)) {
-    return 'bundled';
+    return hasPremium ? 'bundled' : 'free';
   }
   if (fileStatus === 'downloaded') {
     return 'downloaded';

@@ -18,7 +18,7 @@ function formatPlanPeriod({ productId, expiresAt, store }, clock) {
     return `Billed through ${STORE_NAMES[store]}`;
   }
   const timestamp = createTimestamp(expiresAt, clock.getUtcOffsetMinutes);
-  return `This period ends ${formatLocalDate(getLocalDate(timestamp), 'medium')}`;
+  return `Renews ${formatLocalDate(getLocalDate(timestamp), 'medium')}, unless canceled`;
 }
 
 export function CurrentPlanView({ entitlement, checkout, onContinue }) {

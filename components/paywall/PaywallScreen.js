@@ -8,8 +8,9 @@ import { useCheckout } from './useCheckout.js';
 /** route.params.nextRoute, { name, params }, replaces this screen once premium is unlocked. */
 export function PaywallScreen({ navigation, route }) {
   const nextRoute = route.params?.nextRoute;
-  const { hasPremium, entitlement } = usePremium();
+  const { hasPremium, isCacheExpired, entitlement } = usePremium();
   const [hadPremiumOnMount] = useState(hasPremium);
+  const [wasCacheExpiredOnMount] = useState(isCacheExpired);
   const checkout = useCheckout();
 
   function leavePaywall() {
@@ -26,9 +27,12 @@ export function PaywallScreen({ navigation, route }) {
     );
   }
   if (hasPremium && !checkout.isBusy) {
+    const isCacheRefreshed = wasCacheExpiredOnMount && checkout.status !== 'purchased';
     return (
       <SuccessView
-        isRestored={checkout.status === 'restored' || entitlement.source === 'account'}
+        isRestored={
+          isCacheRefreshed || checkout.status === 'restored' || entitlement.source === 'account'
+        }
         hasNextRoute={Boolean(nextRoute)}
         onContinue={leavePaywall}
       />

@@ -32,7 +32,8 @@ export function formatKindAndDuration(item) {
 export const AVAILABILITY_LABELS = {
   loading: 'Loading',
   locked: 'Premium',
-  bundled: 'Free',
+  free: 'Free',
+  bundled: 'Works offline',
   notDownloaded: 'Not downloaded',
   downloading: 'Downloading',
   downloaded: 'Downloaded',

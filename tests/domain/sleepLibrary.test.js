@@ -11,8 +11,9 @@ const AVAILABILITY_CASES = [
     'a bundled item without premium or a connection',
     BUNDLED_STORY,
     { hasPremium: false, isOnline: false },
-    'bundled',
+    'free',
   ],
+  ['a bundled item with premium', BUNDLED_STORY, {}, 'bundled'],
   ['a premium item without premium', PREMIUM_STORY, { hasPremium: false }, 'locked'],
   [
     'a downloaded item after premium expired',

@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { saveMoodCheckIn } from '../../../database/moodRepository.js';
-import { advanceTimers, pressButton, pressRadio, readTable, runAction } from '../../support/app.js';
+import {
+  advanceClock,
+  advanceTimers,
+  pressButton,
+  pressRadio,
+  readTable,
+  runAction,
+} from '../../support/app.js';
 import { createTestServices } from '../../support/createTestServices.js';
 import { setReadOnly } from '../../support/database.js';
 import { queryHeading } from '../../support/queries.js';
@@ -151,6 +158,24 @@ test('a failed Restore keeps the cached entitlement', async () => {
   expect(await readTable(services, 'entitlements')).toMatchObject([
     { productId: 'premium_yearly' },
   ]);
+});
+
+test('a plan that is confirmed after 7 days offline is reported as restored', async () => {
+  const services = await createSubscriberServices();
+  await renderRoute({ name: 'Settings' }, { services });
+  await runAction(() => services.network.setIsOnline(false));
+  await advanceClock(services, { days: 7 });
+  await pressButton('Stillpaw Premium');
+
+  await runAction(() => services.network.setIsOnline(true));
+
+  expect(queryHeading('Premium is restored')).toBeOnTheScreen();
+});
+
+test('a plan in its trial states its renewal date', async () => {
+  await openPaywallFromSettings(await createSubscriberServices());
+
+  expect(screen.getByText('Renews Mar 17, 2027, unless canceled')).toBeOnTheScreen();
 });
 
 test('a subscriber can open the subscription page of the store', async () => {
