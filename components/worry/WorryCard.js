@@ -4,6 +4,7 @@ import { useViewport } from '../../contexts/ViewportContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { deleteWorry } from '../../database/worryRepository.js';
 import { getCreationDate } from '../../domain/entries.js';
+import { useClockValue } from '../../hooks/useClockValue.js';
 import { useEntryDeletion } from '../../hooks/useEntryDeletion.js';
 import { createTimestamp, getLocalDate } from '../../utils/dates.js';
 import { formatDayName, formatLocalTime } from '../../utils/formatting.js';
@@ -86,13 +87,14 @@ function PlanDetails({ worry, today, onStatusChange }) {
 function PlanTime({ worry, today }) {
   const { clock } = useServices();
   const { planAt, isReminderEnabled } = worry;
+  const isReminderPending = useClockValue(({ epochMs }) => isReminderEnabled && epochMs < planAt);
   const timestamp = createTimestamp(planAt, clock.getUtcOffsetMinutes);
   const time = `${formatDayName(getLocalDate(timestamp), today)} at ${formatLocalTime(timestamp)}`;
   return (
     <View style={styles.planTime}>
-      <Icon name={isReminderEnabled ? 'bell' : 'clock'} size={15} color="textSecondary" />
+      <Icon name={isReminderPending ? 'bell' : 'clock'} size={15} color="textSecondary" />
       <Typography variant="secondary" style={styles.text}>
-        {isReminderEnabled ? `${time} · reminder on` : time}
+        {isReminderPending ? `${time} · reminder on` : time}
       </Typography>
     </View>
   );

@@ -167,6 +167,18 @@ describe('worry tree', () => {
     expect(screen.getByText(/Monday, March 15 at 2:45\sPM/)).toBeOnTheScreen();
   });
 
+  test.each([
+    ['2027-03-11T09:00:00-05:00', /^Tomorrow at 9:00\sAM · reminder on$/],
+    ['2027-03-09T09:00:00-05:00', /^Yesterday at 9:00\sAM$/],
+  ])('a plan with a reminder at %s shows %s', async (planTime, expectedText) => {
+    const planAt = Date.parse(planTime);
+    await renderToolsWithEntry(saveWorry, { ...WORRY, planAt, isReminderEnabled: true });
+
+    await pressButton('Worry Tree');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
   test('a denied notification permission is explained', async () => {
     const services = await openLastStep({ planAt: Date.parse('2027-03-11T09:00-05:00') });
     services.notifier.setPermissionResponse('denied');
