@@ -17,7 +17,9 @@ import { formatItemHint, formatKindAndDuration } from './sleepLabels.js';
 import { useSleepItem } from './useSleepItem.js';
 
 const COVER_ASPECT_RATIO = 350 / 200;
-const SCRIM_COLORS = ['transparent', PALETTES.night.scrim, PALETTES.night.scrim];
+const SCRIM_COLORS = ['transparent', PALETTES.night.scrim, PALETTES.dark.surface];
+// Nearly opaque behind the overline, because several covers are light there.
+const SCRIM_LOCATIONS = [0, 0.25, 0.5];
 
 /** The caption overlays the cover. With large text it would hide the drawing, so it is below. */
 export function FeaturedStoryCard({ item }) {
@@ -39,7 +41,7 @@ export function FeaturedStoryCard({ item }) {
           </View>
         ) : (
           <CoverFrame itemId={item.id} style={[styles.cover, { minHeight: coverHeight }]}>
-            <LinearGradient colors={SCRIM_COLORS} style={styles.scrim}>
+            <LinearGradient colors={SCRIM_COLORS} locations={SCRIM_LOCATIONS} style={styles.scrim}>
               <StoryCaption item={item} />
             </LinearGradient>
           </CoverFrame>
