@@ -11,7 +11,7 @@ const CARDS = [
 
 export function BreathingExerciseCards() {
   const navigation = useNavigation();
-  const { hasLargeText } = useViewport();
+  const { hasLargeText, isNarrow } = useViewport();
   const openExercise = (exerciseId) => navigation.navigate('BreathingExercise', { exerciseId });
 
   return (
@@ -26,7 +26,9 @@ export function BreathingExerciseCards() {
           >
             <IconTile icon={icon} tone={tone} />
             <View>
-              <Typography variant="cardTitle">{exercises[exerciseId].title}</Typography>
+              <Typography variant="cardTitle" style={isNarrow && styles.narrowTitle}>
+                {exercises[exerciseId].title}
+              </Typography>
               <Typography variant="secondary">{exercises[exerciseId].summary}</Typography>
             </View>
           </Card>
@@ -51,4 +53,5 @@ const styles = StyleSheet.create({
   cardRow: { flexDirection: 'row' },
   cardInRow: { flex: 1 },
   card: { gap: 10, padding: 14 },
+  narrowTitle: { fontSize: 15, lineHeight: 21 },
 });
