@@ -1,5 +1,5 @@
 import { WEEK_PLAN_KINDS } from '../../../domain/weekPlan.js';
-import { failDatabase, restoreDatabase, stallDatabase } from '../databaseStubs.js';
+import { dropTable, failDatabase, restoreDatabase, stallDatabase } from '../databaseStubs.js';
 
 const REACTION_DURATION_MS = 3800;
 
@@ -185,10 +185,7 @@ export async function capturePause({ app, captureState }) {
 export async function captureLoadFailure({ app, captureState }) {
   await app.launchApp({ scenario: 'onboarded' });
   await app.waitForText('Today’s goals');
-  await app.page.evaluate(async () => {
-    const database = await globalThis.services.databaseConnection.getDatabase();
-    await database.schema.dropTable('giftClaims').execute();
-  });
+  await dropTable(app, 'giftClaims');
   await app.pressButton('Gift');
   await captureState('gift-error');
   await app.pressButton('Close');

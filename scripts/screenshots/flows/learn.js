@@ -6,8 +6,7 @@ import {
   stallApiRequests,
   stallDownloads,
 } from '../contentStubs.js';
-import { failDatabase, stallDatabase } from '../databaseStubs.js';
-import { dropTable } from '../dropTable.js';
+import { dropTable, failDatabase, stallDatabase } from '../databaseStubs.js';
 
 export async function captureTracks({ app, captureState }) {
   await app.launchApp({ scenario: 'day30' });
@@ -56,6 +55,11 @@ export function captureReader({ app, captureState }) {
     await app.scrollToText('For example');
     await captureState('narration-playing');
     await app.pressButton('Stop narration');
+
+    await app.pressButton('Open your journal');
+    await app.getControl('textbox', 'Journal entry').waitFor();
+    await captureState('journal-exercise');
+    await app.pressButton('Done');
 
     await app.scrollToText('Up next');
     await app.pressButton('Mark as done');

@@ -5,8 +5,7 @@ import {
   stallApiRequests,
   stallDownloads,
 } from '../contentStubs.js';
-import { stallDatabase } from '../databaseStubs.js';
-import { dropTable } from '../dropTable.js';
+import { dropTable, stallDatabase } from '../databaseStubs.js';
 
 const BEDTIME = '2027-03-10T23:12:00-05:00';
 

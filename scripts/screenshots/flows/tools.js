@@ -1,5 +1,4 @@
-import { failDatabase, stallDatabase } from '../databaseStubs.js';
-import { dropTable } from '../dropTable.js';
+import { dropTable, failDatabase, stallDatabase } from '../databaseStubs.js';
 
 async function openTools(app, scenario) {
   await app.launchApp({ scenario });
