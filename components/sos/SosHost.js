@@ -18,7 +18,7 @@ export function SosHost({ children }) {
       {isLauncherVisible && !isSosOpen && <FloatingSosLauncher />}
       {/* React renders the next session while idle, and runs none of its effects until it opens. */}
       <Activity key={request.sessionIndex} mode={isSosOpen ? 'visible' : 'hidden'}>
-        <View aria-hidden={!isSosOpen} style={StyleSheet.absoluteFill}>
+        <View aria-hidden={!isSosOpen} collapsable={false} style={StyleSheet.absoluteFill}>
           <SosOverlay initialTool={request.tool} isPractice={request.isPractice} />
         </View>
       </Activity>

@@ -1,4 +1,5 @@
-import { AccessibilityInfo, AppState } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo, AppState, StyleSheet } from 'react-native';
 import {
   advanceClock,
   pressButton,
@@ -6,13 +7,27 @@ import {
   readTable,
   renderApp,
 } from '../../support/app.js';
+import { createTestServices } from '../../support/createTestServices.js';
 import { setAppState } from '../../support/device.js';
 import { queryButton } from '../../support/queries.js';
 import { renderRoute } from '../../support/renderRoute.js';
-import { createTestServices } from '../../support/createTestServices.js';
 import { launchSos } from '../../support/sos.js';
 
+const GUIDE_LABEL = 'Breathing guide: Breathe in';
+
 describe('before SOS opens', () => {
+  test('the guide is already rendered', async () => {
+    await renderRoute({ name: 'Disclaimer' });
+
+    expect(screen.getByLabelText(GUIDE_LABEL, { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test('a screen reader cannot reach the guide', async () => {
+    await renderRoute({ name: 'Disclaimer' });
+
+    expect(screen.queryByLabelText(GUIDE_LABEL)).toBeNull();
+  });
+
   test('no session is stored', async () => {
     const services = await renderApp();
 
@@ -72,6 +87,18 @@ describe('a session that opens long after its first render', () => {
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Breathe in');
   });
+});
+
+// Android mounts hidden views, so flattening the container would reparent them as SOS opens.
+test('the container of an open session is excluded from view flattening', async () => {
+  await launchSos();
+
+  const container = screen.UNSAFE_getByProps({
+    'aria-hidden': false,
+    style: StyleSheet.absoluteFill,
+  });
+
+  expect(container.props.collapsable).toBe(false);
 });
 
 test('muting one session does not mute the next', async () => {
