@@ -8,6 +8,7 @@ import { deleteChatHistory, saveUserMessage } from '../../database/companionRepo
 import { createDatabaseConnection } from '../../database/connection.js';
 import { deleteJournalEntry, saveJournalEntry } from '../../database/journalRepository.js';
 import { deleteReflection, saveReflection } from '../../database/reflectionRepository.js';
+import { selectAllRows } from '../support/database.js';
 import { parseTimestamp } from '../support/timestamps.js';
 
 const MARKER = 'zq7secret';
@@ -29,7 +30,23 @@ async function createFileDatabase(testContext) {
       runAsync: async (sql, parameters) => sqliteDatabase.run(sql, [...parameters]),
     }),
   });
-  return { database: await connection.getDatabase(), filePaths: [filePath, `${filePath}-wal`] };
+  return {
+    database: await connection.getDatabase(),
+    sqliteDatabase,
+    filePaths: [filePath, `${filePath}-wal`],
+  };
+}
+
+function mockCheckpointFailure(testContext, sqliteDatabase) {
+  for (const methodName of ['all', 'run']) {
+    const executeSql = sqliteDatabase[methodName].bind(sqliteDatabase);
+    testContext.mock.method(sqliteDatabase, methodName, (sql, parameters) => {
+      if (sql.includes('wal_checkpoint')) {
+        throw new Error('database or disk is full');
+      }
+      return executeSql(sql, parameters);
+    });
+  }
 }
 
 for (const [saveText, deleteText, fields] of [
@@ -47,3 +64,13 @@ for (const [saveText, deleteText, fields] of [
     assert.deepEqual(matchingPaths, []);
   });
 }
+
+test('a deletion succeeds when the checkpoint after it fails', async (testContext) => {
+  const { database, sqliteDatabase } = await createFileDatabase(testContext);
+  await saveJournalEntry(database, { ...ENTRY, title: '', body: MARKER });
+  mockCheckpointFailure(testContext, sqliteDatabase);
+
+  await deleteJournalEntry(database, ENTRY);
+
+  assert.deepEqual(await selectAllRows(database, 'journalEntries'), []);
+});
