@@ -24,7 +24,7 @@ export function QueryView({ query, skeleton = <Skeleton count={3} />, errorMessa
     return (
       <EmptyState
         title="This didn’t load"
-        message="Nothing is lost. Give it another try."
+        message="Nothing is lost. Please try again."
         actionLabel="Try again"
         onAction={() => query.refetch()}
       />
